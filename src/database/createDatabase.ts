@@ -1,0 +1,37 @@
+import { createSerialQueue } from "@/src/utils/serialQueue";
+
+import type { Database, SqlExecutor } from "./database.types";
+import { executeTransaction } from "./executeTransaction";
+import { migrateDatabase } from "./migrateDatabase";
+import { MIGRATIONS } from "./migrations";
+
+/** Opens and migrates the connection on first use. A failed attempt is repeated on the next use. */
+export function createDatabase(openConnection: () => Promise<SqlExecutor>): Database {
+  const enqueue = createSerialQueue();
+  let connection: SqlExecutor | undefined;
+  let isMigrated = false;
+
+  async function getConnection(): Promise<SqlExecutor> {
+    connection ??= await openConnection();
+    if (!isMigrated) {
+      await migrateDatabase(connection, MIGRATIONS);
+      await connection.executeScript("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
+      isMigrated = true;
+    }
+    return connection;
+  }
+
+  function runExclusively<Result>(task: (executor: SqlExecutor) => Promise<Result>) {
+    return enqueue(async () => task(await getConnection()));
+  }
+
+  return {
+    waitUntilOpen: () => runExclusively(async () => undefined),
+    executeScript: (sql) => runExclusively((executor) => executor.executeScript(sql)),
+    executeStatement: (sql, parameters) =>
+      runExclusively((executor) => executor.executeStatement(sql, parameters)),
+    queryRows: (sql, parameters) =>
+      runExclusively((executor) => executor.queryRows(sql, parameters)),
+    runTransaction: (task) => runExclusively((executor) => executeTransaction(executor, task)),
+  };
+}
