@@ -1,0 +1,27 @@
+import { createInterface } from "node:readline";
+
+import { z } from "zod";
+
+function getErrorMessage(error: unknown): string {
+  if (error instanceof z.ZodError) return z.prettifyError(error);
+  return error instanceof Error ? error.message : String(error);
+}
+
+/**
+ * Reads one JSON value per line of standard input and writes one per line of standard output:
+ * the result of `handleInput`, or `{error}` when the line is invalid or `handleInput` rejects.
+ */
+export async function processJsonLines<Input>(
+  inputSchema: z.ZodType<Input>,
+  handleInput: (input: Input) => Promise<object>,
+): Promise<void> {
+  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+    const json = line.trim();
+    if (json === "") continue;
+    try {
+      console.log(JSON.stringify(await handleInput(inputSchema.parse(JSON.parse(json)))));
+    } catch (error) {
+      console.log(JSON.stringify({ error: getErrorMessage(error) }));
+    }
+  }
+}

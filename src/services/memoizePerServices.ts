@@ -1,0 +1,17 @@
+import type { Services } from "./types/services.types";
+
+/**
+ * Returns a getter that calls `create` once per `Services` object. Screens and background tasks
+ * use it to share one lazily created instance of a feature's controller.
+ */
+export function memoizePerServices<Instance extends object>(
+  create: (services: Services) => Instance,
+): (services: Services) => Instance {
+  const instances = new WeakMap<Services, Instance>();
+
+  return (services) => {
+    const instance = instances.get(services) ?? create(services);
+    instances.set(services, instance);
+    return instance;
+  };
+}

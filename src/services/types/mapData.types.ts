@@ -1,0 +1,26 @@
+import type { Bounds, TileId } from "@/src/types/geo.types";
+
+export type DataLayer = "routing" | "places";
+
+export interface DataTileId extends TileId {
+  layer: DataLayer;
+}
+
+/** The files of one `data:build` run. A route or a search reads exactly one build. */
+export interface MapDataBuild {
+  buildId: string;
+  bounds: Bounds;
+  /**
+   * Resolves with the checksum-verified bytes, or with null when the build has no such tile.
+   * Rejects with `MapDataError` when the tile exists and cannot be read.
+   */
+  readTile: (tile: DataTileId, signal?: AbortSignal) => Promise<Uint8Array | null>;
+}
+
+export interface MapDataSource {
+  /**
+   * Resolves with the readable builds, preferred first: the hosted build, then older builds that
+   * are stored on the device. Rejects with `MapDataError` when there is none.
+   */
+  getBuilds: () => Promise<MapDataBuild[]>;
+}

@@ -1,0 +1,32 @@
+import type { Database } from "@/src/database/database.types";
+
+import type { Clock, DeviceStatus, KeyValueStorage } from "./device.types";
+import type { LocationProvider } from "./location.types";
+import type { MapDataSource } from "./mapData.types";
+import type { MapViewComponent } from "./mapView.types";
+import type { PlaceDetails, PlaceSearch } from "./place.types";
+import type { Router } from "./router.types";
+import type { SettingsStore } from "./settings.types";
+import type { Speech } from "./speech.types";
+
+/** Everything that an entry point hands to the app. */
+export interface Services {
+  clock: Clock;
+  deviceStatus: DeviceStatus;
+  keyValueStorage: KeyValueStorage;
+  settings: SettingsStore;
+  database: Database;
+
+  /** Base URL of the map data directory, without a trailing slash. */
+  mapDataUrl: string;
+  mapData: MapDataSource;
+  /** Base URL of the bundled sprites and glyphs, without a trailing slash. */
+  skinAssetsUrl: string;
+  MapView: MapViewComponent;
+
+  location: LocationProvider;
+  speech: Speech;
+  router: Router;
+  placeSearch: PlaceSearch;
+  placeDetails: PlaceDetails;
+}
