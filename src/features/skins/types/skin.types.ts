@@ -1,3 +1,5 @@
+import type { StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
+
 /** Colors and fonts of the controls that float over the map. */
 export interface ControlTheme {
   surfaceColor: string;
@@ -41,4 +43,22 @@ export interface Skin {
   supports3D: boolean;
   /** The first look is the free default. */
   looks: Look[];
+}
+
+/** The value of `require` for an image or a font: a Metro asset id. */
+export type AssetModule = number;
+
+/** A look that ships with the app. Each loader evaluates its module on the first call. */
+export interface BundledLook extends Look {
+  /** The style still has URL placeholders; pass it to `resolveStyleUrls`. */
+  loadStyle: () => StyleSpecification;
+  /** The fonts that `controls` names, by family, as `expo-font` takes them. */
+  loadFonts: () => Record<string, AssetModule>;
+  /** A touch-transparent image to stretch over the map, or null when the look has none. */
+  loadOverlayImage: () => AssetModule | null;
+  loadThumbnail: () => AssetModule;
+}
+
+export interface BundledSkin extends Skin {
+  looks: BundledLook[];
 }

@@ -1,0 +1,2 @@
+// `npm run skins:build` generates this module from tools/skins/definitions.
+export { BUNDLED_SKINS } from "@/assets/skins";
