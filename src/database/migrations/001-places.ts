@@ -12,4 +12,10 @@ export const CREATE_PLACE_TABLES = `
     website TEXT,
     saved_at INTEGER NOT NULL
   );
+
+  CREATE TABLE recent_searches (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    lowercase_text TEXT NOT NULL UNIQUE,
+    text TEXT NOT NULL
+  );
 `;
