@@ -1,11 +1,14 @@
 import type { ReadableStore } from "@/src/utils/store";
 
+import type { TravelMode } from "./router.types";
+
 export type Units = "metric" | "imperial";
 
 export interface Settings {
   activeSkinId: string;
   activeLookId: string;
   units: Units;
+  travelMode: TravelMode;
   voice: boolean;
   fogEnabled: boolean;
   recordJourney: boolean;
