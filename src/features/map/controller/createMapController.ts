@@ -2,7 +2,11 @@ import { OVERLAY_IDS, type OverlayId } from "@/src/features/skins/types/overlay.
 import type { MapCamera } from "@/src/services/types/mapView.types";
 import type { Unsubscribe } from "@/src/utils/store";
 
-import { type CameraBinding, type CameraController, createCameraController } from "./createCameraController";
+import {
+  type CameraBinding,
+  type CameraController,
+  createCameraController,
+} from "./createCameraController";
 import { createOverlayStore, type OverlayStore } from "./createOverlayStore";
 import { WORLD_CAMERA } from "../constants/camera";
 import type { MapEvents } from "../types/map.types";

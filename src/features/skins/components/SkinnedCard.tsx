@@ -1,0 +1,14 @@
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { getSurfaceStyle, useControlTheme } from "../hooks/useControlTheme";
+
+/** A card that floats over the map. `style` supplies the padding and may override the fill. */
+export function SkinnedCard({ style, ...viewProps }: ViewProps) {
+  const theme = useControlTheme();
+
+  return <View {...viewProps} style={[styles.card, getSurfaceStyle(theme), style]} />;
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: 20 },
+});
