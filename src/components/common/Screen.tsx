@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SPACING } from "@/src/constant/theme";
+import { useTabBarLayout } from "@/src/hooks/useTabBarLayout";
+import { createThemedStyles } from "@/src/hooks/useTheme";
+
+import { ScreenHeader } from "./ScreenHeader";
+
+interface Props {
+  title: string;
+  /** `tab` has a large title and clears the tab bar. `detail` has a back button. */
+  variant: "tab" | "detail";
+  /** Shown at the end of the title row. */
+  headerAction?: ReactNode;
+  /** False renders `children` unpadded, for content that scrolls by itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ title, variant, headerAction, isScrollable = true, children }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { clearance } = useTabBarLayout();
+  const paddingBottom = (variant === "tab" ? clearance : insets.bottom) + SPACING.lg;
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader title={title} hasBackButton={variant === "detail"} action={headerAction} />
+      {isScrollable ? (
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.screenMargin,
+  },
+}));

@@ -1,0 +1,118 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RADII, SPACING } from "@/src/constant/theme";
+import { createThemedStyles } from "@/src/hooks/useTheme";
+
+const HANDLE_HEIGHT = 20;
+
+interface Props {
+  children: ReactNode;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  /** Floats over the map directly above the sheet, and moves with it. */
+  accessory?: ReactNode;
+  /** Called after the user drags the sheet away. Without it the sheet cannot be dismissed. */
+  onClose?: () => void;
+  /** Receives the resting height in points, including the bottom inset. */
+  onHeightChange?: (height: number) => void;
+  /** The largest fraction of the window that the sheet covers before its content scrolls. */
+  maxHeightRatio?: number;
+  testID?: string;
+}
+
+/** A non-modal bottom sheet, as tall as its content. Its parent must fill the screen. */
+export function Sheet({
+  children,
+  footer,
+  accessory,
+  onClose,
+  onHeightChange,
+  maxHeightRatio = 0.72,
+  testID,
+}: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const topPosition = useSharedValue(windowHeight);
+
+  // The library's dynamic sizing measures only the scroll view, so it would omit the footer.
+  const height = Math.round(
+    Math.min(HANDLE_HEIGHT + contentHeight + footerHeight, windowHeight * maxHeightRatio),
+  );
+  const snapPoints = useMemo(() => [height], [height]);
+  const isMeasured = contentHeight > 0;
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, SPACING.lg) };
+
+  useEffect(() => {
+    if (isMeasured) onHeightChange?.(height);
+  }, [height, isMeasured, onHeightChange]);
+
+  const accessoryStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateY: topPosition.get() }] }),
+    [topPosition],
+  );
+
+  return (
+    <>
+      {accessory && (
+        <Animated.View pointerEvents="box-none" style={[styles.accessory, accessoryStyle]}>
+          {accessory}
+        </Animated.View>
+      )}
+      <BottomSheet
+        accessible={false}
+        animatedPosition={topPosition}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        enablePanDownToClose={onClose !== undefined}
+        onClose={onClose}
+        keyboardBlurBehavior="restore"
+        backgroundStyle={styles.background}
+        handleStyle={styles.handle}
+        handleIndicatorStyle={styles.handleIndicator}
+      >
+        <View style={styles.body} testID={testID}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+              style={[styles.content, !footer && bottomPadding]}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+          </View>
+        </View>
+      </BottomSheet>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  accessory: {
+    position: "absolute",
+    bottom: "100%",
+    left: SPACING.screenMargin,
+    right: SPACING.screenMargin,
+    paddingBottom: SPACING.sm,
+  },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.sheet,
+  },
+  handle: { height: HANDLE_HEIGHT, padding: SPACING.sm },
+  handleIndicator: { width: 40, height: 4, opacity: 0.5, backgroundColor: colors.outline },
+  body: { flex: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.screenMargin },
+  footer: { paddingTop: SPACING.md, paddingHorizontal: SPACING.screenMargin },
+}));
