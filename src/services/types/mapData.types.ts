@@ -1,6 +1,7 @@
 import type { Bounds, TileId } from "@/src/types/geo.types";
 
-export type DataLayer = "routing" | "places";
+/** "details" holds the knowledge base descriptions and thumbnails of places. */
+export type DataLayer = "routing" | "places" | "details";
 
 export interface DataTileId extends TileId {
   layer: DataLayer;
@@ -9,10 +10,12 @@ export interface DataTileId extends TileId {
 /** The files of one `data:build` run. A route or a search reads exactly one build. */
 export interface MapDataBuild {
   buildId: string;
+  /** Encloses every routing and place tile that has no finer tile inside it. */
   bounds: Bounds;
   /**
    * Resolves with the checksum-verified bytes, or with null when the build has no such tile.
-   * Rejects with `MapDataError` when the tile exists and cannot be read.
+   * Rejects with `MapDataError` when the tile exists and cannot be read, and with another error
+   * when `signal` aborts.
    */
   readTile: (tile: DataTileId, signal?: AbortSignal) => Promise<Uint8Array | null>;
 }
