@@ -60,8 +60,7 @@ export function createLocationPipeline({
   }
 
   function scheduleOptionChange(): void {
-    // Android refuses to start a foreground service from the background. After any rejection the
-    // applied options are unknown, so the next return to the foreground repeats the call.
+    // After a rejection the applied options are unknown, so the next change repeats the call.
     enqueueOptionChange(applyOptions).catch(() => undefined);
   }
 
@@ -75,9 +74,9 @@ export function createLocationPipeline({
     return nextPermissions;
   }
 
-  function refreshPermissions(): void {
+  async function refreshPermissions(): Promise<void> {
     // A failed read keeps the previous permissions.
-    storePermissions(location.getPermissions()).catch(scheduleOptionChange);
+    await storePermissions(location.getPermissions()).catch(scheduleOptionChange);
   }
 
   /** A timestamp in the future must not block the fixes that follow a clock correction. */
@@ -105,14 +104,17 @@ export function createLocationPipeline({
 
   location.setFixListener((batch) => enqueueDelivery(() => deliverBatch(batch)));
   deviceStatus.isForeground.subscribe(() => {
-    if (deviceStatus.isForeground.getState()) refreshPermissions();
-    else scheduleOptionChange();
+    if (!deviceStatus.isForeground.getState()) return scheduleOptionChange();
+    // The system may have stopped the updates, and Android starts its service only from here.
+    appliedOptionsJson = undefined;
+    void refreshPermissions();
   });
-  refreshPermissions();
+  void refreshPermissions();
 
   return {
     permissions,
     lastFix,
+    refreshPermissions,
     requestForegroundPermission,
     requestBackgroundPermission: () => storePermissions(location.requestBackgroundPermission()),
     async requestLocationAccess() {

@@ -19,6 +19,7 @@ export interface LocationPipeline {
   permissions: ReadableStore<LocationPermissions | null>;
   /** Null before the first fix, and while foreground permission is not granted. */
   lastFix: ReadableStore<Fix | null>;
+  refreshPermissions: () => Promise<void>;
   requestForegroundPermission: () => Promise<LocationPermissions>;
   requestBackgroundPermission: () => Promise<LocationPermissions>;
   /** Shows the system prompt if it was never shown, and opens system settings otherwise. */

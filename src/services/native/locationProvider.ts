@@ -1,0 +1,136 @@
+import * as Location from "expo-location";
+import * as TaskManager from "expo-task-manager";
+import { AppState, Linking, Platform } from "react-native";
+
+import type {
+  Fix,
+  LocationPermissions,
+  LocationProvider,
+  LocationUpdateOptions,
+} from "@/src/services/types/location.types";
+
+type Accuracy = LocationUpdateOptions["accuracy"];
+
+const TASK_NAME = "wanderglyph.location";
+
+const ACCURACY_OPTIONS: Record<Accuracy, Location.LocationOptions> = {
+  navigation: {
+    accuracy: Location.Accuracy.BestForNavigation,
+    timeInterval: 1000,
+    distanceInterval: 0,
+  },
+  // `Accuracy.Balanced` means 100 m, and fog and tracks require 50 m.
+  balanced: { accuracy: Location.Accuracy.High, timeInterval: 4000, distanceInterval: 10 },
+};
+
+// One text serves both accuracies, because a running service keeps its first notification.
+const FOREGROUND_SERVICE: Location.LocationTaskServiceOptions = {
+  notificationTitle: "Wanderglyph is following your journey",
+  notificationBody: "Your position stays on this phone.",
+  notificationColor: "#1A3A6B",
+  killServiceOnDestroy: false,
+};
+
+function toFix({ coords, timestamp }: Location.LocationObject): Fix {
+  // Android reports an unknown speed and an unknown heading as 0.
+  const isMoving = coords.speed !== null && coords.speed > 0;
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: coords.accuracy ?? NaN,
+    ts: Math.round(timestamp),
+    speedMps: coords.speed ?? undefined,
+    headingDegrees: isMoving ? (coords.heading ?? undefined) : undefined,
+  };
+}
+
+async function getPermissions(): Promise<LocationPermissions> {
+  const [foreground, background, isServiceEnabled] = await Promise.all([
+    Location.getForegroundPermissionsAsync(),
+    Location.getBackgroundPermissionsAsync(),
+    Location.hasServicesEnabledAsync(),
+  ]);
+  return {
+    // Android keeps reporting "granted" while location is switched off for the whole phone.
+    foreground: foreground.granted && !isServiceEnabled ? "denied" : foreground.status,
+    background: background.status,
+    isPrecise: foreground.ios?.accuracy !== "reduced" && foreground.android?.accuracy !== "coarse",
+  };
+}
+
+async function openSystemSettings(): Promise<void> {
+  if (Platform.OS === "android" && !(await Location.hasServicesEnabledAsync())) {
+    await Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS");
+  } else {
+    await Linking.openSettings();
+  }
+}
+
+function startTask(accuracy: Accuracy): Promise<void> {
+  const isNavigating = accuracy === "navigation";
+  return Location.startLocationUpdatesAsync(TASK_NAME, {
+    ...ACCURACY_OPTIONS[accuracy],
+    activityType: Location.ActivityType.Other,
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: isNavigating,
+    // Android rejects this option in the background. Without it a running service continues.
+    ...(AppState.currentState === "active" && { foregroundService: FOREGROUND_SERVICE }),
+  });
+}
+
+async function stopTask(): Promise<void> {
+  if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) {
+    await Location.stopLocationUpdatesAsync(TASK_NAME);
+  }
+}
+
+/**
+ * Defines the background task, so the entry file must call it at module scope: a headless launch
+ * mounts no component, and expo-task-manager unregisters a task that is not defined.
+ */
+export function createNativeLocationProvider(): LocationProvider {
+  let fixListener: (fixes: Fix[]) => Promise<void> = async () => undefined;
+  let watcher: Location.LocationSubscription | undefined;
+
+  TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
+    TASK_NAME,
+    async ({ data, error }) => {
+      // An error carries no fixes, and guidance detects missing fixes by itself.
+      if (!error) await fixListener(data.locations.map(toFix));
+    },
+  );
+
+  function replaceWatcher(nextWatcher?: Location.LocationSubscription): void {
+    watcher?.remove();
+    watcher = nextWatcher;
+  }
+
+  return {
+    getPermissions,
+    requestForegroundPermission: () =>
+      Location.requestForegroundPermissionsAsync().then(getPermissions),
+    requestBackgroundPermission: () =>
+      Location.requestBackgroundPermissionsAsync().then(getPermissions),
+    openSystemSettings,
+    setFixListener(listener) {
+      fixListener = listener;
+    },
+    async startUpdates({ accuracy, continuesInBackground }) {
+      if (continuesInBackground) {
+        await startTask(accuracy);
+        replaceWatcher();
+        return;
+      }
+      // The settings dialog would background the app, and returning would show it again.
+      const options = { ...ACCURACY_OPTIONS[accuracy], mayShowUserSettingsDialog: false };
+      replaceWatcher(
+        await Location.watchPositionAsync(options, (location) => fixListener([toFix(location)])),
+      );
+      await stopTask();
+    },
+    async stopUpdates() {
+      replaceWatcher();
+      await stopTask();
+    },
+  };
+}
