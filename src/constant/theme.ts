@@ -104,8 +104,13 @@ export const FONT_FAMILIES = {
 
 export const TYPOGRAPHY = {
   statistic: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 36, lineHeight: 43 },
-  title: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 28, lineHeight: 34 },
-  heading: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 22, lineHeight: 28 },
+  title: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  heading: {
+    fontFamily: FONT_FAMILIES.extraBold,
+    fontSize: 22,
+    lineHeight: 28,
+    letterSpacing: -0.3,
+  },
   section: { fontFamily: FONT_FAMILIES.bold, fontSize: 17, lineHeight: 22 },
   button: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, lineHeight: 20 },
   body: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, lineHeight: 20 },
