@@ -13,6 +13,7 @@ import {
 import { PACK_STYLE } from "@/src/api/formats/packStyle";
 import {
   BUILD_PARENT_DIRECTORIES,
+  COVERAGE_PATH,
   getDataTilePath,
   getDisplayTilePath,
   getIndexShardPath,
@@ -21,7 +22,8 @@ import {
   PACK_STYLE_PATH,
 } from "@/src/api/formats/paths";
 import type { DataTileId } from "@/src/services/types/mapData.types";
-import type { TileId } from "@/src/types/geo.types";
+import type { Bounds, TileId } from "@/src/types/geo.types";
+import { createBoundsFeature } from "@/src/utils/geo/boundsFeature";
 import { getTileKey } from "@/src/utils/geo/tiles";
 
 import { getCoverageBounds } from "./getCoverageBounds";
@@ -35,6 +37,7 @@ export interface MapDataWriter {
   writeDataTile: (tile: DataTileId, bytes: Uint8Array) => void;
   /** `compressedSize` is what the tile takes in an offline pack. */
   writeDisplayTile: (tile: TileId, bytes: Uint8Array, compressedSize: number) => void;
+  writeDisplayCoverage: (bounds: Bounds) => void;
   /** Writes the index, the pack style and the manifest. Requires a routing or place tile. */
   finishBuild: () => Manifest;
 }
@@ -106,6 +109,9 @@ export function createMapDataWriter(directory: string): MapDataWriter {
     writeDisplayTile(tile, bytes, compressedSize) {
       indexes.display.addTile(tile, { size: compressedSize });
       writeFile(getDisplayTilePath(getTileKey(tile)), bytes);
+    },
+    writeDisplayCoverage(bounds) {
+      writeFile(COVERAGE_PATH, JSON.stringify(createBoundsFeature(bounds)));
     },
     finishBuild,
   };

@@ -5,7 +5,7 @@ import { deflateSync, unzipSync } from "node:zlib";
 import { Database } from "node-sqlite3-wasm";
 
 import { MAX_DISPLAY_ZOOM } from "@/src/api/formats/packStyle";
-import type { TileId } from "@/src/types/geo.types";
+import type { Bounds, TileId } from "@/src/types/geo.types";
 
 const GZIP_FIRST_BYTE = 0x1f;
 const ZLIB_FIRST_BYTE = 0x78;
@@ -24,8 +24,19 @@ interface TileRow {
   tile_data: Uint8Array;
 }
 
-/** Yields the tiles of an OpenMapTiles-schema MBTiles file up to `MAX_DISPLAY_ZOOM`. */
-export function* readMbtiles(filePath: string, scratchDirectory: string): Generator<DisplayTile> {
+interface Tileset {
+  /** Null when the metadata has no valid `bounds`. */
+  bounds: Bounds | null;
+  /** The tiles up to `MAX_DISPLAY_ZOOM`. */
+  tiles: Iterable<DisplayTile>;
+}
+
+/** Opens an OpenMapTiles-schema MBTiles file for the duration of `readTileset`. */
+export async function readMbtiles<Result>(
+  filePath: string,
+  scratchDirectory: string,
+  readTileset: (tileset: Tileset) => Promise<Result>,
+): Promise<Result> {
   if (!existsSync(filePath)) throw new Error(`The tiles file ${filePath} does not exist`);
 
   // node-sqlite3-wasm locks by creating a directory beside the path that it opens. With a link, the
@@ -34,46 +45,49 @@ export function* readMbtiles(filePath: string, scratchDirectory: string): Genera
   const linkPath = path.join(linkDirectory, "input.mbtiles");
   symlinkSync(path.resolve(filePath), linkPath);
 
+  let database: Database | undefined;
   try {
-    yield* readTiles(linkPath);
+    database = new Database(linkPath, { readOnly: true });
+    // This SQLite build has no shared memory, and reads a WAL-mode file only in exclusive mode.
+    database.exec("PRAGMA locking_mode = EXCLUSIVE");
+    checkTileset(database);
+    return await readTileset({ bounds: readBounds(database), tiles: iterateTiles(database) });
   } catch (cause) {
-    throw new Error(`${filePath} is not a usable MBTiles file: ${(cause as Error).message}`, {
-      cause,
-    });
+    const { message } = cause as Error;
+    throw new Error(`Cannot export the MBTiles file ${filePath}: ${message}`, { cause });
   } finally {
+    database?.close();
     rmSync(linkDirectory, { recursive: true, force: true });
   }
 }
 
-function* readTiles(filePath: string): Generator<DisplayTile> {
-  const database = new Database(filePath, { readOnly: true });
+function* iterateTiles(database: Database): Generator<DisplayTile> {
+  const statement = database.prepare(
+    "SELECT zoom_level, tile_column, tile_row, tile_data FROM tiles WHERE zoom_level <= ?",
+  );
   try {
-    // This SQLite build has no shared memory, and reads a WAL-mode file only in exclusive mode.
-    database.exec("PRAGMA locking_mode = EXCLUSIVE");
-    checkTileset(database);
-    const statement = database.prepare(
-      "SELECT zoom_level, tile_column, tile_row, tile_data FROM tiles WHERE zoom_level <= ?",
-    );
-    try {
-      for (const row of statement.iterate([MAX_DISPLAY_ZOOM])) {
-        yield toDisplayTile(row as unknown as TileRow);
-      }
-    } finally {
-      statement.finalize();
+    for (const row of statement.iterate([MAX_DISPLAY_ZOOM])) {
+      yield toDisplayTile(row as unknown as TileRow);
     }
   } finally {
-    database.close();
+    statement.finalize();
   }
 }
 
-function checkTileset(database: Database): void {
-  const getMetadata = (name: string) =>
-    database.get("SELECT value FROM metadata WHERE name = ?", [name])?.value;
+function readMetadata(database: Database, name: string): unknown {
+  return database.get("SELECT value FROM metadata WHERE name = ?", [name])?.value;
+}
 
-  const format = getMetadata("format");
+function readBounds(database: Database): Bounds | null {
+  const values = String(readMetadata(database, "bounds")).split(",").map(Number);
+  return values.length === 4 && values.every(Number.isFinite) ? (values as Bounds) : null;
+}
+
+function checkTileset(database: Database): void {
+  const format = readMetadata(database, "format");
   if (format !== "pbf") throw new Error(`its format is "${format}", expected "pbf" vector tiles`);
 
-  const layersJson = getMetadata("json");
+  const layersJson = readMetadata(database, "json");
   if (typeof layersJson === "string" && !layersJson.includes('"transportation"')) {
     throw new Error('it has no "transportation" layer, expected the OpenMapTiles schema');
   }

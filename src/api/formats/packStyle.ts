@@ -1,4 +1,4 @@
-import { DISPLAY_TILE_PATH_TEMPLATE } from "./paths";
+import { COVERAGE_PATH, DISPLAY_TILE_PATH_TEMPLATE } from "./paths";
 
 /**
  * Stands for the map data address in MapLibre Native's styles. MapLibre Native needs absolute tile
@@ -9,7 +9,7 @@ export const MAP_DATA_ALIAS_URL = "https://map-data.invalid";
 
 export const MAX_DISPLAY_ZOOM = 14;
 
-/** The style that offline packs download: the tile source of every skin, and nothing else. */
+/** The style that offline packs download: the hosted sources of every skin, and nothing else. */
 export const PACK_STYLE = {
   version: 8,
   name: "Wanderglyph offline pack",
@@ -21,6 +21,7 @@ export const PACK_STYLE = {
       maxzoom: MAX_DISPLAY_ZOOM,
       attribution: "© OpenStreetMap contributors",
     },
+    coverage: { type: "geojson", data: `${MAP_DATA_ALIAS_URL}/${COVERAGE_PATH}` },
   },
   layers: [],
 };

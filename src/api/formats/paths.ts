@@ -7,6 +7,8 @@ export const MANIFEST_PATH = "manifest.json";
 export const PACK_STYLE_PATH = "style.json";
 /** MapLibre keys stored tiles by URL template, so this path is the same in every build. */
 export const DISPLAY_TILE_PATH_TEMPLATE = "tiles/{z}/{x}/{y}.pbf";
+/** The area that the display tiles cover, as GeoJSON. */
+export const COVERAGE_PATH = "tiles/coverage.geojson";
 
 /** Each holds one subdirectory per build id. */
 export const BUILD_PARENT_DIRECTORIES = ["index", "routing", "places"] as const;
