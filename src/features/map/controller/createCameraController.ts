@@ -9,12 +9,11 @@ import { createStore, type ReadableStore } from "@/src/utils/store";
 
 import { NO_PADDING } from "../constants/camera";
 import type { CameraOptions, FitBoundsOptions, MapSize } from "../types/map.types";
-import { getCameraForBounds, getPitchForZoom } from "../utils/cameraMath";
+import { getCameraForBounds, getPitchForZoom, isSameCamera, PITCH_TOLERANCE_DEGREES } from "../utils/cameraMath";
 
 const DEFAULT_DURATION_MS = 600;
 const DEFAULT_FIT_MAX_ZOOM = 17;
 const TILT_DURATION_MS = 450;
-const PITCH_TOLERANCE_DEGREES = 0.5;
 const VIEWPORT_THROTTLE_MS = 500;
 const WORLD_BOUNDS: Bounds = [-180, -85, 180, 85];
 
@@ -53,7 +52,7 @@ export function createCameraController(initialCamera: MapCamera): {
   const liveViewport = createStore(viewport.getState());
   let environment: CameraEnvironment | null = null;
   let getPendingOptions: ((size: MapSize) => CameraOptions) | null = null;
-  /** The last requested move, until a gesture overrides it. Supplies omitted values. */
+  /** The last requested move, until it ends or a gesture overrides it. Supplies omitted values. */
   let target: CameraMove | null = null;
   let padding = NO_PADDING;
   let throttleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -127,6 +126,8 @@ export function createCameraController(initialCamera: MapCamera): {
         throttleTimer ??= setTimeout(publishViewport, VIEWPORT_THROTTLE_MS);
       },
       handleCameraIdle(nextViewport) {
+        // An interrupted move can report its end after the next move was requested.
+        if (target && isSameCamera(target, nextViewport)) target = null;
         liveViewport.setState(nextViewport);
         publishViewport();
         updatePitch();

@@ -1,7 +1,7 @@
-import type { MapPadding } from "@/src/services/types/mapView.types";
+import type { MapCamera, MapPadding } from "@/src/services/types/mapView.types";
 import type { Bounds, LatLon } from "@/src/types/geo.types";
 import { getBoundsCenter, getLongitudeSpan } from "@/src/utils/geo/bounds";
-import { RADIANS_PER_DEGREE } from "@/src/utils/geo/spherical";
+import { getDistanceM, RADIANS_PER_DEGREE } from "@/src/utils/geo/spherical";
 
 import { MIN_ZOOM } from "../constants/camera";
 import type { MapSize } from "../types/map.types";
@@ -15,6 +15,10 @@ const MIN_FIT_SIZE = 48;
 const TILT_START_ZOOM = 15;
 const TILT_END_ZOOM = 17.5;
 const MAX_PITCH = 60;
+
+export const PITCH_TOLERANCE_DEGREES = 0.5;
+const ZOOM_TOLERANCE = 0.05;
+const CENTER_TOLERANCE_M = 5;
 
 /** Returns the Web Mercator y of `lat`, in world heights north of the equator. */
 function projectLatitude(lat: number): number {
@@ -49,4 +53,13 @@ export function getCameraForBounds(
 export function getPitchForZoom(zoom: number): number {
   const progress = (zoom - TILT_START_ZOOM) / (TILT_END_ZOOM - TILT_START_ZOOM);
   return MAX_PITCH * Math.sin((Math.max(0, Math.min(1, progress)) * Math.PI) / 2);
+}
+
+/** Compares center, zoom and pitch, allowing for the rounding of the native map. */
+export function isSameCamera(first: MapCamera, second: MapCamera): boolean {
+  return (
+    getDistanceM(first.center, second.center) <= CENTER_TOLERANCE_M &&
+    Math.abs(first.zoom - second.zoom) <= ZOOM_TOLERANCE &&
+    Math.abs(first.pitch - second.pitch) <= PITCH_TOLERANCE_DEGREES
+  );
 }
