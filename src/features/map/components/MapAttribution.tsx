@@ -1,5 +1,6 @@
 import { type StyleProp, StyleSheet, Text, View, type ViewStyle } from "react-native";
 
+import { RADII, SPACING, TYPOGRAPHY } from "@/src/constant/theme";
 import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
 
 import { MAP_STRINGS } from "../constants/strings";
@@ -14,7 +15,10 @@ export function MapAttribution({ style }: Props) {
 
   return (
     <View style={[styles.pill, { backgroundColor: theme.surfaceColor }, style]}>
-      <Text maxFontSizeMultiplier={1.3} style={[styles.text, { color: theme.textColor }]}>
+      <Text
+        maxFontSizeMultiplier={1.3}
+        style={[TYPOGRAPHY.attribution, { color: theme.textColor }]}
+      >
         {MAP_STRINGS.attribution}
       </Text>
     </View>
@@ -24,10 +28,9 @@ export function MapAttribution({ style }: Props) {
 const styles = StyleSheet.create({
   pill: {
     alignSelf: "flex-start",
-    borderRadius: 10,
-    paddingHorizontal: 8,
+    borderRadius: RADII.pill,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: 2,
     pointerEvents: "none",
   },
-  text: { fontFamily: "PlusJakartaSans_600SemiBold", fontSize: 10, lineHeight: 14 },
 });

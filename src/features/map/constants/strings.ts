@@ -1,8 +1,7 @@
 export const MAP_STRINGS = {
   attribution: "© OpenMapTiles © OpenStreetMap",
-  mapLabel: "Map",
   searchPrompt: "Where to?",
-  searchLabel: "Search for a place",
+  searchHint: "Searches for a place",
   recenter: "Recentre",
   resetNorth: "Point the map north",
   findingLocation: "Finding your location…",
@@ -10,6 +9,8 @@ export const MAP_STRINGS = {
   locationOffMessage: "Navigation and fog need it. Search still works.",
   openSettings: "Settings",
   openSettingsLabel: "Open location settings",
+  settingsUnavailable:
+    "Couldn’t open Settings. Allow location for Wanderglyph in your phone’s settings.",
   allowLocation: "Allow",
   allowLocationLabel: "Allow location",
 };

@@ -9,7 +9,12 @@ import { createStore, type ReadableStore } from "@/src/utils/store";
 
 import { NO_PADDING } from "../constants/camera";
 import type { CameraOptions, FitBoundsOptions, MapSize } from "../types/map.types";
-import { getCameraForBounds, getPitchForZoom, isSameCamera, PITCH_TOLERANCE_DEGREES } from "../utils/cameraMath";
+import {
+  getCameraForBounds,
+  getPitchForZoom,
+  isSameCamera,
+  PITCH_TOLERANCE_DEGREES,
+} from "../utils/cameraMath";
 
 const DEFAULT_DURATION_MS = 600;
 const DEFAULT_FIT_MAX_ZOOM = 17;

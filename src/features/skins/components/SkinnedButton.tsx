@@ -1,15 +1,17 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ComponentProps, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+
+import { Icon } from "@/src/components/common/Icon";
+import { RADII, SIZES } from "@/src/constant/theme";
+import type { IconName } from "@/src/types/icon.types";
 
 import { getSurfaceStyle, useControlTheme } from "../hooks/useControlTheme";
 
-const BUTTON_SIZE = 48;
 const ICON_SIZE = 24;
 
 interface Props {
-  /** An Ionicons name, or a function that draws another icon. */
-  icon: ComponentProps<typeof Ionicons>["name"] | ((color: string, size: number) => ReactNode);
+  /** An icon name, or a function that draws another icon. */
+  icon: IconName | ((color: string, size: number) => ReactNode);
   accessibilityLabel: string;
   onPress: () => void;
   /** Fills the button with the active color. Leave it undefined unless the button has two states. */
@@ -42,7 +44,7 @@ export function SkinnedButton({ icon, isActive, isDisabled, style, ...pressableP
       {typeof icon === "function" ? (
         icon(iconColor, ICON_SIZE)
       ) : (
-        <Ionicons name={icon} size={ICON_SIZE} color={iconColor} />
+        <Icon name={icon} size={ICON_SIZE} color={iconColor} />
       )}
     </Pressable>
   );
@@ -50,12 +52,12 @@ export function SkinnedButton({ icon, isActive, isDisabled, style, ...pressableP
 
 const styles = StyleSheet.create({
   button: {
-    width: BUTTON_SIZE,
-    height: BUTTON_SIZE,
-    borderRadius: BUTTON_SIZE / 2,
+    width: SIZES.mapButton,
+    height: SIZES.mapButton,
+    borderRadius: RADII.pill,
     alignItems: "center",
     justifyContent: "center",
   },
   pressed: { opacity: 0.85, transform: [{ scale: 0.94 }] },
-  disabled: { opacity: 0.5 },
+  disabled: { opacity: 0.65, boxShadow: "none" },
 });

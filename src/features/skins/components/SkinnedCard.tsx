@@ -1,5 +1,7 @@
 import { StyleSheet, View, type ViewProps } from "react-native";
 
+import { RADII } from "@/src/constant/theme";
+
 import { getSurfaceStyle, useControlTheme } from "../hooks/useControlTheme";
 
 /** A card that floats over the map. `style` supplies the padding and may override the fill. */
@@ -10,5 +12,5 @@ export function SkinnedCard({ style, ...viewProps }: ViewProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: 20 },
+  card: { borderRadius: RADII.card },
 });

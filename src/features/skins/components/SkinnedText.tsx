@@ -1,5 +1,7 @@
 import { Text, type TextProps } from "react-native";
 
+import { MAX_FONT_SCALE } from "@/src/constant/theme";
+
 import { useControlTheme } from "../hooks/useControlTheme";
 
 const LINE_HEIGHT_RATIO = 1.35;
@@ -7,7 +9,7 @@ const LINE_HEIGHT_RATIO = 1.35;
 interface Props extends TextProps {
   /** Defaults to "body", the face for small text and digits. */
   font?: "display" | "body";
-  /** In points, before the face's `sizeScale`. The line height is the same in every skin. */
+  /** In points, before the face's `sizeScale`. */
   size?: number;
   /** Defaults to the theme's `textColor`. */
   color?: string;
@@ -19,6 +21,7 @@ export function SkinnedText({ font = "body", size = 15, color, style, ...textPro
 
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         {

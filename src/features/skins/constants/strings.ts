@@ -1,7 +1,6 @@
 export const SKIN_STRINGS = {
   openPicker: "Change skin",
   pickerTitle: "Choose a skin",
-  closePicker: "Close",
   getSkinLabel: (skinName: string) => `${skinName} skin`,
   saveFailed: "Couldn’t save your skin. It will change back when you restart.",
 };

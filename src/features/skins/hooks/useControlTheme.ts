@@ -1,11 +1,13 @@
 import { useMemo } from "react";
 import type { ViewStyle } from "react-native";
 
+import { FONT_FAMILIES } from "@/src/constant/theme";
+
 import { useActiveLook } from "./useActiveLook";
 import { useLookFonts } from "./useLookFonts";
 import type { BundledLook, ControlFont, ControlTheme } from "../types/skin.types";
 
-const FALLBACK_FONT: ControlFont = { family: "PlusJakartaSans_700Bold", sizeScale: 1 };
+const FALLBACK_FONT: ControlFont = { family: FONT_FAMILIES.bold, sizeScale: 1 };
 
 /** Returns `look`'s control theme. Both fonts are the app's own until the look's have loaded. */
 export function useLookControlTheme(look: BundledLook): ControlTheme {

@@ -6,7 +6,10 @@ import type {
 
 export interface OverlayDefinition {
   sourceId: string;
-  sourceOptions: Pick<GeoJSONSourceSpecification, "buffer" | "lineMetrics" | "maxzoom" | "tolerance">;
+  sourceOptions: Pick<
+    GeoJSONSourceSpecification,
+    "buffer" | "lineMetrics" | "maxzoom" | "tolerance"
+  >;
   /** The base style's hidden layer that this overlay's layers are inserted below. */
   anchorId: string;
   layers: LayerSpecification[];

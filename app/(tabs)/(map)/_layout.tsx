@@ -1,0 +1,14 @@
+import { Slot } from "expo-router";
+
+import { MainMapLayout } from "@/src/features/map/screens/MainMapLayout";
+
+/** A deep link into this group gets the Map screen beneath it to go back to. */
+export const unstable_settings = { anchor: "index" };
+
+export default function MapLayout() {
+  return (
+    <MainMapLayout>
+      <Slot />
+    </MainMapLayout>
+  );
+}
