@@ -6,8 +6,8 @@ export interface Quantity {
   unit: string;
 }
 
-const METERS_PER_MILE = 1609.344;
-const METERS_PER_FOOT = 0.3048;
+export const METERS_PER_MILE = 1609.344;
+export const METERS_PER_FOOT = 0.3048;
 const MINUTES_PER_HOUR = 60;
 const BYTE_UNITS = ["kB", "MB", "GB", "TB"];
 
