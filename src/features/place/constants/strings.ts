@@ -1,11 +1,7 @@
 export const PLACE_STRINGS = {
-  droppedPin: "Dropped pin",
   directions: "Directions",
   save: "Save",
   unsave: "Unsave",
-  close: "Close",
-  savedToast: "Saved. Find it again in Search.",
-  unsavedToast: "Removed from saved places",
   saveFailedToast: "Couldn’t update your saved places. Try again.",
   linkFailedToast: "No app on this phone can open that",
   findingAddress: "Finding the nearest address…",
@@ -19,7 +15,6 @@ export const PLACE_STRINGS = {
   searchPlaces: "Search places",
   formatDistanceAway: (distance: string) => `${distance} away`,
   formatNearAddress: (address: string) => `Near ${address}`,
-  formatPinName: (address: string) => `Pin near ${address}`,
   formatImageLabel: (placeName: string) => `Picture of ${placeName}`,
   formatImageCredit: (author: string, license: string) =>
     `Picture: ${[author, license].filter(Boolean).join(" · ")}`,

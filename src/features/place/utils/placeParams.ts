@@ -20,8 +20,8 @@ function createDegreesSchema(limitDegrees: number) {
     .pipe(z.number().min(-limitDegrees).max(limitDegrees));
 }
 
-export const latitudeParamSchema = createDegreesSchema(90);
-export const longitudeParamSchema = createDegreesSchema(180);
+const latitudeParamSchema = createDegreesSchema(90);
+const longitudeParamSchema = createDegreesSchema(180);
 
 const textSchema = z.string().trim().max(MAX_TEXT_LENGTH).optional();
 
@@ -55,4 +55,19 @@ export function parsePlaceParams(params: unknown): PlaceTarget | null {
   return id && name && category
     ? { kind: "place", place: { ...data, id, name, category, address } }
     : { kind: "position", position: { lat, lon }, name: name || undefined };
+}
+
+const originParamsSchema = z.object({
+  originLat: latitudeParamSchema,
+  originLon: longitudeParamSchema,
+});
+
+/** Returns the params of the origin that Route Preview uses when the user's position is unknown. */
+export function toOriginParams({ lat, lon }: LatLon): Record<string, string> {
+  return { originLat: String(lat), originLon: String(lon) };
+}
+
+export function parseOriginParams(params: unknown): LatLon | null {
+  const { data } = originParamsSchema.safeParse(params);
+  return data ? { lat: data.originLat, lon: data.originLon } : null;
 }

@@ -1,14 +1,12 @@
-import type { Feature, FeatureCollection, LineString, Point } from "geojson";
-
+import {
+  createFeatureCollection,
+  createLineFeature,
+  createPointFeature,
+} from "@/src/features/map/utils/overlayData";
 import type { Route } from "@/src/services/types/router.types";
 import type { LatLon } from "@/src/types/geo.types";
-import { unwrapLine } from "@/src/utils/geo/bounds";
-import {
-  getDistanceM,
-  interpolatePosition,
-  toCoordinate,
-  toLatLon,
-} from "@/src/utils/geo/spherical";
+import { formatDuration } from "@/src/utils/format";
+import { getDistanceM, interpolatePosition, toLatLon } from "@/src/utils/geo/spherical";
 
 const SAMPLE_COUNT = 60;
 
@@ -31,7 +29,7 @@ function sampleRoute({ geometry }: Route): LatLon[] {
 }
 
 /** Returns, for each route, its position farthest from its own ends and from the other routes. */
-export function getLabelPositions(routes: readonly Route[]): LatLon[] {
+function getLabelPositions(routes: readonly Route[]): LatLon[] {
   const samplesByRoute = routes.map(sampleRoute);
 
   return samplesByRoute.map((samples) => {
@@ -47,36 +45,22 @@ export function getLabelPositions(routes: readonly Route[]): LatLon[] {
   });
 }
 
-function createCollection<Shape extends LineString | Point>(
-  features: Feature<Shape>[],
-): FeatureCollection<Shape> {
-  return { type: "FeatureCollection", features };
-}
-
 /** Returns the data of the `route`, `alternatives` and `routeLabels` overlays. */
-export function createRouteOverlays(
-  routes: readonly Route[],
-  selectedIndex: number,
-  formatLabel: (route: Route) => string,
-) {
-  const lines = routes.map<Feature<LineString>>((route, routeIndex) => ({
-    type: "Feature",
-    properties: { routeIndex },
-    geometry: { type: "LineString", coordinates: unwrapLine(route.geometry) },
-  }));
-  const labels = getLabelPositions(routes).map<Feature<Point>>((position, routeIndex) => ({
-    type: "Feature",
-    properties: {
+export function createRouteOverlays(routes: readonly Route[], selectedIndex: number) {
+  const lines = routes.map((route, routeIndex) =>
+    createLineFeature(route.geometry, { routeIndex }),
+  );
+  const labels = getLabelPositions(routes).map((position, routeIndex) =>
+    createPointFeature(position, {
       routeIndex,
-      label: formatLabel(routes[routeIndex]),
+      label: formatDuration(routes[routeIndex].durationS),
       isSelected: routeIndex === selectedIndex,
-    },
-    geometry: { type: "Point", coordinates: toCoordinate(position) },
-  }));
+    }),
+  );
 
   return {
-    route: createCollection(lines.filter((_, index) => index === selectedIndex)),
-    alternatives: createCollection(lines.filter((_, index) => index !== selectedIndex)),
-    routeLabels: createCollection(labels),
+    route: createFeatureCollection(lines.filter((_, index) => index === selectedIndex)),
+    alternatives: createFeatureCollection(lines.filter((_, index) => index !== selectedIndex)),
+    routeLabels: createFeatureCollection(labels),
   };
 }

@@ -1,4 +1,12 @@
 import type { Route } from "@/src/services/types/router.types";
+import { formatDuration } from "@/src/utils/format";
+
+import { ROUTE_PREVIEW_STRINGS } from "../constants/strings";
+
+export interface RouteComparison {
+  label: string;
+  isHighlighted: boolean;
+}
 
 /** Returns the distance that `route` travels on each named street, in meters. */
 function getStreetDistances(route: Route): Map<string, number> {
@@ -26,5 +34,30 @@ export function getViaStreets(routes: readonly Route[]): (string | undefined)[] 
     }));
     candidates.sort((a, b) => b.excessM - a.excessM || b.distanceM - a.distanceM);
     return candidates.at(0)?.streetName;
+  });
+}
+
+/**
+ * Compares each route with the first, in the whole minutes that the rows show. The router ranks
+ * by more than time, so the first route is not always the fastest. A single route has no entry.
+ */
+export function getRouteComparisons(routes: readonly Route[]): RouteComparison[] {
+  if (routes.length < 2) return [];
+  const minutes = routes.map((route) => Math.max(1, Math.round(route.durationS / 60)));
+  const { fastest, suggested, sameTime, formatTimeDifference } = ROUTE_PREVIEW_STRINGS;
+
+  return minutes.map((routeMinutes, index) => {
+    if (index === 0) {
+      return {
+        label: routeMinutes === Math.min(...minutes) ? fastest : suggested,
+        isHighlighted: true,
+      };
+    }
+    const extraMinutes = routeMinutes - minutes[0];
+    const difference = formatDuration(Math.abs(extraMinutes) * 60);
+    return {
+      label: extraMinutes === 0 ? sameTime : formatTimeDifference(difference, extraMinutes > 0),
+      isHighlighted: false,
+    };
   });
 }

@@ -51,10 +51,10 @@ export function createSearchSession(
     const text = fieldText.slice(0, MAX_QUERY_LENGTH);
     const queryText = text.trim();
     if ([...queryText].length < MIN_QUERY_LENGTH) {
-      updateState({ text, status: "idle", results: null });
+      updateState({ text, status: "idle", results: null, view: "list" });
       return null;
     }
-    updateState({ text, status: "searching" });
+    updateState({ text, status: "searching", view: "list" });
     return queryText;
   }
 

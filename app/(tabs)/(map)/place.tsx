@@ -1,0 +1,1 @@
+export { PlaceScreen as default } from "@/src/features/place/screens/PlaceScreen";

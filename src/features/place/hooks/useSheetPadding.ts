@@ -1,0 +1,32 @@
+import { useMemo, useState } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SIZES, SPACING } from "@/src/constant/theme";
+import type { MapPadding } from "@/src/services/types/mapView.types";
+
+/** Leaves room for a pin, which extends upward from its position. */
+const TOP_CLEARANCE = 48;
+/** Leaves room for the attribution. */
+const BOTTOM_CLEARANCE = 40;
+const SIDE_CLEARANCE = 48;
+
+/**
+ * Returns the camera padding that keeps content between the top controls and a sheet. It is null
+ * until the sheet has reported its height to `setSheetHeight`.
+ */
+export function useSheetPadding() {
+  const insets = useSafeAreaInsets();
+  const [sheetHeight, setSheetHeight] = useState<number | null>(null);
+
+  const padding = useMemo<MapPadding | null>(() => {
+    if (sheetHeight === null) return null;
+    return {
+      top: insets.top + SPACING.sm + SIZES.mapButton + TOP_CLEARANCE,
+      bottom: sheetHeight + BOTTOM_CLEARANCE,
+      left: SIDE_CLEARANCE,
+      right: SIDE_CLEARANCE,
+    };
+  }, [insets.top, sheetHeight]);
+
+  return { padding, setSheetHeight };
+}
