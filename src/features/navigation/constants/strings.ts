@@ -1,4 +1,67 @@
+import type { Side, TravelMode } from "@/src/services/types/router.types";
+
+const TRAVELLED_VERBS: Record<TravelMode, string> = {
+  drive: "Drove",
+  walk: "Walked",
+  cycle: "Cycled",
+};
+
 export const NAVIGATION_STRINGS = {
   startNeedsLocation: "Turn on location to start navigation.",
   startNeedsPreciseLocation: "Turn on precise location to start navigation.",
+
+  then: "Then",
+  roundaboutExit: (exitNumber: number) => `Exit ${exitNumber}`,
+  timeLeft: "left",
+  distanceLeft: "to go",
+  arrivalTime: "arrival",
+  end: "End",
+  endLabel: "End navigation",
+  mute: "Mute voice",
+  unmute: "Unmute voice",
+  showOverview: "Show whole route",
+  recenter: "Recentre",
+
+  waitingTitle: "Waiting for GPS",
+  waitingMessage: "A clear view of the sky helps",
+  weakSignalTitle: "Weak GPS signal",
+  weakSignalMessage: "Your position is an estimate",
+  reroutingTitle: "Rerouting…",
+  reroutingMessage: "Finding a new way from here",
+  noConnectionTitle: "No connection – follow the line",
+  retryCountdown: (seconds: number) => `Trying again in ${seconds} s`,
+  retrying: "Trying again…",
+  locationOffTitle: "Location is off",
+  preciseLocationOffTitle: "Precise location is off",
+  locationOffMessage: "Turn it on to carry on",
+  openSettings: "Settings",
+
+  confirmEndTitle: "End navigation?",
+  confirmEndMessage: (destinationName: string) => `You’re still on your way to ${destinationName}.`,
+  confirmEndCancel: "Keep going",
+
+  arrivedTitle: "You have arrived!",
+  arrivalSide: (side: Side) => `It’s on your ${side}`,
+  tripCaption: (mode: TravelMode, originName: string, date: string) =>
+    `${TRAVELLED_VERBS[mode]}${originName ? ` from ${originName}` : ""} · ${date}`,
+  distance: "Distance",
+  time: "Time",
+  done: "Done",
+} as const;
+
+export const VOICE_STRINGS = {
+  now: (instruction: string) => `${instruction}.`,
+  sequence: (instruction: string, clause: string) => `${instruction}, then ${clause}.`,
+  prepare: (distance: string, clause: string) => `In ${distance}, ${clause}.`,
+  continueFor: (distance: string) => `Continue for ${distance}.`,
+  arriveClause: "you will arrive at your destination",
+  arrived: (side?: Side) => `You have arrived.${side ? ` It’s on your ${side}.` : ""}`,
+  rerouting: "Rerouting.",
+  noConnection: "No connection. Follow the line.",
+
+  meters: (count: number) => `${count} metres`,
+  kilometers: (count: number) => (count === 1 ? "1 kilometre" : `${count} kilometres`),
+  feet: (count: number) => `${count} feet`,
+  quarterMiles: ["a quarter of a mile", "half a mile", "three quarters of a mile"],
+  miles: (count: number) => (count === 1 ? "1 mile" : `${count} miles`),
 } as const;
