@@ -11,7 +11,8 @@ export const NAVIGATION_STRINGS = {
   startNeedsPreciseLocation: "Turn on precise location to start navigation.",
 
   then: "Then",
-  roundaboutExit: (exitNumber: number) => `Exit ${exitNumber}`,
+  roundaboutExit: (exitNumber: number, name: string) => `Exit ${exitNumber} · ${name}`,
+  maneuverLabel: (distance: string, instruction: string) => `In ${distance}: ${instruction}`,
   timeLeft: "left",
   distanceLeft: "to go",
   arrivalTime: "arrival",

@@ -30,6 +30,7 @@ export function createNavigationController(
 ): NavigationController {
   const trip = createStore<Trip | null>(null);
   const session = createStore<NavSession | null>(null);
+  const lastPrompt = createStore<Prompt | null>(null);
   let stopTracking: Unsubscribe | undefined;
   let pendingReroute: AbortController | undefined;
   /** The clock of the fixes minus the device's clock. */
@@ -108,6 +109,7 @@ export function createNavigationController(
     }
     speakPrompts(prompts);
     session.setState(nextSession);
+    lastPrompt.setState(prompts.at(-1) ?? lastPrompt.getState());
   }
 
   function endNavigation(): void {
@@ -128,6 +130,7 @@ export function createNavigationController(
   return {
     trip,
     session,
+    lastPrompt,
     endNavigation,
     startNavigation(route, destination) {
       // A double tap on Start must not restart the prompt.

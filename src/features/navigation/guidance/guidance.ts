@@ -152,7 +152,12 @@ function applyAcceptedFix(previous: NavSession, fix: Fix, context: GuidanceConte
   const projections = findProjections(measuredRoute.line, fix, radiusM);
   if (projections.length > 0) return applyOnRouteFix(session, fix, projections, context);
   if (isApproaching) {
-    return withoutPrompts({ ...session, state: "navigating", offRouteFixCount: 0, retryAtTs: null });
+    return withoutPrompts({
+      ...session,
+      state: "navigating",
+      offRouteFixCount: 0,
+      retryAtTs: null,
+    });
   }
   return applyOffRouteFix(session, fix, measuredRoute);
 }

@@ -6,13 +6,7 @@ import type { MeasuredLine } from "@/src/utils/geo/measuredLine";
 
 /** "offRoute" means that a reroute has failed and waits for its retry. */
 export type NavState =
-  | "idle"
-  | "previewing"
-  | "navigating"
-  | "offRoute"
-  | "rerouting"
-  | "arrived"
-  | "ended";
+  "idle" | "previewing" | "navigating" | "offRoute" | "rerouting" | "arrived" | "ended";
 
 /** A route with the measurements that guidance reads on every fix. */
 export interface MeasuredRoute {

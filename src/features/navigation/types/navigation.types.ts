@@ -2,7 +2,7 @@ import type { Place } from "@/src/services/types/place.types";
 import type { Route } from "@/src/services/types/router.types";
 import type { ReadableStore } from "@/src/utils/store";
 
-import type { MeasuredRoute, NavSession } from "./guidance.types";
+import type { MeasuredRoute, NavSession, Prompt } from "./guidance.types";
 
 /** The part of a navigation that changes only on a reroute. */
 export interface Trip extends MeasuredRoute {
@@ -16,6 +16,8 @@ export interface NavigationController {
   trip: ReadableStore<Trip | null>;
   /** Null while idle. Changes on every fix and tick. */
   session: ReadableStore<NavSession | null>;
+  /** The latest prompt, whether or not it was spoken. */
+  lastPrompt: ReadableStore<Prompt | null>;
   /** Replaces any current navigation. */
   startNavigation: (route: Route, destination: Place) => void;
   /** Ends guidance, or dismisses the arrival. */

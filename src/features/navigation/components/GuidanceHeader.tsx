@@ -1,0 +1,50 @@
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { useLocationPermissions } from "@/src/hooks/useLocation";
+import { useSetting } from "@/src/hooks/useSetting";
+import { useStore } from "@/src/hooks/useStore";
+
+import { FollowingStepTab } from "./FollowingStepTab";
+import { ManeuverBanner } from "./ManeuverBanner";
+import { NoticeCard } from "./NoticeCard";
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { useNavigationController } from "../hooks/useNavigationController";
+import type { Trip } from "../types/navigation.types";
+import { getGuidanceNotice } from "../utils/guidanceNotice";
+import { getUpcomingSteps } from "../utils/tripProgress";
+
+interface Props extends Pick<ViewProps, "onLayout"> {
+  trip: Trip;
+}
+
+/** The banner, and below it a notice or the following step. It renders on every fix. */
+export function GuidanceHeader({ trip, onLayout }: Props) {
+  const { session: sessionStore, lastPrompt } = useNavigationController();
+  const session = useStore(sessionStore);
+  const prompt = useStore(lastPrompt);
+  const permissions = useLocationPermissions();
+  const isVoiceOn = useSetting("voice");
+  const notice = session && getGuidanceNotice(session, permissions);
+
+  useAnnouncement(notice?.title, notice?.title ?? null);
+  // With the voice on, the screen reader would talk over the same words.
+  useAnnouncement(prompt, prompt && !isVoiceOn ? prompt.text : null);
+
+  if (!session) return null;
+  const { step, distanceToStepM, followingStep } = getUpcomingSteps(session, trip);
+  const destinationName = trip.destination.name;
+
+  return (
+    <View onLayout={onLayout} style={styles.header}>
+      <ManeuverBanner step={step} distanceM={distanceToStepM} destinationName={destinationName} />
+      {notice && <NoticeCard notice={notice} />}
+      {!notice && followingStep && (
+        <FollowingStepTab step={followingStep} destinationName={destinationName} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { pointerEvents: "box-none" },
+});

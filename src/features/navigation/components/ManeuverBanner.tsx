@@ -1,0 +1,63 @@
+import { StyleSheet } from "react-native";
+
+import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
+import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
+import { useSetting } from "@/src/hooks/useSetting";
+import type { Step } from "@/src/services/types/router.types";
+import { formatQuantity, getDistanceQuantity } from "@/src/utils/format";
+
+import { BannerCard } from "./BannerCard";
+import { ManeuverArrow } from "./ManeuverArrow";
+import { NAVIGATION_STRINGS } from "../constants/strings";
+import { useIsCompact } from "../hooks/useIsCompact";
+import { getStepLabel } from "../utils/tripProgress";
+
+const REGULAR_SIZES = { tile: 80, arrow: 56, distance: 44, label: 21 };
+const COMPACT_SIZES = { tile: 64, arrow: 46, distance: 34, label: 17 };
+
+interface Props {
+  step: Step;
+  distanceM: number;
+  destinationName: string;
+}
+
+export function ManeuverBanner({ step, distanceM, destinationName }: Props) {
+  const { bannerTextColor, activeTextColor } = useControlTheme();
+  const sizes = useIsCompact() ? COMPACT_SIZES : REGULAR_SIZES;
+  const distance = getDistanceQuantity(distanceM, useSetting("units"));
+
+  return (
+    <BannerCard
+      testID="maneuver-banner"
+      accessibilityLabel={NAVIGATION_STRINGS.maneuverLabel(
+        formatQuantity(distance),
+        step.instruction,
+      )}
+      tileSize={sizes.tile}
+      icon={<ManeuverArrow step={step} size={sizes.arrow} color={activeTextColor} />}
+    >
+      <SkinnedText
+        size={sizes.distance}
+        color={bannerTextColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+        style={styles.distance}
+      >
+        {distance.value}
+        <SkinnedText size={sizes.label} color={bannerTextColor} style={styles.unit}>
+          {` ${distance.unit}`}
+        </SkinnedText>
+      </SkinnedText>
+      <SkinnedText size={sizes.label} color={bannerTextColor} numberOfLines={2}>
+        {getStepLabel(step, destinationName)}
+      </SkinnedText>
+    </BannerCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  distance: { marginBottom: -8, fontVariant: ["tabular-nums"] },
+  // Android applies a nested line height to the whole line, which would clip the digits.
+  unit: { lineHeight: undefined },
+});

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/src/components/common/Icon";
+import { Touchable } from "@/src/components/common/Touchable";
+import { RADII, SIZES, SPACING } from "@/src/constant/theme";
+import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
+import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
+import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
+import { useLocationPipeline } from "@/src/hooks/useLocation";
+
+import { NAVIGATION_STRINGS } from "../constants/strings";
+import type { GuidanceNotice } from "../utils/guidanceNotice";
+
+interface Props {
+  notice: GuidanceNotice;
+}
+
+export function NoticeCard({ notice: { icon, title, message, isWarning, opensSettings } }: Props) {
+  const theme = useControlTheme();
+  const { requestLocationAccess } = useLocationPipeline();
+  const color = isWarning ? theme.warningTextColor : theme.textColor;
+  const warningStyle = { backgroundColor: theme.warningColor, borderColor: theme.warningColor };
+
+  return (
+    <SkinnedCard testID="guidance-notice" style={[styles.card, isWarning && warningStyle]}>
+      <Icon name={icon} size={26} color={color} />
+      <View accessible style={styles.text}>
+        <SkinnedText size={16} color={color}>
+          {title}
+        </SkinnedText>
+        <SkinnedText size={13} color={color}>
+          {message}
+        </SkinnedText>
+      </View>
+      {opensSettings && (
+        <Touchable
+          onPress={requestLocationAccess}
+          style={[styles.button, { backgroundColor: color }]}
+        >
+          <SkinnedText color={theme.warningColor} maxFontSizeMultiplier={1.3}>
+            {NAVIGATION_STRINGS.openSettings}
+          </SkinnedText>
+        </Touchable>
+      )}
+    </SkinnedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    marginTop: 10,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.button,
+  },
+  text: { flex: 1 },
+  button: {
+    justifyContent: "center",
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: 14,
+    borderRadius: RADII.pill,
+  },
+});

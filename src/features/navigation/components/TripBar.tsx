@@ -1,0 +1,102 @@
+import { StyleSheet } from "react-native";
+
+import { Touchable } from "@/src/components/common/Touchable";
+import { RADII, SPACING } from "@/src/constant/theme";
+import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
+import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
+import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
+import { useSetting } from "@/src/hooks/useSetting";
+import { useStoreSelector } from "@/src/hooks/useStore";
+import { useServices } from "@/src/services/ServicesContext";
+import { formatDistance, formatDuration } from "@/src/utils/format";
+import { formatClockTime } from "@/src/utils/formatClockTime";
+
+import { TripFigure } from "./TripFigure";
+import { NAVIGATION_STRINGS } from "../constants/strings";
+import { getRemainingDurationS } from "../guidance/measuredRoute";
+import { useIsCompact } from "../hooks/useIsCompact";
+import { useNavigationController } from "../hooks/useNavigationController";
+import type { Trip } from "../types/navigation.types";
+
+export const TRIP_BAR_HEIGHT = 78;
+const MS_PER_MINUTE = 60_000;
+
+interface Props {
+  trip: Trip;
+}
+
+/** It selects rounded values, so that a fix renders it only when a figure changes. */
+export function TripBar({ trip }: Props) {
+  const { clock } = useServices();
+  const { session, endNavigation } = useNavigationController();
+  const theme = useControlTheme();
+  const units = useSetting("units");
+  const isCompact = useIsCompact();
+  const distanceLeft = useStoreSelector(session, (current) =>
+    formatDistance(trip.line.lengthM - (current?.progressM ?? 0), units),
+  );
+  const minutesLeft = useStoreSelector(session, (current) =>
+    Math.max(1, Math.round(getRemainingDurationS(trip, current?.progressM ?? 0) / 60)),
+  );
+  // The session changes at least once a second, which keeps this minute current.
+  const currentMinute = useStoreSelector(session, () =>
+    Math.floor(clock.getTime() / MS_PER_MINUTE),
+  );
+
+  return (
+    <SkinnedCard testID="trip-bar" style={styles.bar}>
+      <TripFigure
+        isHighlighted
+        value={formatDuration(minutesLeft * 60)}
+        caption={NAVIGATION_STRINGS.timeLeft}
+      />
+      <TripFigure value={distanceLeft} caption={NAVIGATION_STRINGS.distanceLeft} />
+      <TripFigure
+        value={formatClockTime((currentMinute + minutesLeft) * MS_PER_MINUTE)}
+        caption={NAVIGATION_STRINGS.arrivalTime}
+      />
+      <Touchable
+        aria-label={NAVIGATION_STRINGS.endLabel}
+        onPress={endNavigation}
+        style={[
+          styles.endButton,
+          !isCompact && styles.regularEndButton,
+          {
+            backgroundColor: theme.endButtonColor,
+            borderColor: theme.borderColor,
+            borderWidth: theme.borderWidth,
+          },
+        ]}
+      >
+        <SkinnedText
+          font="display"
+          size={18}
+          color={theme.endButtonTextColor}
+          maxFontSizeMultiplier={1.3}
+        >
+          {NAVIGATION_STRINGS.end}
+        </SkinnedText>
+      </Touchable>
+    </SkinnedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    minHeight: TRIP_BAR_HEIGHT,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: TRIP_BAR_HEIGHT / 2,
+  },
+  endButton: {
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: 52,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.pill,
+  },
+  regularEndButton: { minWidth: 80 },
+});

@@ -1,0 +1,38 @@
+import { useEffect } from "react";
+import { BackHandler, Platform } from "react-native";
+
+import { requestConfirmation } from "@/src/components/common/confirmation";
+
+import { useNavigationController } from "./useNavigationController";
+import { NAVIGATION_STRINGS } from "../constants/strings";
+import { isGuiding } from "../guidance/session";
+import type { NavigationController } from "../types/navigation.types";
+
+async function confirmEnd({ trip, session, endNavigation }: NavigationController): Promise<void> {
+  const destinationName = trip.getState()?.destination.name ?? "";
+  const isConfirmed =
+    !isGuiding(session.getState()) ||
+    (await requestConfirmation({
+      title: NAVIGATION_STRINGS.confirmEndTitle,
+      message: NAVIGATION_STRINGS.confirmEndMessage(destinationName),
+      confirmLabel: NAVIGATION_STRINGS.end,
+      cancelLabel: NAVIGATION_STRINGS.confirmEndCancel,
+      icon: "navigate",
+      isDestructive: true,
+    }));
+  if (isConfirmed) endNavigation();
+}
+
+/** Makes Android's back button end the navigation, after a confirmation while guiding. */
+export function useBackConfirmation(): void {
+  const navigation = useNavigationController();
+
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      void confirmEnd(navigation);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [navigation]);
+}

@@ -1,0 +1,64 @@
+import { router } from "expo-router";
+import { useEffect, useMemo, useState } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { useMapEvent } from "@/src/features/map/hooks/useMapEvent";
+import { useSkinPicker } from "@/src/features/skins/hooks/useSkinPicker";
+import { useStore, useStoreSelector } from "@/src/hooks/useStore";
+
+import { type ArrivalSlots, ArrivalView } from "../components/ArrivalView";
+import { GuidanceView } from "../components/GuidanceView";
+import { useBackConfirmation } from "../hooks/useBackConfirmation";
+import { useNavigationController } from "../hooks/useNavigationController";
+import { useScreenPadding } from "../hooks/useScreenPadding";
+import { useTripOnMap } from "../hooks/useTripOnMap";
+import type { Trip } from "../types/navigation.types";
+
+/** The puck sits this far above the bottom padding, which leaves most of the map ahead of it. */
+const PUCK_BOTTOM_OFFSET = 215;
+const BANNER_CLEARANCE = 110;
+const PICKER_HEIGHT_RATIO = 0.5;
+
+function TripView({ trip, ...arrivalSlots }: ArrivalSlots & { trip: Trip }) {
+  const arrivedSession = useStoreSelector(useNavigationController().session, (session) =>
+    session?.state === "arrived" ? session : null,
+  );
+  const { height: windowHeight } = useWindowDimensions();
+  const { paddingTop, paddingBottom } = useScreenPadding();
+  const { isOpen: isPickerOpen } = useSkinPicker();
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [arrivalSheetHeight, setArrivalSheetHeight] = useState(0);
+  const sheetHeight = isPickerOpen ? windowHeight * PICKER_HEIGHT_RATIO : arrivalSheetHeight;
+
+  const cameraPadding = useMemo(() => {
+    if (!isFollowing) return null;
+    if (sheetHeight > 0) return { top: paddingTop + BANNER_CLEARANCE, bottom: sheetHeight };
+    return { top: Math.max(0, windowHeight - 2 * (paddingBottom + PUCK_BOTTOM_OFFSET)) };
+  }, [isFollowing, sheetHeight, paddingTop, paddingBottom, windowHeight]);
+
+  useTripOnMap(trip, cameraPadding);
+  useMapEvent("gesture", () => setIsFollowing(false));
+  useBackConfirmation();
+
+  return arrivedSession ? (
+    <ArrivalView
+      trip={trip}
+      session={arrivedSession}
+      onSheetHeightChange={setArrivalSheetHeight}
+      {...arrivalSlots}
+    />
+  ) : (
+    <GuidanceView trip={trip} isFollowing={isFollowing} onFollowingChange={setIsFollowing} />
+  );
+}
+
+/** Returns to the Map screen as soon as there is no trip. */
+export function NavigationScreen(arrivalSlots: ArrivalSlots) {
+  const trip = useStore(useNavigationController().trip);
+
+  useEffect(() => {
+    if (!trip) router.dismissTo("/");
+  }, [trip]);
+
+  return trip && <TripView trip={trip} {...arrivalSlots} />;
+}

@@ -1,0 +1,51 @@
+import type { LocationPermissions } from "@/src/services/types/location.types";
+import type { IconName } from "@/src/types/icon.types";
+
+import { NAVIGATION_STRINGS as STRINGS } from "../constants/strings";
+import type { NavSession } from "../types/guidance.types";
+
+export interface GuidanceNotice {
+  icon: IconName;
+  title: string;
+  message: string;
+  isWarning: boolean;
+  opensSettings?: boolean;
+}
+
+function createPermissionNotice(title: string): GuidanceNotice {
+  const message = STRINGS.locationOffMessage;
+  return { icon: "mdi:crosshairs-off", title, message, isWarning: true, opensSettings: true };
+}
+
+/** Returns the most urgent condition that impairs guidance, or null when there is none. */
+export function getGuidanceNotice(
+  { state, signal, retryAtTs, ts }: NavSession,
+  permissions: LocationPermissions | null,
+): GuidanceNotice | null {
+  if (permissions && permissions.foreground !== "granted") {
+    return createPermissionNotice(STRINGS.locationOffTitle);
+  }
+  if (permissions && !permissions.isPrecise) {
+    return createPermissionNotice(STRINGS.preciseLocationOffTitle);
+  }
+  if (retryAtTs !== null) {
+    const message =
+      state === "rerouting"
+        ? STRINGS.retrying
+        : STRINGS.retryCountdown(Math.ceil((retryAtTs - ts) / 1000));
+    return { icon: "cloud-offline", title: STRINGS.noConnectionTitle, message, isWarning: true };
+  }
+  if (state === "rerouting") {
+    const { reroutingTitle: title, reroutingMessage: message } = STRINGS;
+    return { icon: "mdi:routes", title, message, isWarning: false };
+  }
+  if (signal === "waiting") {
+    const { waitingTitle: title, waitingMessage: message } = STRINGS;
+    return { icon: "mdi:satellite-variant", title, message, isWarning: false };
+  }
+  if (signal === "weak") {
+    const { weakSignalTitle: title, weakSignalMessage: message } = STRINGS;
+    return { icon: "mdi:crosshairs-question", title, message, isWarning: true };
+  }
+  return null;
+}
