@@ -1,0 +1,121 @@
+import { DROPPED_PIN_CATEGORY_ID } from "@/src/features/place/constants/categories";
+import type { MapDataBuild, MapDataSource } from "@/src/services/types/mapData.types";
+import type {
+  Place,
+  PlaceQuery,
+  PlaceResults,
+  PlaceSearch,
+  PlaceSearchOptions,
+} from "@/src/services/types/place.types";
+import type { LatLon } from "@/src/types/geo.types";
+
+import { createTileCache } from "./createTileCache";
+import { findAddressAt, findNamedPlaceAt } from "./findByPosition";
+import { encodePlaceTile, PlaceTile } from "./format/placeTile";
+import { isUnreachableError, PyramidReader } from "./PyramidReader";
+import { searchText, type RankedPlaces } from "./searchText";
+import { parseCoordinates } from "./text/parseCoordinates";
+
+const MAX_TEXT_LENGTH = 100;
+const COORDINATE_DECIMAL_COUNT = 5;
+
+interface PlaceSearchDependencies {
+  mapData: MapDataSource;
+}
+
+function createPin({ lat, lon }: LatLon): Place {
+  const [latText, lonText] = [lat, lon].map((value) => value.toFixed(COORDINATE_DECIMAL_COUNT));
+  return {
+    id: `pin/${latText},${lonText}`,
+    name: `${latText}, ${lonText}`,
+    category: DROPPED_PIN_CATEGORY_ID,
+    lat,
+    lon,
+    address: "",
+  };
+}
+
+function createSavedPlacesTile(savedPlaces: readonly Place[]): PlaceTile {
+  const indexedPlaces = savedPlaces.map((place) => {
+    return { place, names: [place.name], street: place.address, importance: 1 };
+  });
+  return new PlaceTile(encodePlaceTile(indexedPlaces));
+}
+
+/** Searches the place tiles of `mapData` on the device. */
+export function createPlaceSearch({ mapData }: PlaceSearchDependencies): PlaceSearch {
+  const tileCache = createTileCache();
+  const savedPlacesTiles = new WeakMap<readonly Place[], PlaceTile>();
+
+  function getSavedPlacesTile(savedPlaces: readonly Place[]): PlaceTile {
+    const tile = savedPlacesTiles.get(savedPlaces) ?? createSavedPlacesTile(savedPlaces);
+    savedPlacesTiles.set(savedPlaces, tile);
+    return tile;
+  }
+
+  /** Resolves with `[null]` when there is no build, which leaves the local tiles to search. */
+  async function getBuilds(): Promise<(MapDataBuild | null)[]> {
+    try {
+      return await mapData.getBuilds();
+    } catch (error) {
+      if (isUnreachableError(error)) return [null];
+      throw error;
+    }
+  }
+
+  /** Runs `find` on each build until one has a result, or has every tile that `find` needs. */
+  async function findInBuilds<Result>(
+    find: (reader: PyramidReader) => Promise<Result | null>,
+  ): Promise<Result | null> {
+    for (const build of await getBuilds()) {
+      const reader = new PyramidReader({ build, tileCache, localTiles: [] });
+      const result = await find(reader);
+      if (result !== null || !reader.isLimited) return result;
+    }
+    return null;
+  }
+
+  async function searchPlaces(
+    query: PlaceQuery,
+    { signal, onPartialResults }: PlaceSearchOptions = {},
+  ): Promise<PlaceResults> {
+    const { text, savedPlaces = [] } = query;
+    if (text.length > MAX_TEXT_LENGTH) {
+      throw new RangeError(`text has ${text.length} characters; the limit is ${MAX_TEXT_LENGTH}`);
+    }
+    const position = parseCoordinates(text);
+    if (position) return { places: [createPin(position)], order: "relevance", isLimited: false };
+
+    const localTiles = savedPlaces.length > 0 ? [getSavedPlacesTile(savedPlaces)] : [];
+    const savedPlacesById = new Map(savedPlaces.map((place) => [place.id, place]));
+
+    // Offline, an older build may hold more of this area than the preferred one does.
+    let best: PlaceResults = { places: [], order: "relevance", isLimited: true };
+    let bestTileCount = -1;
+    for (const build of await getBuilds()) {
+      const reader = new PyramidReader({ build, tileCache, localTiles, signal });
+      const toResults = ({ places, order }: RankedPlaces): PlaceResults => ({
+        places: places.map((place) => savedPlacesById.get(place.id) ?? place),
+        order,
+        isLimited: reader.isLimited,
+      });
+      const reportPartial = (partial: RankedPlaces) => {
+        if (partial.places.length > 0 && !signal?.aborted) onPartialResults?.(toResults(partial));
+      };
+
+      const results = toResults(await searchText(reader, query, onPartialResults && reportPartial));
+      if (!results.isLimited) return results;
+      if (reader.visitedTiles.size > bestTileCount) {
+        [best, bestTileCount] = [results, reader.visitedTiles.size];
+      }
+    }
+    return best;
+  }
+
+  return {
+    searchPlaces,
+    findNearestAddress: (position) => findInBuilds((reader) => findAddressAt(reader, position)),
+    findPlaceAt: (position, name) =>
+      findInBuilds((reader) => findNamedPlaceAt(reader, position, name.slice(0, MAX_TEXT_LENGTH))),
+  };
+}

@@ -1,0 +1,101 @@
+import { getCategoryTerm } from "../format/indexTerms";
+import { TermDictionary } from "../format/TermDictionary";
+import { getEquivalentWords } from "../text/abbreviations";
+import { CATEGORY_IDS_BY_PHRASE } from "../text/categoryPhrases";
+import { findTermMatches, type TermLookup } from "./findTermMatches";
+
+const MAX_PHRASE_WORD_COUNT = 3;
+const MIN_CATEGORY_PREFIX_LENGTH = 3;
+const MIN_CATEGORY_TYPO_LENGTH = 5;
+const EQUIVALENT_WORD_QUALITY = 0.97;
+const JOINED_WORDS_QUALITY = 0.97;
+
+/** Words that may surround a category without changing it: "nearest cash machine to me". */
+const FILLER_WORDS = new Set(
+  "a the in at near nearby nearest closest around to me here".split(" "),
+);
+
+const CATEGORY_PHRASES = [...CATEGORY_IDS_BY_PHRASE.keys()].sort();
+const CATEGORY_PHRASE_DICTIONARY = TermDictionary.fromSortedTerms(CATEGORY_PHRASES);
+
+/** Consecutive words of a query, at indexes [start, end). */
+export interface WordSpan {
+  start: number;
+  end: number;
+}
+
+/** One word of a query, with every lookup that can satisfy it. */
+export interface QueryWord {
+  text: string;
+  lookups: TermLookup[];
+}
+
+/** Returns every span of up to three words. */
+export function getWordSpans(wordCount: number): WordSpan[] {
+  const spans: WordSpan[] = [];
+  for (let start = 0; start < wordCount; start++) {
+    const maxEnd = Math.min(wordCount, start + MAX_PHRASE_WORD_COUNT);
+    for (let end = start + 1; end <= maxEnd; end++) spans.push({ start, end });
+  }
+  return spans;
+}
+
+/** Returns the categories that `words` name as a whole, or null when they name none. */
+export function parseCategoryIds(words: readonly string[]): string[] | null {
+  const phrase = words.filter((word) => !FILLER_WORDS.has(word)).join("");
+  return CATEGORY_IDS_BY_PHRASE.get(phrase) ?? null;
+}
+
+function createExactLookup(text: string, quality: number, wordCount: number): TermLookup {
+  return { text, quality, wordCount, prefixQuality: 0, allowsTypo: false };
+}
+
+function createTextLookup(text: string, wordCount: number, isLast: boolean): TermLookup {
+  const isNumber = /^\d/.test(text);
+  // The last word is usually still being typed; an earlier one is seldom shortened.
+  const prefixQuality = isLast ? 0.95 : isNumber ? 0 : 0.8;
+  const quality = wordCount === 1 ? 1 : JOINED_WORDS_QUALITY;
+  return { text, quality, wordCount, prefixQuality, allowsTypo: !isNumber && wordCount === 1 };
+}
+
+function createCategoryLookups(textLookup: TermLookup): TermLookup[] {
+  const { length } = textLookup.text;
+  const phraseMatches = findTermMatches(CATEGORY_PHRASE_DICTIONARY, {
+    ...textLookup,
+    prefixQuality: length >= MIN_CATEGORY_PREFIX_LENGTH ? textLookup.prefixQuality : 0,
+    allowsTypo: length >= MIN_CATEGORY_TYPO_LENGTH,
+  });
+
+  const qualitiesByCategory = new Map<string, number>();
+  for (const { termIndex, quality } of phraseMatches) {
+    for (const id of CATEGORY_IDS_BY_PHRASE.get(CATEGORY_PHRASES[termIndex]) ?? []) {
+      qualitiesByCategory.set(id, Math.max(quality, qualitiesByCategory.get(id) ?? 0));
+    }
+  }
+  return [...qualitiesByCategory].map(([id, quality]) =>
+    createExactLookup(getCategoryTerm(id), quality, textLookup.wordCount),
+  );
+}
+
+/**
+ * Lists the lookups of each word: the word itself, its abbreviations, the word joined with its
+ * neighbors ("goethe str" finds "Goethestraße") and the categories that any of these name.
+ */
+export function parseQueryWords(words: readonly string[]): QueryWord[] {
+  const queryWords = words.map((text) => ({
+    text,
+    lookups: getEquivalentWords(text).map((word) =>
+      createExactLookup(word, EQUIVALENT_WORD_QUALITY, 1),
+    ),
+  }));
+
+  for (const { start, end } of getWordSpans(words.length)) {
+    const text = words.slice(start, end).join("");
+    // Joining "1" and "2" would find house number 12.
+    if (end - start > 1 && /^\d+$/.test(text)) continue;
+    const textLookup = createTextLookup(text, end - start, end === words.length);
+    const spanLookups = [textLookup, ...createCategoryLookups(textLookup)];
+    for (const { lookups } of queryWords.slice(start, end)) lookups.push(...spanLookups);
+  }
+  return queryWords;
+}

@@ -1,0 +1,136 @@
+import type { PlaceQuery, PlaceResults } from "@/src/services/types/place.types";
+import type { LatLon } from "@/src/types/geo.types";
+import { getDistanceM } from "@/src/utils/geo/spherical";
+
+import type { Candidate } from "./CandidateList";
+import { findByName, type NameCandidate } from "./findByName";
+import { createCategorySelector, findNearest, type EntrySelector } from "./findNearest";
+import { findTowns, type TownReading } from "./findTowns";
+import type { PyramidReader } from "./PyramidReader";
+import { matchEntries } from "./query/matchEntries";
+import { parseCategoryIds, parseQueryWords } from "./query/parseQuery";
+import { MAX_RESULT_COUNT, readDistinctPlaces } from "./readDistinctPlaces";
+import { splitWords } from "./text/splitWords";
+
+/** Leaves room for the duplicates that are removed later. */
+const NEAREST_CANDIDATE_COUNT = 2 * MAX_RESULT_COUNT;
+/** Farther than this from the viewport's center, the user is looking at another area. */
+const MAX_USER_OFFSET_M = 2_000;
+/** A village may have no pharmacy of its own, so a category search reaches beyond a town. */
+const TOWN_CATEGORY_RADIUS_M = 20_000;
+/** Ranks "Point" in the town of Sliema below a place whose name starts with "Sliema Point". */
+const TOWN_SCORE_FACTOR = 0.72;
+const MAX_NAMESAKE_COUNT = 3;
+const EXACT_TEXT_SCORE = 0.99;
+
+export type RankedPlaces = Omit<PlaceResults, "isLimited">;
+type ResultsListener = (results: RankedPlaces) => void;
+
+function rankByRelevance(candidates: readonly Candidate[]): RankedPlaces {
+  return { places: readDistinctPlaces(candidates), order: "relevance" };
+}
+
+/** Selects the members of the categories, and the places that `words` name exactly. */
+function createCategoryOrNameSelector(categoryIds: string[], words: string[]): EntrySelector {
+  const selectMembers = createCategorySelector(categoryIds);
+  const queryWords = parseQueryWords(words).map(({ text, lookups }) => ({
+    text,
+    lookups: lookups
+      .filter((lookup) => lookup.text === text)
+      .map((lookup) => ({ ...lookup, prefixQuality: 0, allowsTypo: false })),
+  }));
+  return (tile, onEntry) => {
+    selectMembers(tile, onEntry);
+    matchEntries(tile, queryWords, (entryIndex, { isWholeName }) => {
+      if (isWholeName) onEntry(entryIndex);
+    });
+  };
+}
+
+async function searchCategory(
+  reader: PyramidReader,
+  { center, userPosition }: PlaceQuery,
+  selectEntries: EntrySelector,
+  onPartialResults?: ResultsListener,
+): Promise<RankedPlaces> {
+  const isUserAway = !!userPosition && getDistanceM(userPosition, center) > MAX_USER_OFFSET_M;
+  // The rows show distances from the user, which do not ascend around another center.
+  const order = isUserAway ? "relevance" : "distance";
+  const rankByDistance = (candidates: readonly Candidate[]): RankedPlaces => ({
+    places: readDistinctPlaces(candidates),
+    order,
+  });
+
+  return rankByDistance(
+    await findNearest(reader, {
+      selectEntries,
+      center: isUserAway ? center : (userPosition ?? center),
+      count: NEAREST_CANDIDATE_COUNT,
+      onPartialResults: onPartialResults && ((found) => onPartialResults(rankByDistance(found))),
+    }),
+  );
+}
+
+/** Returns the places that have the town and the category in their name: "Victoria Hotel". */
+function getNamesakes(candidates: readonly NameCandidate[], town: TownReading): NameCandidate[] {
+  return candidates
+    .filter(({ tile, entryIndex, match }) => {
+      const isInTown = getDistanceM(town.center, tile.getPosition(entryIndex)) <= town.radiusM;
+      return match.isInName && (match.isWholeName || match.startsName || isInTown);
+    })
+    .slice(0, MAX_NAMESAKE_COUNT);
+}
+
+async function searchName(
+  reader: PyramidReader,
+  words: string[],
+  center: LatLon,
+  onPartialResults?: ResultsListener,
+): Promise<RankedPlaces> {
+  const candidates = await findByName(reader, {
+    words,
+    center,
+    onPartialResults: onPartialResults && ((found) => onPartialResults(rankByRelevance(found))),
+  });
+  const hasExactName = candidates.some(({ match }) => match.score >= EXACT_TEXT_SCORE);
+
+  const townCandidates: Candidate[] = [];
+  for (const town of await findTowns(reader, words, center)) {
+    const categoryIds = parseCategoryIds(town.remainingWords);
+    if (categoryIds) {
+      const members = await findNearest(reader, {
+        selectEntries: createCategorySelector(categoryIds),
+        center: town.center,
+        count: NEAREST_CANDIDATE_COUNT,
+        radiusM: TOWN_CATEGORY_RADIUS_M,
+      });
+      if (members.length > 0) {
+        return rankByRelevance([...getNamesakes(candidates, town), ...members]);
+      }
+    } else if (!hasExactName) {
+      const { remainingWords, radiusM, quality } = town;
+      const found = await findByName(reader, { words: remainingWords, center: town.center, radiusM });
+      const factor = TOWN_SCORE_FACTOR * quality;
+      townCandidates.push(...found.map((item) => ({ ...item, score: item.score * factor })));
+    }
+  }
+  return rankByRelevance([...candidates, ...townCandidates].sort((a, b) => b.score - a.score));
+}
+
+/** Searches by category when the text names one, and by name otherwise. */
+export async function searchText(
+  reader: PyramidReader,
+  query: PlaceQuery,
+  onPartialResults?: ResultsListener,
+): Promise<RankedPlaces> {
+  const words = splitWords(query.text);
+  if (words.length === 0) return rankByRelevance([]);
+
+  const categoryIds = parseCategoryIds(words);
+  if (categoryIds) {
+    const selectEntries = createCategoryOrNameSelector(categoryIds, words);
+    const results = await searchCategory(reader, query, selectEntries, onPartialResults);
+    if (results.places.length > 0) return results;
+  }
+  return searchName(reader, words, query.center, onPartialResults);
+}
