@@ -55,7 +55,9 @@ export async function findByName(
   let matchCountWithAllWords = 0;
 
   const getResults = () =>
-    candidates.getSorted().filter(({ match }) => match.score >= bestTextScore * MIN_RELATIVE_TEXT_SCORE);
+    candidates
+      .getSorted()
+      .filter(({ match }) => match.score >= bestTextScore * MIN_RELATIVE_TEXT_SCORE);
 
   await reader.traverse({
     center,

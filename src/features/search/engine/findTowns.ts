@@ -2,7 +2,7 @@ import type { LatLon } from "@/src/types/geo.types";
 import { getDistanceM } from "@/src/utils/geo/spherical";
 
 import { getProximity } from "./findByName";
-import { getTownTerm, TermRole, TOWN_RADII_M } from "./format/indexTerms";
+import { getTownTerm, TERM_ROLES, TOWN_RADII_M } from "./format/indexTerms";
 import type { PlaceTile } from "./format/placeTile";
 import type { PyramidReader } from "./PyramidReader";
 import { findTermMatches } from "./query/findTermMatches";
@@ -46,7 +46,7 @@ function findBestTown(
     for (const { termIndex, quality } of findTermMatches(tile.dictionary, lookup)) {
       tile.visitPostings(termIndex, (entryIndex, role) => {
         // A typo at the marker would match an ordinary word.
-        if (role !== TermRole.descriptor) return;
+        if (role !== TERM_ROLES.descriptor) return;
         const proximity = getProximity(getDistanceM(center, tile.getPosition(entryIndex)));
         const score = (quality === 1 ? 2 : 0) + tile.getImportance(entryIndex) + proximity;
         if (!best || score > best.score) best = { tile, entryIndex, quality, score };

@@ -109,7 +109,11 @@ async function searchName(
       }
     } else if (!hasExactName) {
       const { remainingWords, radiusM, quality } = town;
-      const found = await findByName(reader, { words: remainingWords, center: town.center, radiusM });
+      const found = await findByName(reader, {
+        words: remainingWords,
+        center: town.center,
+        radiusM,
+      });
       const factor = TOWN_SCORE_FACTOR * quality;
       townCandidates.push(...found.map((item) => ({ ...item, score: item.score * factor })));
     }

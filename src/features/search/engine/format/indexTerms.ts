@@ -2,7 +2,7 @@ import type { IndexedPlace } from "./indexedPlace.types";
 import { splitWords } from "../text/splitWords";
 
 /** What a term is to an entry. Stored in 3 bits. When a term has two roles, the lower is kept. */
-export const TermRole = {
+export const TERM_ROLES = {
   firstNameWord: 0,
   nameWord: 1,
   houseNumber: 2,
@@ -10,7 +10,7 @@ export const TermRole = {
   street: 4,
   locality: 5,
 } as const;
-export type TermRole = (typeof TermRole)[keyof typeof TermRole];
+export type TermRole = (typeof TERM_ROLES)[keyof typeof TERM_ROLES];
 
 /** The categories whose name in a query moves the search, and how far each extends. */
 export const TOWN_RADII_M: Readonly<Record<string, number | undefined>> = {
@@ -72,9 +72,9 @@ function createNameEntries({ names, place }: IndexedPlace): IndexEntry[] {
     if (words.length === 0 || entriesByName.has(key)) continue;
 
     const entry: IndexEntry = { nameLength: words.join("").length, rolesByTerm: new Map() };
-    addTerms(entry, [words[0]], TermRole.firstNameWord);
-    addTerms(entry, [...words, ...getSpellingVariants(name)], TermRole.nameWord);
-    if (TOWN_RADII_M[place.category]) addTerms(entry, [getTownTerm(words)], TermRole.descriptor);
+    addTerms(entry, [words[0]], TERM_ROLES.firstNameWord);
+    addTerms(entry, [...words, ...getSpellingVariants(name)], TERM_ROLES.nameWord);
+    if (TOWN_RADII_M[place.category]) addTerms(entry, [getTownTerm(words)], TERM_ROLES.descriptor);
     entriesByName.set(key, entry);
   }
   return [...entriesByName.values()];
@@ -83,13 +83,19 @@ function createNameEntries({ names, place }: IndexedPlace): IndexEntry[] {
 function createUnnamedEntry({ houseNumber }: IndexedPlace): IndexEntry {
   const terms = houseNumber ? getHouseNumberTerms(houseNumber) : [""];
   const entry: IndexEntry = { nameLength: terms[0].length, rolesByTerm: new Map() };
-  addTerms(entry, terms, TermRole.houseNumber);
+  addTerms(entry, terms, TERM_ROLES.houseNumber);
   return entry;
 }
 
 /** Returns one entry per distinct name of the place, or a single entry when it has none. */
 export function createIndexEntries(indexedPlace: IndexedPlace): IndexEntry[] {
-  const { place, extraCategoryIds = [], descriptors = [], street = "", locality = "" } = indexedPlace;
+  const {
+    place,
+    extraCategoryIds = [],
+    descriptors = [],
+    street = "",
+    locality = "",
+  } = indexedPlace;
   const descriptorTerms = [
     ...[place.category, ...extraCategoryIds].map(getCategoryTerm),
     ...descriptors.flatMap(splitWords),
@@ -100,9 +106,9 @@ export function createIndexEntries(indexedPlace: IndexedPlace): IndexEntry[] {
   const entries = createNameEntries(indexedPlace);
   if (entries.length === 0) entries.push(createUnnamedEntry(indexedPlace));
   for (const entry of entries) {
-    addTerms(entry, descriptorTerms, TermRole.descriptor);
-    addTerms(entry, streetTerms, TermRole.street);
-    addTerms(entry, localityTerms, TermRole.locality);
+    addTerms(entry, descriptorTerms, TERM_ROLES.descriptor);
+    addTerms(entry, streetTerms, TERM_ROLES.street);
+    addTerms(entry, localityTerms, TERM_ROLES.locality);
   }
   return entries;
 }

@@ -67,7 +67,9 @@ function createSections(indexedPlaces: readonly IndexedPlace[]): PlaceTileSectio
   entries.forEach(({ rolesByTerm }, entryIndex) => {
     rolesByTerm.forEach((role, term) => {
       const termPostings = postingsByTerm.get(term) ?? { lastEntryIndex: 0, values: [] };
-      termPostings.values.push(((entryIndex - termPostings.lastEntryIndex) << ROLE_BIT_COUNT) | role);
+      termPostings.values.push(
+        ((entryIndex - termPostings.lastEntryIndex) << ROLE_BIT_COUNT) | role,
+      );
       termPostings.lastEntryIndex = entryIndex;
       postingsByTerm.set(term, termPostings);
     });

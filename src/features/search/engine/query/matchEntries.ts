@@ -1,14 +1,14 @@
-import { TermRole } from "../format/indexTerms";
-import type { PlaceTile } from "../format/placeTile";
 import { findTermMatches, type TermLookup, type TermMatch } from "./findTermMatches";
 import type { QueryWord } from "./parseQuery";
+import { TERM_ROLES } from "../format/indexTerms";
+import type { PlaceTile } from "../format/placeTile";
 
 /** How much a query word counts in each role, indexed by `TermRole`. */
 const ROLE_WEIGHTS = [1, 1, 1, 0.8, 0.75, 0.75];
 
-const NAME_ROLES = (1 << TermRole.firstNameWord) | (1 << TermRole.nameWord);
-const SELF_SUFFICIENT_ROLES = NAME_ROLES | (1 << TermRole.descriptor);
-const ADDRESS_ROLES = (1 << TermRole.houseNumber) | (1 << TermRole.street);
+const NAME_ROLES = (1 << TERM_ROLES.firstNameWord) | (1 << TERM_ROLES.nameWord);
+const SELF_SUFFICIENT_ROLES = NAME_ROLES | (1 << TERM_ROLES.descriptor);
+const ADDRESS_ROLES = (1 << TERM_ROLES.houseNumber) | (1 << TERM_ROLES.street);
 
 /** A match may ignore one word in a query, if that word has at most this share of the weight. */
 const MAX_UNMATCHED_SHARE = 0.4;
@@ -89,7 +89,7 @@ class EntryTotals {
         if (roleQuality <= bestQualities[entryIndex]) return;
         if (bestQualities[entryIndex] === 0) matchedIndexes.push(entryIndex);
         bestQualities[entryIndex] = roleQuality;
-        bestCharCounts[entryIndex] = role <= TermRole.houseNumber ? charCount : 0;
+        bestCharCounts[entryIndex] = role <= TERM_ROLES.houseNumber ? charCount : 0;
         bestRoles[entryIndex] = role;
       });
     }
@@ -101,7 +101,7 @@ class EntryTotals {
       this.weightedQualities[entryIndex] += weight * bestQualities[entryIndex];
       this.nameCharCounts[entryIndex] += bestCharCounts[entryIndex];
       this.roles[entryIndex] |= 1 << role;
-      if (isFirstWord && role === TermRole.firstNameWord) this.nameStartFlags[entryIndex] = 1;
+      if (isFirstWord && role === TERM_ROLES.firstNameWord) this.nameStartFlags[entryIndex] = 1;
       bestQualities[entryIndex] = 0;
     }
   }
@@ -121,7 +121,9 @@ export function matchEntries(
   if (wordMatches.filter((matches) => matches.length > 0).length < minWordCount) return;
 
   const totals = new EntryTotals(tile);
-  words.forEach((word, index) => totals.addWord(wordMatches[index], getWordWeight(word), index === 0));
+  words.forEach((word, index) =>
+    totals.addWord(wordMatches[index], getWordWeight(word), index === 0),
+  );
   const queryWeight = words.reduce((sum, word) => sum + getWordWeight(word), 0);
   const minWeight = queryWeight * (1 - MAX_UNMATCHED_SHARE);
 

@@ -1,8 +1,8 @@
+import { findTermMatches, type TermLookup } from "./findTermMatches";
 import { getCategoryTerm } from "../format/indexTerms";
 import { TermDictionary } from "../format/TermDictionary";
 import { getEquivalentWords } from "../text/abbreviations";
 import { CATEGORY_IDS_BY_PHRASE } from "../text/categoryPhrases";
-import { findTermMatches, type TermLookup } from "./findTermMatches";
 
 const MAX_PHRASE_WORD_COUNT = 3;
 const MIN_CATEGORY_PREFIX_LENGTH = 3;

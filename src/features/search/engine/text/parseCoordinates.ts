@@ -25,7 +25,9 @@ function parseAngle([prefix, degrees, minutes = "0", seconds = "0", suffix]: str
   );
   const direction = prefix || suffix;
   const magnitude =
-    minuteCount < 60 && secondCount < 60 ? degreeCount + minuteCount / 60 + secondCount / 3600 : NaN;
+    minuteCount < 60 && secondCount < 60
+      ? degreeCount + minuteCount / 60 + secondCount / 3600
+      : NaN;
   return {
     degrees: /[-SW]/.test(direction) ? -magnitude : magnitude,
     axis: /[NS]/.test(direction) ? "lat" : /[EW]/.test(direction) ? "lon" : null,

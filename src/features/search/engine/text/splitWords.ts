@@ -1,6 +1,5 @@
 /** Accents, Hebrew and Arabic vowel marks, kana voicing marks and invisible joiners. */
 const OPTIONAL_MARKS =
-  // eslint-disable-next-line no-misleading-character-class -- each mark is matched on its own
   /[\u00ad\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u065f\u0670\u200c\u200d\u3099\u309a\ufe00-\ufe0f]/g;
 
 /** Letters that Unicode decomposition leaves unchanged. */

@@ -1,0 +1,137 @@
+import type { IndexedPlace } from "@/src/features/search/engine/format/indexedPlace.types";
+import { TOWN_RADII_M } from "@/src/features/search/engine/format/indexTerms";
+import type { Coordinate, LatLon } from "@/src/types/geo.types";
+import { getBoundsCenter, getLineBounds } from "@/src/utils/geo/bounds";
+import { toLatLon } from "@/src/utils/geo/spherical";
+
+import { appendToGroup } from "./appendToGroup";
+import { createStreetParts } from "./createStreetParts";
+import { formatStreetAddress } from "./formatStreetAddress";
+import { ADDRESS_IMPORTANCE, STREET_IMPORTANCE } from "./getImportance";
+import { LocalityIndex } from "./LocalityIndex";
+import type { PlaceElement, PlaceElements } from "./readPlaceElements";
+import { StreetIndex } from "./StreetIndex";
+import type { NodeCoordinateIndex } from "../osm/NodeCoordinateIndex";
+
+/** Places that are larger than a town, or are one, have no address. */
+const CATEGORIES_WITHOUT_LOCALITY = new Set(["city", "town", "village", "region", "island"]);
+const CATEGORIES_WITHOUT_STREET = new Set([
+  ...CATEGORIES_WITHOUT_LOCALITY,
+  "neighborhood",
+  "square",
+  "water",
+]);
+
+function joinParts(parts: (string | undefined)[], separator: string): string {
+  return [...new Set(parts.filter(Boolean))].join(separator);
+}
+
+/** Skips the nodes that the extract lacks. */
+function getLine(nodeIds: number[], coordinates: NodeCoordinateIndex): Coordinate[] {
+  return nodeIds.map((id) => coordinates.getCoordinate(id)).filter((point) => point !== null);
+}
+
+function getPosition(element: PlaceElement, coordinates: NodeCoordinateIndex): LatLon | null {
+  const line = element.coordinate
+    ? [element.coordinate]
+    : getLine(element.nodeIds ?? [], coordinates);
+  if (line.length === 0) return null;
+  const position =
+    element.isLine || line.length === 1
+      ? toLatLon(line[line.length >> 1])
+      : getBoundsCenter(getLineBounds(line));
+  return Math.abs(position.lat) <= 90 && Math.abs(position.lon) <= 180 ? position : null;
+}
+
+function createLocalityIndex({
+  places,
+  municipalities,
+  coordinates,
+}: PlaceElements): LocalityIndex {
+  const localities = new LocalityIndex();
+  for (const { name, ways } of municipalities) {
+    const lines = ways.map((nodeIds) => getLine(nodeIds, coordinates));
+    const isComplete = lines.every((line, index) => line.length === ways[index].length);
+    if (isComplete) localities.addMunicipality(name, lines);
+  }
+  for (const element of places) {
+    const fields = element.description?.fields;
+    const position = fields && TOWN_RADII_M[fields.category] && getPosition(element, coordinates);
+    if (position) localities.addSettlement(fields.name, fields.category, position);
+  }
+  return localities;
+}
+
+function* createStreets(
+  { streetWays, coordinates }: PlaceElements,
+  localities: LocalityIndex,
+): Generator<IndexedPlace> {
+  const wayIndexesByName = new Map<string, number[]>();
+  for (let index = 0; index < streetWays.length; index++) {
+    appendToGroup(wayIndexesByName, streetWays.get(index).names[0], index);
+  }
+
+  for (const [name, wayIndexes] of wayIndexesByName) {
+    const streetLines = wayIndexes.map((index) => {
+      const { id, names, nodeIds } = streetWays.get(index);
+      return { wayId: id, names, line: getLine(nodeIds, coordinates) };
+    });
+    for (const { id, names, position, shape } of createStreetParts(streetLines)) {
+      const locality = localities.findLocality(position);
+      const place = { id, name, category: "street", ...position, address: locality ?? "" };
+      yield { place, names, locality, importance: STREET_IMPORTANCE, shape };
+    }
+  }
+}
+
+/** Yields the element as a place, and its address as another, where it has them. */
+function* createElementPlaces(
+  { id, description, address }: PlaceElement,
+  position: LatLon,
+  localities: LocalityIndex,
+  streets: StreetIndex,
+): Generator<IndexedPlace> {
+  const { houseNumber, city, postcode } = address;
+  const foundLocality = localities.findLocality(position);
+  const town = city ?? foundLocality;
+  const locality = joinParts([city, foundLocality, postcode], " ");
+  const streetAddress =
+    houseNumber && address.street && formatStreetAddress(houseNumber, address.street, position);
+
+  if (description) {
+    const { fields, ...indexFields } = description;
+    const hasStreet = !CATEGORIES_WITHOUT_STREET.has(fields.category);
+    const street = address.street ?? (hasStreet ? streets.findStreet(position) : undefined);
+    const addressText = CATEGORIES_WITHOUT_LOCALITY.has(fields.category)
+      ? ""
+      : joinParts([streetAddress || street, town], ", ");
+    const place = { id, ...fields, ...position, address: addressText };
+    yield { place, ...indexFields, street, locality: addressText && locality };
+  }
+
+  if (streetAddress) {
+    const place = {
+      id: description ? `${id}/address` : id,
+      name: streetAddress,
+      category: "address",
+      ...position,
+      address: town ?? "",
+    };
+    const { street } = address;
+    yield { place, names: [], houseNumber, street, locality, importance: ADDRESS_IMPORTANCE };
+  }
+}
+
+/** Locates the elements, completes their addresses, and joins ways into streets. */
+export function* createIndexedPlaces(elements: PlaceElements): Generator<IndexedPlace> {
+  const localities = createLocalityIndex(elements);
+  const streets = new StreetIndex();
+  for (const street of createStreets(elements, localities)) {
+    streets.addStreet(street.place.name, street.shape ?? []);
+    yield street;
+  }
+  for (const element of elements.places) {
+    const position = getPosition(element, elements.coordinates);
+    if (position) yield* createElementPlaces(element, position, localities, streets);
+  }
+}

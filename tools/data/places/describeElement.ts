@@ -1,0 +1,135 @@
+import {
+  CATEGORIES,
+  type CategoryGroup,
+  type CategoryId,
+} from "@/src/features/place/constants/categories";
+import type { Place } from "@/src/services/types/place.types";
+
+import { classifyTags, splitTagValues } from "./classifyTags";
+import { getImportance, UNNAMED_IMPORTANCE } from "./getImportance";
+import type { OsmTags } from "../osm/osm.types";
+
+const MAX_NAME_COUNT = 16;
+const NAME_KEYS = [
+  "name",
+  "name:en",
+  "brand",
+  "int_name",
+  "short_name",
+  "alt_name",
+  "official_name",
+  "loc_name",
+  "old_name",
+  "iata",
+];
+const TRANSLATED_NAME_KEY = /^(name|alt_name|brand):[a-z]{2,3}([-_][A-Za-z]+)?$/;
+/** The values of these keys describe a place: "pizza", "florist", "fountain". */
+const DESCRIPTOR_KEYS = ["cuisine", "shop", "craft", "sport", "amenity", "historic", "building"];
+const MEANINGLESS_VALUES = new Set(["yes", "no"]);
+
+const GROUPS_LISTED_UNNAMED = new Set<CategoryGroup>(["food", "money", "health", "lodging"]);
+const CATEGORIES_LISTED_UNNAMED = new Set<CategoryId>([
+  "supermarket",
+  "convenience",
+  "market",
+  "fuel",
+  "charging",
+  "parking",
+  "bicycleRental",
+  "taxi",
+  "busStop",
+  "ferryTerminal",
+  "viewpoint",
+  "placeOfWorship",
+  "playground",
+  "beach",
+  "toilets",
+  "drinkingWater",
+  "postOffice",
+  "postBox",
+  "police",
+  "library",
+  "information",
+  "laundry",
+]);
+
+/** What the tags of an element say about it as a place. */
+export interface PlaceDescription {
+  fields: Omit<Place, "id" | "lat" | "lon" | "address">;
+  names: string[];
+  extraCategoryIds: string[];
+  descriptors: string[];
+  importance: number;
+}
+
+export interface AddressTags {
+  houseNumber?: string;
+  street?: string;
+  city?: string;
+  postcode?: string;
+}
+
+/** Returns the distinct names in `tags`, the one to display first. */
+export function getNames(tags: OsmTags): string[] {
+  const translatedKeys = Object.keys(tags).filter((key) => TRANSLATED_NAME_KEY.test(key));
+  const names = [...NAME_KEYS, ...translatedKeys].flatMap((key) => splitTagValues(tags[key]));
+  return [...new Set(names)].slice(0, MAX_NAME_COUNT);
+}
+
+export function getAddressTags(tags: OsmTags): AddressTags {
+  return {
+    houseNumber: tags["addr:housenumber"],
+    street: tags["addr:street"] ?? tags["addr:place"],
+    city: tags["addr:city"],
+    postcode: tags["addr:postcode"],
+  };
+}
+
+function isListedUnnamed(categoryId: CategoryId, tags: OsmTags): boolean {
+  const isPrivate = tags.access === "private" || tags.access === "no";
+  const isListed =
+    CATEGORIES_LISTED_UNNAMED.has(categoryId) ||
+    GROUPS_LISTED_UNNAMED.has(CATEGORIES[categoryId].group);
+  return isListed && !isPrivate;
+}
+
+/** True for named lines and signs that nobody travels to, such as tracks and ferry routes. */
+function isInfrastructure(tags: OsmTags): boolean {
+  const isRailwayLine = !!tags.railway && tags.railway !== "subway_entrance";
+  const isPowerLine = tags.power === "line" || tags.power === "cable";
+  return isRailwayLine || isPowerLine || !!(tags.route || tags.traffic_sign || tags.boundary);
+}
+
+function getDescriptors(tags: OsmTags, isUnnamed: boolean): string[] {
+  const keys = isUnnamed ? [...DESCRIPTOR_KEYS, "operator"] : DESCRIPTOR_KEYS;
+  return keys
+    .flatMap((key) => splitTagValues(tags[key]))
+    .filter((value) => !MEANINGLESS_VALUES.has(value));
+}
+
+/** Returns null when the element is no place that search lists. */
+export function describePlace(tags: OsmTags): PlaceDescription | null {
+  const [mainCategoryId, ...otherCategoryIds] = classifyTags(tags);
+  const names = getNames(tags);
+  const isUnnamed = names.length === 0;
+  const isListed = mainCategoryId
+    ? !isUnnamed || isListedUnnamed(mainCategoryId, tags)
+    : !isUnnamed && !isInfrastructure(tags);
+  if (!isListed) return null;
+
+  const categoryId = mainCategoryId ?? "place";
+  return {
+    fields: {
+      name: names[0] ?? CATEGORIES[categoryId].label,
+      category: categoryId,
+      kbId: splitTagValues(tags.wikidata).find((id) => /^Q[1-9]\d*$/.test(id)),
+      openingHours: tags.opening_hours,
+      phone: splitTagValues(tags.phone ?? tags["contact:phone"])[0],
+      website: tags.website ?? tags["contact:website"],
+    },
+    names,
+    extraCategoryIds: otherCategoryIds.filter((id) => CATEGORIES[id].group !== "location"),
+    descriptors: getDescriptors(tags, isUnnamed),
+    importance: isUnnamed ? UNNAMED_IMPORTANCE : getImportance(categoryId, tags),
+  };
+}
