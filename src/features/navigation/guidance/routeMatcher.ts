@@ -119,7 +119,7 @@ interface MatchInput {
   /** The non-empty projections of `fix` onto the route. */
   projections: readonly LineProjection[];
   mode: TravelMode;
-  /** The expected offset when `match` is null or too old. */
+  /** The expected offset when `match` is null. */
   progressM: number;
 }
 
@@ -128,8 +128,9 @@ export function matchFix(
   { fix, projections, mode, progressM }: MatchInput,
 ): RouteMatch {
   if (!match || fix.ts <= match.ts || fix.ts - match.ts > MAX_PREDICTION_MS) {
+    const lastOffsetM = match?.hypotheses[0].offsetM ?? progressM;
     const candidates = projections.map((projection) =>
-      createHypothesis(projection, fix, mode, getSkipCost(projection.offsetM - progressM)),
+      createHypothesis(projection, fix, mode, getSkipCost(projection.offsetM - lastOffsetM)),
     );
     return { ts: fix.ts, hypotheses: pruneHypotheses(candidates) };
   }
