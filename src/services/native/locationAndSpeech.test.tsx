@@ -1,0 +1,135 @@
+import { setImmediate as flushPromises } from "node:timers/promises";
+
+import * as Audio from "expo-audio";
+import * as Location from "expo-location";
+import * as ExpoSpeech from "expo-speech";
+import * as TaskManager from "expo-task-manager";
+import { AppState, Platform } from "react-native";
+
+import { createNativeLocationProvider } from "./locationProvider";
+import { createNativeSpeech } from "./speech";
+
+jest.mock("expo-audio", () => ({ setAudioModeAsync: jest.fn(), setIsAudioActiveAsync: jest.fn() }));
+jest.mock("expo-speech", () => ({ speak: jest.fn(), stop: jest.fn() }));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
+jest.mock("expo-location", () => ({
+  Accuracy: { High: 4, BestForNavigation: 6 },
+  ActivityType: { Other: 1 },
+  getForegroundPermissionsAsync: jest.fn(),
+  getBackgroundPermissionsAsync: async () => ({ status: "undetermined" }),
+  hasServicesEnabledAsync: jest.fn(),
+  startLocationUpdatesAsync: jest.fn(),
+  stopLocationUpdatesAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
+}));
+
+const GRANTED = { status: "granted", granted: true };
+const GUIDANCE = { accuracy: "navigation", continuesInBackground: true };
+const PUCK = { accuracy: "balanced", continuesInBackground: false };
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = "active";
+  Location.getForegroundPermissionsAsync.mockResolvedValue(GRANTED);
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+});
+
+describe("createNativeLocationProvider", () => {
+  it.each([{ ios: { accuracy: "reduced" } }, { android: { accuracy: "coarse" } }])(
+    "reports %j as not precise",
+    async (details) => {
+      Location.getForegroundPermissionsAsync.mockResolvedValue({ ...GRANTED, ...details });
+
+      expect((await createNativeLocationProvider().getPermissions()).isPrecise).toBe(false);
+    },
+  );
+
+  it("reports disabled location services as denied", async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+    expect((await createNativeLocationProvider().getPermissions()).foreground).toBe("denied");
+  });
+
+  it("starts background updates with a foreground service and without automatic pauses", async () => {
+    await createNativeLocationProvider().startUpdates(GUIDANCE);
+
+    expect(Location.startLocationUpdatesAsync.mock.calls[0][1]).toMatchObject({
+      accuracy: Location.Accuracy.BestForNavigation,
+      pausesUpdatesAutomatically: false,
+      foregroundService: { killServiceOnDestroy: false },
+    });
+  });
+
+  it("omits the foreground service option in the background", async () => {
+    AppState.currentState = "background";
+
+    await createNativeLocationProvider().startUpdates(GUIDANCE);
+
+    expect(Location.startLocationUpdatesAsync.mock.calls[0][1].foregroundService).toBeUndefined();
+  });
+
+  it("removes the foreground watcher when the task takes over", async () => {
+    const watcher = { remove: jest.fn() };
+    Location.watchPositionAsync.mockResolvedValue(watcher);
+    const provider = createNativeLocationProvider();
+    await provider.startUpdates(PUCK);
+
+    await provider.startUpdates(GUIDANCE);
+
+    expect(watcher.remove).toHaveBeenCalledTimes(1);
+  });
+
+  it("stops a task that an earlier process registered", async () => {
+    TaskManager.isTaskRegisteredAsync.mockResolvedValueOnce(true);
+
+    await createNativeLocationProvider().stopUpdates();
+
+    expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it("passes the task's locations to the listener, without the heading of a still fix", async () => {
+    const listener = jest.fn();
+    createNativeLocationProvider().setFixListener(listener);
+    const [, executeTask] = TaskManager.defineTask.mock.calls[0];
+    const coords = { latitude: 43.7, longitude: 7.4, accuracy: 5, speed: 0, heading: 0 };
+
+    await executeTask({ data: { locations: [{ coords, timestamp: 1000.4 }] }, error: null });
+
+    expect(listener).toHaveBeenCalledWith([
+      { lat: 43.7, lon: 7.4, accuracyM: 5, ts: 1000, speedMps: 0 },
+    ]);
+  });
+});
+
+describe("createNativeSpeech", () => {
+  it("activates the iOS audio session only for the length of an utterance", async () => {
+    createNativeSpeech().speak("Turn left.");
+    await flushPromises();
+
+    ExpoSpeech.speak.mock.calls[0][1].onDone();
+    await flushPromises();
+
+    const expectedCalls = Platform.OS === "ios" ? [[true], [false]] : [];
+    expect(Audio.setIsAudioActiveAsync.mock.calls).toEqual(expectedCalls);
+  });
+
+  it("skips an utterance that was stopped before it began", async () => {
+    const speech = createNativeSpeech();
+
+    speech.speak("In 100 metres, turn left.");
+    speech.stop();
+    speech.speak("Turn left.");
+    await flushPromises();
+
+    expect(ExpoSpeech.speak.mock.calls.map(([text]) => text)).toEqual(["Turn left."]);
+  });
+
+  it("speaks when the audio session is refused", async () => {
+    Audio.setAudioModeAsync.mockRejectedValueOnce(new Error("Session is busy"));
+
+    createNativeSpeech().speak("Turn left.");
+    await flushPromises();
+
+    expect(ExpoSpeech.speak).toHaveBeenCalledTimes(1);
+  });
+});
