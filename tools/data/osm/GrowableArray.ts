@@ -22,6 +22,10 @@ export class GrowableArray<Values extends NumberArray> {
     this.values[this.length++] = value;
   }
 
+  get(index: number): number {
+    return this.values[index];
+  }
+
   /** Returns a view of the values pushed so far, without copying them. */
   toArray(): Values {
     return this.values.subarray(0, this.length) as Values;

@@ -1,0 +1,87 @@
+import { RouteError } from "@/src/services/routeError";
+import type { MapDataBuild } from "@/src/services/types/mapData.types";
+import type { Route, RouteRequest } from "@/src/services/types/router.types";
+
+import { TileGraph } from "./graph/TileGraph";
+import { GraphFullError, TileLoader } from "./graph/TileLoader";
+import { createSteps } from "./guidance/createSteps";
+import { tracePath } from "./guidance/tracePath";
+import type { QueryTask } from "./QueryTask";
+import { createSearchWorkspace, type SearchWorkspace } from "./search/BidirectionalSearch";
+import { findPaths, type SearchContext } from "./search/findPaths";
+import type { Path } from "./search/search.types";
+import { getTilesAround, snapToRoad } from "./search/snapToRoad";
+
+export type RouteContent = Pick<Route, "geometry" | "distanceM" | "durationS" | "steps">;
+
+/** The second attempt searches local roads farther from both ends. */
+const RADIUS_FACTORS = [1, 4];
+
+async function findRequestPaths(
+  context: SearchContext,
+  { origin, destination, mode }: RouteRequest,
+  maxPathCount: number,
+): Promise<Path[]> {
+  const { loader, task } = context;
+  await loader.loadTiles([...getTilesAround(origin, 0), ...getTilesAround(destination, 0)]);
+  const start = mode === "walk" ? { lat: origin.lat, lon: origin.lon } : origin;
+  const origins = await snapToRoad(loader, start, mode, task);
+  const destinations = await snapToRoad(loader, destination, mode, task);
+
+  for (const radiusFactor of RADIUS_FACTORS) {
+    const query = { mode, origins, destinations, radiusFactor };
+    const paths = await findPaths(context, query, maxPathCount);
+    if (paths.length > 0) return paths;
+  }
+  throw loader.hasUnreachableTiles
+    ? new RouteError("noConnection", "routing tiles between the two ends are unreachable")
+    : new RouteError("noRoute", `no route for mode "${mode}" connects the two ends`);
+}
+
+/** Routes on one build at a time, and keeps that build's decoded tiles between queries. */
+export class BuildRouter {
+  private readonly graph: TileGraph;
+  private readonly workspace: SearchWorkspace;
+  private buildId: string | undefined;
+
+  constructor(edgeCapacity: number) {
+    this.graph = new TileGraph(edgeCapacity);
+    this.workspace = createSearchWorkspace(this.graph);
+  }
+
+  async findRoutes(
+    build: MapDataBuild,
+    request: RouteRequest,
+    maxRouteCount: number,
+    task: QueryTask,
+  ): Promise<RouteContent[]> {
+    const { graph, workspace } = this;
+    if (build.buildId !== this.buildId) graph.clear();
+    this.buildId = build.buildId;
+    const hasEarlierTiles = graph.edgeCount > 0;
+
+    let paths: Path[];
+    try {
+      const context = { loader: new TileLoader(graph, build, task), workspace, task };
+      paths = await findRequestPaths(context, request, maxRouteCount);
+    } catch (error) {
+      if (!(error instanceof GraphFullError)) throw error;
+      graph.clear();
+      if (hasEarlierTiles) return this.findRoutes(build, request, maxRouteCount, task);
+      throw new RouteError("tooFar", "the route needs more tiles than the cache holds");
+    }
+
+    const routes: RouteContent[] = [];
+    for (const path of paths) {
+      const { geometry, legs } = await tracePath(graph, path, request.mode, task);
+      const steps = await createSteps({ graph, request, geometry, legs }, task);
+      routes.push({
+        geometry,
+        distanceM: steps.reduce((sum, step) => sum + step.distanceM, 0),
+        durationS: steps.reduce((sum, step) => sum + step.durationS, 0),
+        steps,
+      });
+    }
+    return routes;
+  }
+}
