@@ -86,11 +86,13 @@ export function createMapDataWriter(directory: string): MapDataWriter {
       places: writeIndex("places"),
       details: writeIndex("details"),
     };
+    // A sparse area may have only a coarse place tile, so routing tiles give the tighter box.
+    const boundingIndex = indexes.routing.tileCount > 0 ? indexes.routing : indexes.places;
     const manifest: Manifest = {
       format: MAP_DATA_FORMAT,
       version: MAP_DATA_VERSION,
       buildId: contentHash.digest("hex").slice(0, 16),
-      bounds: getCoverageBounds([...indexes.routing.getTiles(), ...indexes.places.getTiles()]),
+      bounds: getCoverageBounds(boundingIndex.getTiles()),
       index,
     };
 

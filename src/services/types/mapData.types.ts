@@ -10,7 +10,7 @@ export interface DataTileId extends TileId {
 /** The files of one `data:build` run. A route or a search reads exactly one build. */
 export interface MapDataBuild {
   buildId: string;
-  /** Encloses every routing and place tile that has no finer tile inside it. */
+  /** Encloses the road network, rounded outward to whole tiles. */
   bounds: Bounds;
   /**
    * Resolves with the checksum-verified bytes, or with null when the build has no such tile.
