@@ -31,7 +31,6 @@ function getImminentDistanceM(mode: TravelMode, speedMps: number): number {
 }
 
 function getDueStage(distanceM: number, mode: TravelMode, speedMps: number): PromptStage | null {
-  if (distanceM <= 0) return null;
   if (distanceM <= getNowDistanceM(mode, speedMps)) return "now";
   if (distanceM <= getImminentDistanceM(mode, speedMps)) return null;
   const prepareDistanceM = getPrepareDistanceM(mode, speedMps);
