@@ -30,6 +30,17 @@ describe("prompts", () => {
     ]);
   });
 
+  it("does not repeat the opening prompt when the first turn is near", async () => {
+    // prettier-ignore
+    const points = [[0, 0], [0, 200], [600, 200]];
+    const route = createRoute(points, { turns: [{ pointIndex: 1 }] });
+
+    expect((await getTexts(route, samplePath(points, 10))).slice(0, 2)).toEqual([
+      "Head north. In 200 metres, turn right onto Hill Road.",
+      "Turn right onto Hill Road.",
+    ]);
+  });
+
   it("uses imperial units", async () => {
     const texts = await getTexts(CORNER_ROUTE, samplePath(CORNER, 10), "imperial");
 

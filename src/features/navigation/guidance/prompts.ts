@@ -91,7 +91,8 @@ export function addDuePrompt(session: NavSession, context: GuidanceContext): Gui
 /** Announces the upcoming maneuver at any distance, after the departure if that lies ahead. */
 export function addOpeningPrompt(session: NavSession, context: GuidanceContext): GuidanceResult {
   const { stepIndex, step, distanceM, stage } = getUpcomingManeuver(session, context);
-  const { instruction: departure } = context.measuredRoute.route.steps[0];
+  const { steps, request } = context.measuredRoute.route;
+  const departure = steps[0].instruction;
   const prepareText = VOICE_STRINGS.prepare(
     formatSpokenDistance(distanceM, context.units),
     getClause(step),
@@ -104,8 +105,14 @@ export function addOpeningPrompt(session: NavSession, context: GuidanceContext):
         ? VOICE_STRINGS.sequence(departure, getClause(step))
         : `${VOICE_STRINGS.now(departure)} ${prepareText}`;
   }
+  // A "prepare" prompt within the next moments would only repeat this one.
+  const replacesPrepare =
+    distanceM <=
+    getPrepareDistanceM(request.mode, session.speedMps) +
+      MODE_PROFILES[request.mode].minPrepareDistanceM;
+  const markedStage = stage ?? (replacesPrepare ? "prepare" : "continue");
   return {
-    session: { ...session, lastPrompt: { stepIndex, stage: stage ?? "continue" } },
+    session: { ...session, lastPrompt: { stepIndex, stage: markedStage } },
     prompts: [{ text, interrupts: false }],
   };
 }
