@@ -62,9 +62,11 @@ function createLocalityIndex({
   return localities;
 }
 
+/** Yields the parts of each street, and adds them to `streets`. */
 function* createStreets(
   { streetWays, coordinates }: PlaceElements,
   localities: LocalityIndex,
+  streets: StreetIndex,
 ): Generator<IndexedPlace> {
   const wayIndexesByName = new Map<string, number[]>();
   for (let index = 0; index < streetWays.length; index++) {
@@ -72,11 +74,13 @@ function* createStreets(
   }
 
   for (const [name, wayIndexes] of wayIndexesByName) {
-    const streetLines = wayIndexes.map((index) => {
-      const { id, names, nodeIds } = streetWays.get(index);
+    const ways = wayIndexes.map((index) => streetWays.get(index));
+    const hasFrontage = ways.some((way) => way.hasFrontage);
+    const streetLines = ways.map(({ id, names, nodeIds }) => {
       return { wayId: id, names, line: getLine(nodeIds, coordinates) };
     });
     for (const { id, names, position, shape } of createStreetParts(streetLines)) {
+      if (hasFrontage) streets.addStreet(name, shape);
       const locality = localities.findLocality(position);
       const place = { id, name, category: "street", ...position, address: locality ?? "" };
       yield { place, names, locality, importance: STREET_IMPORTANCE, shape };
@@ -126,10 +130,7 @@ function* createElementPlaces(
 export function* createIndexedPlaces(elements: PlaceElements): Generator<IndexedPlace> {
   const localities = createLocalityIndex(elements);
   const streets = new StreetIndex();
-  for (const street of createStreets(elements, localities)) {
-    streets.addStreet(street.place.name, street.shape ?? []);
-    yield street;
-  }
+  yield* createStreets(elements, localities, streets);
   for (const element of elements.places) {
     const position = getPosition(element, elements.coordinates);
     if (position) yield* createElementPlaces(element, position, localities, streets);

@@ -95,6 +95,7 @@ function isListedUnnamed(categoryId: CategoryId, tags: OsmTags): boolean {
 
 /** True for named lines and signs that nobody travels to, such as tracks and ferry routes. */
 function isInfrastructure(tags: OsmTags): boolean {
+  if (tags.amenity || tags.leisure || tags.tourism) return false;
   const isRailwayLine = !!tags.railway && tags.railway !== "subway_entrance";
   const isPowerLine = tags.power === "line" || tags.power === "cable";
   return isRailwayLine || isPowerLine || !!(tags.route || tags.traffic_sign || tags.boundary);

@@ -27,9 +27,10 @@ const CATEGORY_IMPORTANCES: Partial<Record<CategoryId, number>> = {
   metroStation: 0.45,
   region: 0.4,
   artwork: 0.25,
-  building: 0.2,
-  place: 0.2,
+  building: 0.13,
+  place: 0.12,
   parking: 0.2,
+  bicycleRental: 0.15,
   busStop: 0.15,
   tramStop: 0.15,
 };

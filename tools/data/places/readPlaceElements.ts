@@ -21,6 +21,12 @@ const NON_STREET_HIGHWAYS = new Set(
   "platform bus_stop elevator proposed abandoned razed services rest_area".split(" "),
 );
 
+const HIGHWAYS_WITHOUT_FRONTAGE = new Set<string | undefined>([
+  "motorway",
+  "motorway_link",
+  "raceway",
+]);
+
 /** An element that is a place, has an address, or both. */
 export interface PlaceElement {
   id: string;
@@ -38,6 +44,8 @@ export interface StreetWay {
   id: number;
   names: string[];
   nodeIds: number[];
+  /** False for a tunnel or a road that no building fronts. */
+  hasFrontage: boolean;
 }
 
 export interface MunicipalityElement {
@@ -123,7 +131,8 @@ export async function readPlaceElements(
     if (memberWays.has(id)) memberWays.set(id, refs);
     if (isStreet(tags)) {
       requireNodes(refs);
-      streetWays.push({ id, names: getNames(tags), nodeIds: refs });
+      const hasFrontage = tags.tunnel !== "yes" && !HIGHWAYS_WITHOUT_FRONTAGE.has(tags.highway);
+      streetWays.push({ id, names: getNames(tags), nodeIds: refs, hasFrontage });
     } else {
       addElement(way, () => ({ nodeIds: sampleNodeIds(refs), isLine: refs[0] !== refs.at(-1) }));
     }
@@ -142,7 +151,10 @@ export async function readPlaceElements(
     const wayNodeIds = ways.flatMap(sampleNodeIds);
     const { boundary, admin_level: adminLevel, name } = relation.tags ?? {};
     // A boundary that the extract clips has no meaningful center or interior.
-    if (boundary && ways.length < wayIds.length) continue;
+    if (boundary && ways.length < wayIds.length) {
+      addElement(relation, () => ({ nodeIds: getMemberRefs(relation, "node") }));
+      continue;
+    }
     addElement(relation, () => ({ nodeIds: [...wayNodeIds, ...getMemberRefs(relation, "node")] }));
     if (boundary === "administrative" && adminLevel === MUNICIPALITY_ADMIN_LEVEL && name) {
       ways.forEach(requireNodes);

@@ -10,7 +10,7 @@ import { MAX_RESULT_COUNT } from "./readDistinctPlaces";
 /** Leaves room for the duplicates that are removed later. */
 const CANDIDATE_COUNT = 4 * MAX_RESULT_COUNT;
 
-const IMPORTANCE_WEIGHT = 0.1;
+const IMPORTANCE_WEIGHT = 0.18;
 const PROXIMITY_WEIGHT = 0.12;
 /** Proximity falls linearly with the logarithm of the distance, from 1 to 0 between these two. */
 const NEAR_DISTANCE_M = 300;

@@ -10,47 +10,67 @@ import type { PyramidReader } from "./PyramidReader";
 import { splitWords } from "./text/splitWords";
 
 const MAX_HOUSE_DISTANCE_M = 40;
+/** A house is stored as a point, and its walls are about this far from it. */
+const HOUSE_RADIUS_M = 12;
 const MAX_STREET_DISTANCE_M = 200;
 const STREET_CANDIDATE_COUNT = 200;
 /** The display tiles and the index can put the label of a large area this far apart. */
 const MAX_ICON_OFFSET_M = 300;
 
-async function findNearestHouse(reader: PyramidReader, center: LatLon): Promise<Place | null> {
+interface NearbyPlace {
+  place: Place;
+  distanceM: number;
+}
+
+async function findNearestHouse(
+  reader: PyramidReader,
+  center: LatLon,
+): Promise<NearbyPlace | null> {
   const [house] = await findNearest(reader, {
     selectEntries: createCategorySelector(["address"]),
     center,
     count: 1,
     radiusM: MAX_HOUSE_DISTANCE_M,
   });
-  return house ? house.tile.readRecord(house.entryIndex).place : null;
+  if (!house) return null;
+  const { place } = house.tile.readRecord(house.entryIndex);
+  return { place, distanceM: getDistanceM(center, place) };
 }
 
-async function findNearestStreet(reader: PyramidReader, center: LatLon): Promise<Place | null> {
+async function findNearestStreet(
+  reader: PyramidReader,
+  center: LatLon,
+): Promise<NearbyPlace | null> {
   const candidates = await findNearest(reader, {
     selectEntries: createCategorySelector(["street"]),
     center,
     count: STREET_CANDIDATE_COUNT,
     radiusM: MAX_STREET_SHAPE_RADIUS_M + MAX_STREET_DISTANCE_M,
   });
-  let nearestStreet: Place | null = null;
-  let minDistanceM = MAX_STREET_DISTANCE_M;
+  let nearest: NearbyPlace | null = null;
   for (const { tile, entryIndex } of candidates) {
     await reader.yieldIfNeeded();
     const { place, shape } = tile.readRecord(entryIndex);
     const distanceM = getDistanceToShapeM(center, shape);
-    if (distanceM < minDistanceM) [nearestStreet, minDistanceM] = [place, distanceM];
+    if (distanceM < (nearest?.distanceM ?? MAX_STREET_DISTANCE_M)) nearest = { place, distanceM };
   }
-  return nearestStreet;
+  return nearest;
 }
 
-/** Resolves with the address of the nearest house, or else with the nearest street. */
+/** Resolves with the address of the nearest house, or with the street if that fits better. */
 export async function findAddressAt(
   reader: PyramidReader,
   position: LatLon,
 ): Promise<string | null> {
-  const place =
-    (await findNearestHouse(reader, position)) ?? (await findNearestStreet(reader, position));
-  return place && [place.name, place.address].filter(Boolean).join(", ");
+  const house = await findNearestHouse(reader, position);
+  const street = await findNearestStreet(reader, position);
+  const isOnOtherStreet =
+    house &&
+    street &&
+    !house.place.name.includes(street.place.name) &&
+    street.distanceM + HOUSE_RADIUS_M < house.distanceM;
+  const nearest = isOnOtherStreet ? street : (house ?? street);
+  return nearest && [nearest.place.name, nearest.place.address].filter(Boolean).join(", ");
 }
 
 /** Resolves with the place nearest to `position` that has `name` as one of its names. */

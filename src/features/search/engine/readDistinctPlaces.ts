@@ -3,25 +3,30 @@ import type { Place } from "@/src/services/types/place.types";
 import { getDistanceM } from "@/src/utils/geo/spherical";
 
 import type { Candidate } from "./CandidateList";
+import { splitWords } from "./text/splitWords";
 
 export const MAX_RESULT_COUNT = 30;
 
-/** Within this distance, two places of one name and category are the same place. */
+/** Within this distance, two places of one name and kind are the same place. */
 const DEFAULT_DUPLICATE_RADIUS_M = 80;
-const UNNAMED_DUPLICATE_RADIUS_M = 15;
 const DUPLICATE_RADII_M: Readonly<Record<string, number | undefined>> = {
+  parking: 250,
+  park: 300,
   busStop: 400,
   tramStop: 400,
   metroStation: 500,
   trainStation: 500,
-  parking: 250,
-  park: 300,
-  street: 600,
-  water: 10_000,
+  street: 700,
   area: 8_000,
+  water: 10_000,
 };
+const UNNAMED_DUPLICATE_RADIUS_M = 15;
+const MIN_GENERIC_DUPLICATE_RADIUS_M = 200;
+const MAX_GENERIC_DUPLICATE_RADIUS_M = 1_000;
+/** A park or a railway can interrupt a street for a long way. */
+const SAME_TOWN_STREET_RADIUS_M = 8_000;
 
-const AREA_CATEGORIES = new Set(["city", "town", "village", "neighborhood", "region"]);
+const AREA_CATEGORIES = new Set(["city", "town", "village", "neighborhood", "region", "island"]);
 /** These say little, so a place of the same name next to one is the same place. */
 const GENERIC_CATEGORIES = new Set(["building", "place", "attraction"]);
 
@@ -30,32 +35,46 @@ function getKind({ category }: Place): string {
   return category === "square" ? "street" : category;
 }
 
-function isUnnamed({ name, category }: Place): boolean {
-  return name === getCategory(category).label;
+function isGeneric({ category }: Place): boolean {
+  return GENERIC_CATEGORIES.has(category);
 }
 
-/** OpenStreetMap often maps one place twice: as a node and a building, or per side of a road. */
-function isSamePlace(a: Place, b: Place): boolean {
-  if (a.id === b.id) return true;
-  if (a.name.toLowerCase() !== b.name.toLowerCase()) return false;
+function getKindRadiusM(place: Place): number {
+  return DUPLICATE_RADII_M[getKind(place)] ?? DEFAULT_DUPLICATE_RADIUS_M;
+}
 
-  const distanceM = getDistanceM(a, b);
-  if (getKind(a) !== getKind(b)) {
-    const hasGeneric = GENERIC_CATEGORIES.has(a.category) || GENERIC_CATEGORIES.has(b.category);
-    return hasGeneric && distanceM <= DEFAULT_DUPLICATE_RADIUS_M;
+/** Returns the distance within which two places of the same name are one, or -1. */
+function getDuplicateRadiusM(a: Place, b: Place): number {
+  if (isGeneric(a) || isGeneric(b)) {
+    const radiusM = Math.max(getKindRadiusM(a), getKindRadiusM(b), MIN_GENERIC_DUPLICATE_RADIUS_M);
+    return Math.min(radiusM, MAX_GENERIC_DUPLICATE_RADIUS_M);
   }
-  if (isUnnamed(a)) return distanceM <= UNNAMED_DUPLICATE_RADIUS_M;
-  return distanceM <= (DUPLICATE_RADII_M[getKind(a)] ?? DEFAULT_DUPLICATE_RADIUS_M);
+  if (getKind(a) !== getKind(b)) return -1;
+  if (a.name === getCategory(a.category).label) return UNNAMED_DUPLICATE_RADIUS_M;
+  if (getKind(a) === "street" && a.address === b.address) return SAME_TOWN_STREET_RADIUS_M;
+  return getKindRadiusM(a);
 }
 
-/** Decodes `candidates` in order, skipping duplicates, up to `MAX_RESULT_COUNT` places. */
+/**
+ * Decodes `candidates` in order, up to `MAX_RESULT_COUNT` places. OpenStreetMap often maps one
+ * place twice, as a node and a building or on each side of a road; such a place is listed once.
+ */
 export function readDistinctPlaces(candidates: readonly Candidate[]): Place[] {
-  const places: Place[] = [];
+  const results: { place: Place; nameKey: string }[] = [];
+  const seenIds = new Set<string>();
   for (const { tile, entryIndex } of candidates) {
-    if (places.length === MAX_RESULT_COUNT) break;
+    if (results.length === MAX_RESULT_COUNT) break;
     const { place } = tile.readRecord(entryIndex);
+    if (seenIds.has(place.id)) continue;
+    seenIds.add(place.id);
 
-    if (!places.some((other) => isSamePlace(place, other))) places.push(place);
+    const nameKey = splitWords(place.name).join("");
+    const original = results.find(
+      (other) =>
+        other.nameKey === nameKey &&
+        getDistanceM(place, other.place) <= getDuplicateRadiusM(place, other.place),
+    );
+    if (!original) results.push({ place, nameKey });
   }
-  return places;
+  return results.map(({ place }) => place);
 }

@@ -116,6 +116,10 @@ export function encodePlaceTile(
   return writer.finish();
 }
 
+function createTruncationError(bytes: Uint8Array): MapDataError {
+  return new MapDataError("corrupt", `place tile is truncated at ${bytes.length} bytes`);
+}
+
 /** A decoded place tile. An entry is one name of one place. */
 export class PlaceTile {
   readonly byteLength: number;
@@ -138,21 +142,23 @@ export class PlaceTile {
     const bytes = isAligned ? tileBytes : new Uint8Array(tileBytes);
     const reader = createTileReader(FORMAT, bytes);
 
+    const readNumber = () => {
+      if (reader.pos >= bytes.length) throw createTruncationError(bytes);
+      return reader.readVarint();
+    };
     const readSection = <Section>(Type: SectionType<Section>): Section => {
-      const byteLength = reader.pos < bytes.length ? reader.readVarint() : Infinity;
+      const byteLength = readNumber();
       const start = alignOffset(reader.pos);
       reader.pos = start + byteLength;
-      if (reader.pos > bytes.length) {
-        throw new MapDataError("corrupt", `place tile is truncated at ${bytes.length} bytes`);
-      }
+      if (reader.pos > bytes.length) throw createTruncationError(bytes);
       return new Type(bytes.buffer, bytes.byteOffset + start, byteLength / Type.BYTES_PER_ELEMENT);
     };
 
     this.byteLength = bytes.length;
-    this.children = Array.from({ length: reader.readVarint() }, () => ({
-      zoom: reader.readVarint(),
-      x: reader.readVarint(),
-      y: reader.readVarint(),
+    this.children = Array.from({ length: readNumber() }, () => ({
+      zoom: readNumber(),
+      x: readNumber(),
+      y: readNumber(),
     }));
     this.lats = readSection<Int32Array>(Int32Array);
     this.lons = readSection<Int32Array>(Int32Array);

@@ -23,6 +23,7 @@ export interface TermMatch {
   quality: number;
   /** The number of the term's characters that one query word accounts for. */
   charCount: number;
+  isPrefix: boolean;
 }
 
 /** Returns the terms that satisfy `lookup`. A term may appear more than once. */
@@ -39,10 +40,16 @@ export function findTermMatches(dictionary: TermDictionary, lookup: TermLookup):
   ) => {
     const charCount = length / wordCount;
     const hasWholeTerm = dictionary.getTermLength(start) === length;
-    if (hasWholeTerm) matches.push({ termIndex: start, quality: wholeTermQuality, charCount });
+    if (hasWholeTerm)
+      matches.push({ termIndex: start, quality: wholeTermQuality, charCount, isPrefix: false });
     if (prefixFactor === 0) return;
     for (let termIndex = hasWholeTerm ? start + 1 : start; termIndex < end; termIndex++) {
-      matches.push({ termIndex, quality: wholeTermQuality * prefixFactor, charCount });
+      matches.push({
+        termIndex,
+        quality: wholeTermQuality * prefixFactor,
+        charCount,
+        isPrefix: true,
+      });
     }
   };
 

@@ -1,4 +1,4 @@
-import { findTermMatches, type TermLookup, type TermMatch } from "./findTermMatches";
+import { findWordMatches, type WordMatches } from "./findWordMatches";
 import type { QueryWord } from "./parseQuery";
 import { TERM_ROLES } from "../format/indexTerms";
 import type { PlaceTile } from "../format/placeTile";
@@ -33,22 +33,6 @@ export interface TextMatch {
   hasAllWords: boolean;
 }
 
-function getWordWeight({ text }: QueryWord): number {
-  return text.length + 2;
-}
-
-/** Returns the matching terms of each word. A lookup that spans several words runs once. */
-function findWordMatches(tile: PlaceTile, words: readonly QueryWord[]): TermMatch[][] {
-  const matchesByLookup = new Map<TermLookup, TermMatch[]>();
-  return words.map(({ lookups }) =>
-    lookups.flatMap((lookup) => {
-      const matches = matchesByLookup.get(lookup) ?? findTermMatches(tile.dictionary, lookup);
-      matchesByLookup.set(lookup, matches);
-      return matches;
-    }),
-  );
-}
-
 /** Sums, for each entry of a tile, the best match of each query word. */
 class EntryTotals {
   readonly entryIndexes: number[] = [];
@@ -80,7 +64,7 @@ class EntryTotals {
     this.bestRoles = new Uint8Array(entryCount);
   }
 
-  addWord(matches: readonly TermMatch[], weight: number, isFirstWord: boolean): void {
+  addWord({ matches, weight }: WordMatches, isFirstWord: boolean): void {
     const { bestQualities, bestCharCounts, bestRoles } = this;
     const matchedIndexes: number[] = [];
     for (const { termIndex, quality, charCount } of matches) {
@@ -108,23 +92,21 @@ class EntryTotals {
 }
 
 /**
- * Calls `onMatch` for each entry of `tile` that matches `words` in any order. A street or locality
+ * Calls `onMatch` for each entry of `tile` that matches `queryWords` in any order. A street or locality
  * alone is no match: an entry needs its name, a descriptor, or its house number with its street.
  */
 export function matchEntries(
   tile: PlaceTile,
-  words: readonly QueryWord[],
+  queryWords: readonly QueryWord[],
   onMatch: (entryIndex: number, match: TextMatch) => void,
 ): void {
-  const wordMatches = findWordMatches(tile, words);
+  const words = findWordMatches(tile.dictionary, queryWords);
   const minWordCount = Math.max(1, words.length - 1);
-  if (wordMatches.filter((matches) => matches.length > 0).length < minWordCount) return;
+  if (words.filter(({ matches }) => matches.length > 0).length < minWordCount) return;
 
   const totals = new EntryTotals(tile);
-  words.forEach((word, index) =>
-    totals.addWord(wordMatches[index], getWordWeight(word), index === 0),
-  );
-  const queryWeight = words.reduce((sum, word) => sum + getWordWeight(word), 0);
+  words.forEach((word, index) => totals.addWord(word, index === 0));
+  const queryWeight = words.reduce((sum, word) => sum + word.weight, 0);
   const minWeight = queryWeight * (1 - MAX_UNMATCHED_SHARE);
 
   for (const entryIndex of totals.entryIndexes) {

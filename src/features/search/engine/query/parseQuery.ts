@@ -11,9 +11,7 @@ const EQUIVALENT_WORD_QUALITY = 0.97;
 const JOINED_WORDS_QUALITY = 0.97;
 
 /** Words that may surround a category without changing it: "nearest cash machine to me". */
-const FILLER_WORDS = new Set(
-  "a the in at near nearby nearest closest around to me here".split(" "),
-);
+const FILLER_WORDS = /^(the )?(nearest|closest) |\b(in|at|near|nearby|around|to|me|here)\b/g;
 
 const CATEGORY_PHRASES = [...CATEGORY_IDS_BY_PHRASE.keys()].sort();
 const CATEGORY_PHRASE_DICTIONARY = TermDictionary.fromSortedTerms(CATEGORY_PHRASES);
@@ -42,7 +40,7 @@ export function getWordSpans(wordCount: number): WordSpan[] {
 
 /** Returns the categories that `words` name as a whole, or null when they name none. */
 export function parseCategoryIds(words: readonly string[]): string[] | null {
-  const phrase = words.filter((word) => !FILLER_WORDS.has(word)).join("");
+  const phrase = words.join(" ").replace(FILLER_WORDS, "").replaceAll(" ", "");
   return CATEGORY_IDS_BY_PHRASE.get(phrase) ?? null;
 }
 

@@ -55,12 +55,14 @@ function normalizeSymbols(text: string): string {
  */
 export function parseCoordinates(text: string): LatLon | null {
   const trimmedText = text.trim();
-  const uriMatch = GEO_URI_WITH_QUERY.exec(trimmedText) ?? GEO_URI.exec(trimmedText);
+  const uriMatch = (/^geo:0,0\?q=/i.test(trimmedText) ? GEO_URI_WITH_QUERY : GEO_URI).exec(
+    trimmedText,
+  );
   if (uriMatch) return createPosition(Number(uriMatch[1]), Number(uriMatch[2]));
 
   const pairText = normalizeSymbols(trimmedText);
-  // Bare integers, such as "12 14" or "12,14", are more likely house numbers.
-  if (/^\d+\D+\d+$/.test(pairText) && !pairText.includes("°")) return null;
+  // Bare integers, such as "12,14" or "50 N 100 W", are more likely an address.
+  if (/^\D*\d+\D+\d+\D*$/.test(pairText) && !pairText.includes("°")) return null;
   const match =
     SIGNED_PAIR.exec(pairText) ?? PREFIXED_PAIR.exec(pairText) ?? SUFFIXED_PAIR.exec(pairText);
   if (!match) return null;
