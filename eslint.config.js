@@ -54,7 +54,7 @@ module.exports = defineConfig([
   },
   {
     files: ["**/*.js"],
-    languageOptions: { globals: { __dirname: "readonly" } },
+    languageOptions: { globals: { __dirname: "readonly", __filename: "readonly" } },
   },
   {
     name: "code that ships to the phone",

@@ -5,6 +5,16 @@ import { executeTransaction } from "./executeTransaction";
 import { migrateDatabase } from "./migrateDatabase";
 import { MIGRATIONS } from "./migrations";
 
+/**
+ * `auto_vacuum` shrinks the file after a deletion, and must be set before the first table exists.
+ * `secure_delete` overwrites deleted rows.
+ */
+function configureConnection(connection: SqlExecutor): Promise<void> {
+  return connection.executeScript(
+    "PRAGMA auto_vacuum = FULL; PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON",
+  );
+}
+
 /** Opens and migrates the connection on first use. A failed attempt is repeated on the next use. */
 export function createDatabase(openConnection: () => Promise<SqlExecutor>): Database {
   const enqueue = createSerialQueue();
@@ -14,8 +24,8 @@ export function createDatabase(openConnection: () => Promise<SqlExecutor>): Data
   async function getConnection(): Promise<SqlExecutor> {
     connection ??= await openConnection();
     if (!isMigrated) {
+      await configureConnection(connection);
       await migrateDatabase(connection, MIGRATIONS);
-      await connection.executeScript("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
       isMigrated = true;
     }
     return connection;

@@ -20,6 +20,8 @@ export interface Services {
   /** Base URL of the map data directory, without a trailing slash. */
   mapDataUrl: string;
   mapData: MapDataSource;
+  /** Base URL that styles use for display tiles; the map resolves it to `mapDataUrl`. */
+  mapTilesUrl: string;
   /** Base URL of the bundled sprites and glyphs, without a trailing slash. */
   skinAssetsUrl: string;
   MapView: MapViewComponent;

@@ -1,0 +1,28 @@
+import { useFonts } from "expo-font";
+import { useCallback } from "react";
+
+import { APP_FONTS } from "@/src/constant/fonts";
+import { useAsyncResult } from "@/src/hooks/useAsyncResult";
+import { useServices } from "@/src/services/ServicesContext";
+
+interface Startup {
+  status: "loading" | "ready" | "storageError";
+  retry: () => void;
+}
+
+/** Loads what every screen needs: the fonts, the settings and the database. */
+export function useStartup(): Startup {
+  const { settings, database } = useServices();
+  const [areFontsLoaded, fontError] = useFonts(APP_FONTS);
+  const [storage, retry] = useAsyncResult(
+    useCallback(
+      () => Promise.all([settings.waitUntilLoaded(), database.waitUntilOpen()]),
+      [settings, database],
+    ),
+  );
+
+  // After a font error, text is drawn in the system font.
+  const areFontsSettled = areFontsLoaded || fontError !== null;
+  if (!areFontsSettled || storage.status === "loading") return { status: "loading", retry };
+  return { status: storage.status === "failed" ? "storageError" : "ready", retry };
+}

@@ -1,0 +1,36 @@
+import { createMapDataSource } from "@/src/api/createMapDataSource";
+import { createDatabase } from "@/src/database/createDatabase";
+import type { SqlExecutor } from "@/src/database/database.types";
+import { createRouter } from "@/src/features/routing/engine/createRouter";
+import { createPlaceDetails } from "@/src/features/search/engine/createPlaceDetails";
+import { createPlaceSearch } from "@/src/features/search/engine/createPlaceSearch";
+
+import { createDefaultSettings, createSettingsStore } from "./createSettingsStore";
+import type { Services } from "./types/services.types";
+import type { Units } from "./types/settings.types";
+
+type OnDeviceServiceName =
+  "settings" | "database" | "mapData" | "router" | "placeSearch" | "placeDetails";
+
+/** The services that depend on the platform, and the inputs of those that do not. */
+export interface Adapters extends Omit<Services, OnDeviceServiceName> {
+  defaultUnits: Units;
+  openConnection: () => Promise<SqlExecutor>;
+}
+
+/** Completes `adapters` with the services that are plain TypeScript. */
+export function createServices({ defaultUnits, openConnection, ...adapters }: Adapters): Services {
+  const { clock, deviceStatus, keyValueStorage, mapDataUrl } = adapters;
+  const database = createDatabase(openConnection);
+  const mapData = createMapDataSource({ mapDataUrl, database, deviceStatus, clock });
+
+  return {
+    ...adapters,
+    settings: createSettingsStore(keyValueStorage, createDefaultSettings(defaultUnits)),
+    database,
+    mapData,
+    router: createRouter({ mapData, clock }),
+    placeSearch: createPlaceSearch({ mapData }),
+    placeDetails: createPlaceDetails({ mapData }),
+  };
+}

@@ -1,0 +1,27 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { createDeviceStatus } from "./createDeviceStatus";
+import { getDefaultUnits } from "./getDefaultUnits";
+import { createNativeLocationProvider } from "./locationProvider";
+import { NativeMapView } from "./map/NativeMapView";
+import { openSqliteConnection } from "./openSqliteConnection";
+import { registerMapDataAlias } from "./registerMapDataAlias";
+import { createNativeSpeech } from "./speech";
+import type { Adapters } from "../createServices";
+
+/** Must run at module scope of the entry point, because it defines the background tasks. */
+export function createNativeAdapters(mapDataUrl: string): Adapters {
+  return {
+    clock: { getTime: Date.now },
+    deviceStatus: createDeviceStatus(),
+    keyValueStorage: AsyncStorage,
+    defaultUnits: getDefaultUnits(),
+    openConnection: openSqliteConnection,
+    mapDataUrl,
+    mapTilesUrl: registerMapDataAlias(mapDataUrl),
+    skinAssetsUrl: "asset://skins",
+    MapView: NativeMapView,
+    location: createNativeLocationProvider(),
+    speech: createNativeSpeech(),
+  };
+}

@@ -1,0 +1,12 @@
+import { getNavigationController } from "./features/navigation/controller/navigationController";
+import { getLocationPipeline } from "./services/location/locationPipeline";
+import type { Services } from "./services/types/services.types";
+
+/**
+ * Starts the parts of the app that run without a React tree. An entry point calls it at module
+ * scope, because a background launch delivers fixes and mounts no component.
+ */
+export function startApp(services: Services): void {
+  getLocationPipeline(services).deferUntil(services.settings.waitUntilLoaded());
+  getNavigationController(services);
+}
