@@ -1,0 +1,24 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { Adapters } from "@/src/services/createServices";
+import { createDeviceStatus } from "@/src/services/native/createDeviceStatus";
+import { getDefaultUnits } from "@/src/services/native/getDefaultUnits";
+import { openSqliteConnection } from "@/src/services/native/openSqliteConnection";
+import { createNativeSpeech } from "@/src/services/native/speech";
+
+import { BrowserMapView } from "./BrowserMapView";
+
+/** Uses the phone's adapter wherever its library has a web build, and a stand-in elsewhere. */
+export function createBrowserAdapters(mapDataUrl: string): Omit<Adapters, "clock" | "location"> {
+  return {
+    deviceStatus: createDeviceStatus(),
+    keyValueStorage: AsyncStorage,
+    defaultUnits: getDefaultUnits(),
+    openConnection: openSqliteConnection,
+    mapDataUrl,
+    mapTilesUrl: mapDataUrl,
+    skinAssetsUrl: `${window.location.origin}/skins`,
+    MapView: BrowserMapView,
+    speech: createNativeSpeech(),
+  };
+}

@@ -1,0 +1,72 @@
+import { Platform } from "react-native";
+
+import { type Adapters, createServices } from "@/src/services/createServices";
+import type { Services } from "@/src/services/types/services.types";
+import { createStore, type ReadableStore } from "@/src/utils/store";
+
+import type { DevOptions } from "./devOptions";
+import { type AdjustableClock, createAdjustableClock } from "./fakes/createAdjustableClock";
+import { createSimulatedNetwork, type SimulatedNetwork } from "./fakes/createSimulatedNetwork";
+import { fakePlaceDetails } from "./fakes/fakePlaceDetails";
+import { fakePlaceSearch } from "./fakes/fakePlaceSearch";
+import { fakeRouter } from "./fakes/fakeRouter";
+import {
+  createSimulatedLocation,
+  type SimulatedLocation,
+} from "./location/createSimulatedLocation";
+import { persistSimulatedLocation } from "./persistSimulatedLocation";
+
+/** The app's services, and the controls of the stand-ins among them. */
+export interface DevEnvironment {
+  services: Services;
+  clock: AdjustableClock;
+  location: SimulatedLocation;
+  network: SimulatedNetwork;
+  spokenTexts: ReadableStore<string[]>;
+}
+
+type PlatformAdapters = Omit<Adapters, "clock" | "location"> & Partial<Pick<Adapters, "location">>;
+
+/* eslint-disable @typescript-eslint/no-require-imports -- each module throws on the other platform */
+function createPlatformAdapters(mapDataUrl: string): PlatformAdapters {
+  if (Platform.OS === "web") {
+    const browser: typeof import("./browser/createBrowserAdapters") = require("./browser/createBrowserAdapters");
+    return browser.createBrowserAdapters(mapDataUrl);
+  }
+  const native: typeof import("@/src/services/native/createNativeAdapters") = require("@/src/services/native/createNativeAdapters");
+  return native.createNativeAdapters(mapDataUrl);
+}
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+export function createDevEnvironment(options: DevOptions): DevEnvironment {
+  const adapters = createPlatformAdapters(options.mapDataUrl);
+  const clock = createAdjustableClock();
+  const spokenTexts = createStore<string[]>([]);
+  const network = createSimulatedNetwork(adapters.deviceStatus.isOnline);
+  network.isFlightMode.setState(options.startsOffline);
+  const location = persistSimulatedLocation(
+    createSimulatedLocation({ clock, emitsIdleFixes: true }),
+    adapters.keyValueStorage,
+  );
+
+  const onDeviceServices = createServices({
+    ...adapters,
+    clock,
+    deviceStatus: { ...adapters.deviceStatus, isOnline: network.isOnline },
+    location: options.usesRealLocation && adapters.location ? adapters.location : location,
+    speech: {
+      ...adapters.speech,
+      speak(text) {
+        spokenTexts.setState([...spokenTexts.getState(), text]);
+        adapters.speech.speak(text);
+      },
+    },
+  });
+  const services: Services = {
+    ...onDeviceServices,
+    placeDetails: fakePlaceDetails,
+    ...(options.usesFakes && { router: fakeRouter, placeSearch: fakePlaceSearch }),
+  };
+
+  return { services, clock, location, network, spokenTexts };
+}
