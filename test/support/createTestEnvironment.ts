@@ -1,0 +1,60 @@
+import { createAdjustableClock } from "@/dev/fakes/createAdjustableClock";
+import { fakePlaceDetails } from "@/dev/fakes/fakePlaceDetails";
+import { fakePlaceSearch } from "@/dev/fakes/fakePlaceSearch";
+import { fakeRouter } from "@/dev/fakes/fakeRouter";
+import {
+  createSimulatedLocation,
+  type SimulatedPermission,
+} from "@/dev/location/createSimulatedLocation";
+import { openNodeConnection } from "@/dev/node/openNodeConnection";
+import { createDatabase } from "@/src/database/createDatabase";
+import { createDefaultSettings, createSettingsStore } from "@/src/services/createSettingsStore";
+import type { Services } from "@/src/services/types/services.types";
+import type { Settings } from "@/src/services/types/settings.types";
+import { createStore } from "@/src/utils/store";
+
+import { createMemoryStorage } from "./createMemoryStorage";
+
+const MAP_DATA_URL = "https://map-data.example";
+
+export interface TestEnvironmentOptions {
+  /** Onboarding and the background location prompt are done by default. */
+  settings?: Partial<Settings>;
+  permission?: SimulatedPermission;
+  services?: Partial<Services>;
+}
+
+/** Returns services on an in-memory database and the fixed-record fakes, with their controls. */
+export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
+  const clock = createAdjustableClock();
+  const deviceStatus = { isOnline: createStore(true), isForeground: createStore(true) };
+  const keyValueStorage = options.services?.keyValueStorage ?? createMemoryStorage();
+  const location = createSimulatedLocation({ clock, permission: options.permission ?? "granted" });
+  const speech = { speak: jest.fn(), stop: jest.fn() };
+
+  const services: Services = {
+    clock,
+    deviceStatus,
+    keyValueStorage,
+    settings: createSettingsStore(keyValueStorage, {
+      ...createDefaultSettings("metric"),
+      hasCompletedOnboarding: true,
+      hasAskedBackgroundLocation: true,
+      ...options.settings,
+    }),
+    database: createDatabase(openNodeConnection),
+    mapDataUrl: MAP_DATA_URL,
+    mapData: { getBuilds: async () => [] },
+    mapTilesUrl: MAP_DATA_URL,
+    skinAssetsUrl: "asset://skins",
+    MapView: () => null,
+    location,
+    speech,
+    router: fakeRouter,
+    placeSearch: fakePlaceSearch,
+    placeDetails: fakePlaceDetails,
+    ...options.services,
+  };
+
+  return { services, clock, deviceStatus, location, speech };
+}
