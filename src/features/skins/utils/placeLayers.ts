@@ -1,5 +1,5 @@
 /** The ids of the layers that draw tappable place icons. Every style has all of them. */
-export const PLACE_LAYER_IDS = ["places-minor", "places-major"] as const;
+export const PLACE_LAYER_IDS = ["places-minor", "places-major", "peaks", "airports"] as const;
 
 /** Name attributes, preferred first. Planetiler writes `name`; tilemaker only `name:latin`. */
 export const NAME_ATTRIBUTES = ["name", "name:latin"] as const;

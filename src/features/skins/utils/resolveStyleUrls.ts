@@ -18,7 +18,7 @@ export const URL_PLACEHOLDERS: Record<keyof StyleBaseUrls, string> = {
 
 function resolveUrl(url: string, baseUrls: StyleBaseUrls): string {
   const names = Object.keys(URL_PLACEHOLDERS) as (keyof StyleBaseUrls)[];
-  const name = names.find((candidate) => url.startsWith(URL_PLACEHOLDERS[candidate]));
+  const name = names.find((candidate) => url.startsWith(`${URL_PLACEHOLDERS[candidate]}/`));
   const baseUrl = name && baseUrls[name];
   if (!name || !baseUrl) {
     throw new Error(`Style URL "${url}" does not start with the placeholder of a given base URL.`);

@@ -1,0 +1,55 @@
+import type { SourceSpecification, StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
+
+import { MAX_DISPLAY_ZOOM } from "@/src/api/formats/packStyle";
+import { COVERAGE_PATH, DISPLAY_TILE_PATH_TEMPLATE } from "@/src/api/formats/paths";
+import { OVERLAY_IDS } from "@/src/features/skins/types/overlay.types";
+import { URL_PLACEHOLDERS } from "@/src/features/skins/utils/resolveStyleUrls";
+
+import { GLYPH_PATH_TEMPLATE } from "./glyphs";
+import { getLookPaths } from "./lookPaths";
+import type { ResolvedLook } from "./resolveLooks";
+import { SOURCE_IDS } from "../layers/features";
+import { createLabelLayers } from "../layers/labels";
+import { createOverlayLayers } from "../layers/overlays";
+import type { SkinDefinition } from "../skin.types";
+import { WORLD_TILE_MAX_ZOOM, WORLD_TILE_PATH_TEMPLATE } from "../world/worldTiles";
+
+const { mapDataUrl, skinAssetsUrl } = URL_PLACEHOLDERS;
+
+const EMPTY_SOURCE: SourceSpecification = {
+  type: "geojson",
+  data: { type: "FeatureCollection", features: [] },
+};
+
+const SOURCES: StyleSpecification["sources"] = {
+  [SOURCE_IDS.basemap]: {
+    type: "vector",
+    tiles: [`${mapDataUrl}/${DISPLAY_TILE_PATH_TEMPLATE}`],
+    maxzoom: MAX_DISPLAY_ZOOM,
+  },
+  [SOURCE_IDS.coverage]: { type: "geojson", data: `${mapDataUrl}/${COVERAGE_PATH}` },
+  [SOURCE_IDS.world]: {
+    type: "vector",
+    tiles: [`${skinAssetsUrl}/${WORLD_TILE_PATH_TEMPLATE}`],
+    maxzoom: WORLD_TILE_MAX_ZOOM,
+  },
+  ...Object.fromEntries(OVERLAY_IDS.map((overlayId) => [overlayId, EMPTY_SOURCE])),
+};
+
+export function createStyle(skin: SkinDefinition, look: ResolvedLook): StyleSpecification {
+  const { baseLayers, labels, overlays } = look.design;
+  const fonts = { display: skin.fonts.display.face.name, body: skin.fonts.body.face.name };
+  return {
+    version: 8,
+    name: look.metadata.id,
+    sprite: `${skinAssetsUrl}/${skin.id}/${getLookPaths(look.metadata).spriteBase}`,
+    glyphs: `${skinAssetsUrl}/${GLYPH_PATH_TEMPLATE}`,
+    light: skin.light,
+    sources: SOURCES,
+    layers: [
+      ...baseLayers,
+      ...createLabelLayers(labels, fonts),
+      ...createOverlayLayers(overlays, { ...labels.street, fontName: fonts.body }),
+    ],
+  };
+}

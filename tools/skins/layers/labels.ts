@@ -1,0 +1,232 @@
+import type { ExpressionSpecification, LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
+
+import {
+  hasClass,
+  IS_LINE,
+  IS_POINT,
+  narrowFeatures,
+  ROAD_CLASSES,
+  ROADS,
+  selectFeatures,
+} from "./features";
+import { selectWorldFeatures } from "./ground";
+import { createPlaceLayers } from "./places";
+import { createStampLayer } from "./primitives";
+import { createTextLayer, type FontStyle, type SymbolLayout, type TextStyle } from "./text";
+import { interpolateByZoom } from "./zoomCurves";
+
+export interface LabelDesign {
+  /** In the body font. Place names, villages, road numbers and house numbers derive from it. */
+  street: TextStyle & {
+    /** The sharpest bend that a name may follow, in degrees. Defaults to 38. */
+    maxAngle?: number;
+    /** Moves names off the road, in ems. */
+    offset?: number;
+    /** Keeps names facing the viewer on a tilted map. */
+    isBillboard?: boolean;
+  };
+  /** Cities, towns and districts, in the display font. */
+  district: TextStyle & {
+    /** Top, right, bottom and left. When set, names sit on the `label-background` sprite. */
+    backgroundPadding?: [number, number, number, number];
+    rotationDegrees?: number;
+    /** In ems. Defaults to 9. */
+    maxWidth?: number;
+  };
+  /** Continents and countries, in the display font and with no background. */
+  country: TextStyle;
+  /** Oceans, lakes and rivers. */
+  water: Pick<TextStyle, "color" | "haloColor">;
+  oneWayColor: string;
+}
+
+export interface FontNames {
+  display: string;
+  body: string;
+}
+
+/** From this zoom on, towns are labeled like cities instead of like villages. */
+const PROMINENT_TOWN_ZOOM = 12;
+
+/** A world label has the zoom at which it appears as its `minZoom` attribute. */
+const WORLD_LABEL_RANK: ExpressionSpecification = ["get", "minZoom"];
+const IS_WORLD_LABEL_DUE: ExpressionSpecification = [">=", ["zoom"], WORLD_LABEL_RANK];
+
+function createOneWayLayer(): LayerSpecification {
+  // Planetiler writes -1 for a way that is one-way against its direction.
+  const oneWayRoads = narrowFeatures(ROADS, ["match", ["get", "oneway"], [1, -1], true, false]);
+  const layer = createStampLayer("one-way-arrows", oneWayRoads, {
+    icon: "one-way",
+    spacing: 110,
+    size: interpolateByZoom({ 16: 0.75, 19: 1.4 }),
+    followsLine: true,
+    collisionPadding: 2,
+    minZoom: 16,
+  });
+  const rotation: ExpressionSpecification = ["match", ["get", "oneway"], -1, 180, 0];
+  return { ...layer, layout: { ...layer.layout, "icon-rotate": rotation } };
+}
+
+function createStreetLabelLayers(design: LabelDesign, street: FontStyle): LayerSpecification[] {
+  const { maxAngle = 38, offset, isBillboard } = design.street;
+  const alongLine: SymbolLayout = {
+    "symbol-placement": "line",
+    "symbol-spacing": 220,
+    "text-max-angle": maxAngle,
+    "text-padding": 3,
+    "text-pitch-alignment": isBillboard ? "viewport" : undefined,
+  };
+  const streets = selectFeatures("transportation_name", 13, [
+    "all",
+    [
+      "any",
+      hasClass(...ROAD_CLASSES),
+      ["all", hasClass("path", "service", "track"), [">=", ["zoom"], 17]],
+    ],
+    // A tunnel's name would seem to belong to the street above it. Only Planetiler marks tunnels.
+    ["!=", ["get", "brunnel"], "tunnel"],
+    ["!", ["in", "Tunnel", ["to-string", ["get", "name:latin"]]]],
+  ]);
+  const numberedRoads = selectFeatures("transportation_name", 9, [
+    "all",
+    hasClass("motorway", "trunk", "primary"),
+    ["has", "ref"],
+    ["<=", ["length", ["to-string", ["get", "ref"]]], 6],
+  ]);
+  const roadNumber = { ...street, size: street.size * 0.85, haloWidth: 0 };
+
+  return [
+    createTextLayer(
+      "river-names",
+      selectFeatures("waterway", 12, IS_LINE),
+      { ...street, ...design.water },
+      alongLine,
+    ),
+    createTextLayer("street-names", streets, street, {
+      ...alongLine,
+      // Names are fitted to their streets at the size for zoom 18, so they grow only after it.
+      "text-size": interpolateByZoom({
+        13: street.size * 0.88,
+        15: street.size,
+        18: street.size,
+        19: street.size * 1.25,
+      }),
+      "text-offset": offset === undefined ? undefined : [0, offset],
+    }),
+    createTextLayer("road-numbers", { ...numberedRoads, maxZoom: 14 }, roadNumber, {
+      "symbol-placement": "line",
+      "symbol-spacing": 400,
+      "text-field": ["get", "ref"],
+      "text-rotation-alignment": "viewport",
+      "text-padding": 24,
+      "icon-image": "road-shield",
+      "icon-rotation-alignment": "viewport",
+      "icon-text-fit": "both",
+    }),
+  ];
+}
+
+function createSettlementLayers(design: LabelDesign, fonts: FontNames): LayerSpecification[] {
+  const { backgroundPadding, rotationDegrees, maxWidth = 9, size } = design.district;
+  const district = { ...design.district, fontName: fonts.display };
+  const village = { ...design.street, size: design.street.size * 1.1, fontName: fonts.body };
+  const districtLayout: SymbolLayout = {
+    "text-max-width": maxWidth,
+    "text-rotate": rotationDegrees,
+    "text-variable-anchor": ["center", "right", "left", "top-right"],
+    "text-radial-offset": 1.3,
+    "text-padding": 10,
+    ...(backgroundPadding && {
+      "icon-image": "label-background",
+      "icon-text-fit": "both",
+      "icon-text-fit-padding": backgroundPadding,
+    }),
+  };
+  const villages = selectFeatures("place", 8, [
+    "any",
+    ["all", hasClass("town"), ["<", ["zoom"], PROMINENT_TOWN_ZOOM]],
+    ["all", hasClass("village", "suburb"), [">=", ["zoom"], 10]],
+    ["all", hasClass("hamlet", "island"), [">=", ["zoom"], 13]],
+  ]);
+  const districts = selectFeatures(
+    "place",
+    14,
+    hasClass("village", "suburb", "quarter", "neighbourhood"),
+  );
+  const cities = selectFeatures("place", 8, [
+    "any",
+    hasClass("city"),
+    ["all", hasClass("town"), [">=", ["zoom"], PROMINENT_TOWN_ZOOM]],
+  ]);
+  const isCity = hasClass("city");
+
+  return [
+    createTextLayer("village-names", { ...villages, maxZoom: 14 }, village, {
+      "text-padding": 10,
+      "symbol-sort-key": ["case", hasClass("town"), 0, 1],
+    }),
+    createTextLayer("district-names", { ...districts, maxZoom: 17 }, district, {
+      ...districtLayout,
+      "text-size": interpolateByZoom({ 14: size * 0.8, 15: size }),
+    }),
+    createTextLayer("city-names", { ...cities, maxZoom: 15 }, district, {
+      ...districtLayout,
+      "text-size": interpolateByZoom({
+        8: size * 0.75,
+        13: ["case", isCity, size * 1.1, size * 0.85],
+      }),
+      "symbol-sort-key": ["case", isCity, 0, 1],
+    }),
+  ];
+}
+
+function createWorldLabelLayers(design: LabelDesign, fonts: FontNames): LayerSpecification[] {
+  const country = { ...design.country, fontName: fonts.display };
+  const city = { ...design.street, fontName: fonts.body };
+  const selectLabels = (sourceLayer: string, maxZoom: number) =>
+    narrowFeatures(selectWorldFeatures(sourceLayer, maxZoom), IS_WORLD_LABEL_DUE);
+  const layout: SymbolLayout = {
+    "text-field": ["get", "name"],
+    "text-max-width": 6,
+    "text-padding": 6,
+    "symbol-sort-key": WORLD_LABEL_RANK,
+  };
+
+  return [
+    createTextLayer("world-city-names", selectLabels("city", 9), city, {
+      ...layout,
+      "icon-image": "city-dot",
+      "text-anchor": "top",
+      "text-offset": [0, 0.4],
+    }),
+    createTextLayer(
+      "world-ocean-names",
+      selectLabels("ocean", 6),
+      { ...country, ...design.water, size: country.size * 0.85 },
+      layout,
+    ),
+    createTextLayer("world-country-names", selectLabels("country", 8), country, {
+      ...layout,
+      "text-size": interpolateByZoom({ 2: country.size * 0.7, 6: country.size }),
+    }),
+    createTextLayer("world-continent-names", selectLabels("continent", 2), country, layout),
+  ];
+}
+
+/** Returns every label and place icon. A later layer wins a collision. */
+export function createLabelLayers(design: LabelDesign, fonts: FontNames): LayerSpecification[] {
+  const street = { ...design.street, fontName: fonts.body };
+  const lakes = selectFeatures("water_name", 11, ["all", IS_POINT, ["has", "class"]]);
+  const houseNumber = { ...street, size: street.size * 0.85 };
+  return [
+    createOneWayLayer(),
+    createTextLayer("house-numbers", selectFeatures("housenumber", 18), houseNumber, {
+      "text-field": ["get", "housenumber"],
+    }),
+    createTextLayer("water-names", lakes, { ...street, ...design.water }),
+    ...createPlaceLayers({ ...street, size: street.size * 0.95 }),
+    ...createStreetLabelLayers(design, street),
+    ...createSettlementLayers(design, fonts),
+    ...createWorldLabelLayers(design, fonts),
+  ];
+}

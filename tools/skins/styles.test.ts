@@ -1,0 +1,141 @@
+import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
+import path from "node:path";
+
+import { validateStyleMin } from "@maplibre/maplibre-gl-style-spec";
+import { wcagContrast } from "culori";
+
+import { OVERLAY_IDS } from "@/src/features/skins/types/overlay.types";
+import { PLACE_LAYER_IDS } from "@/src/features/skins/utils/placeLayers";
+import { resolveStyleUrls } from "@/src/features/skins/utils/resolveStyleUrls";
+import { findNativeViolations, listSpriteNames } from "@/test/support/styleInspection";
+
+import { decodeGlyphRange } from "./build/glyphFormat";
+import { resolveLooks } from "./build/resolveLooks";
+import { BUNDLED_DEFINITIONS } from "./definitions";
+import { OUTPUT_DIRECTORY, THUMBNAIL_DIRECTORY } from "./paths";
+
+// These tests read the output of `npm run skins:build`, which is what the app ships.
+
+const MAX_LAYER_COUNT = 88;
+const MAX_TOTAL_BYTES = 25_000_000;
+const BASE_URLS = { mapDataUrl: "https://maps.example", skinAssetsUrl: OUTPUT_DIRECTORY };
+
+function readJson(filePath) {
+  return JSON.parse(readFileSync(filePath, "utf8"));
+}
+
+const looks = BUNDLED_DEFINITIONS.flatMap((skin) =>
+  resolveLooks(skin).map(({ metadata, design }) => {
+    const stylePath = path.join(OUTPUT_DIRECTORY, skin.id, `styles/${metadata.id}.json`);
+    return { ...metadata, skin, design, style: resolveStyleUrls(readJson(stylePath), BASE_URLS) };
+  }),
+);
+
+describe.each(looks)("$id", ({ id, skin, design, controls, style }) => {
+  test("passes the style validator", () => {
+    expect(validateStyleMin(style).map((error) => error.message)).toEqual([]);
+  });
+
+  test("uses nothing that MapLibre Native lacks", () => {
+    expect(findNativeViolations(style)).toEqual([]);
+  });
+
+  test.each(["", "@2x"])("has every sprite that it names in the atlas%s", (suffix) => {
+    const atlasIndex = readJson(`${style.sprite}${suffix}.json`);
+
+    expect(listSpriteNames(style).filter((name) => !atlasIndex[name])).toEqual([]);
+    expect(existsSync(`${style.sprite}${suffix}.png`)).toBe(true);
+  });
+
+  test("stays within the layer budget", () => {
+    expect(style.layers.length).toBeLessThanOrEqual(MAX_LAYER_COUNT);
+  });
+
+  test("ends with the layers of every overlay, in draw order", () => {
+    const sources = style.layers.map((layer) => layer.source);
+    const overlaySources = sources.slice(sources.indexOf(OVERLAY_IDS[0]));
+
+    expect(overlaySources.filter((source, index) => source !== overlaySources[index - 1])).toEqual(
+      OVERLAY_IDS,
+    );
+  });
+
+  test("has the tappable place layers", () => {
+    expect(style.layers.map((layer) => layer.id)).toEqual(expect.arrayContaining(PLACE_LAYER_IDS));
+  });
+
+  test("hides the world outline at street zoom", () => {
+    const worldLayers = style.layers.filter((layer) => layer.id.startsWith("world-"));
+
+    expect(Math.max(...worldLayers.map((layer) => layer.maxzoom ?? Infinity))).toBe(14);
+  });
+
+  test("extrudes only with supports3D, and only from zoom 15", () => {
+    const extrusions = style.layers.filter((layer) => layer.type === "fill-extrusion");
+
+    expect(extrusions.length > 0).toBe(skin.light !== undefined);
+    expect(extrusions.filter((layer) => !(layer.minzoom >= 15))).toEqual([]);
+  });
+
+  test("has 4.5:1 contrast on the controls and route labels", () => {
+    const pairs = {
+      surface: [controls.textColor, controls.surfaceColor],
+      active: [controls.activeTextColor, controls.activeColor],
+      banner: [controls.bannerTextColor, controls.bannerColor],
+      warning: [controls.warningTextColor, controls.warningColor],
+      endButton: [controls.endButtonTextColor, controls.endButtonColor],
+      routeLabel: [design.labels.street.color, design.labels.street.haloColor],
+      selectedRouteLabel: [design.overlays.casingColor, design.overlays.routeColor],
+    };
+
+    expect(Object.entries(pairs).filter(([, [a, b]]) => wcagContrast(a, b) < 4.5)).toEqual([]);
+  });
+
+  test("has a thumbnail", () => {
+    expect(existsSync(path.join(THUMBNAIL_DIRECTORY, `${id}.jpg`))).toBe(true);
+  });
+});
+
+const stackNames = new Set(
+  looks.flatMap(({ style }) =>
+    style.layers
+      .filter((layer) => layer.layout?.["text-field"])
+      .map((layer) => String(layer.layout["text-font"])),
+  ),
+);
+
+describe.each([...stackNames])("glyph stack %s", (stackName) => {
+  const getRangePath = (rangeIndex) =>
+    path.join(
+      OUTPUT_DIRECTORY,
+      "glyphs",
+      stackName,
+      `${rangeIndex * 256}-${rangeIndex * 256 + 255}.pbf`,
+    );
+
+  test("has all 256 ranges", () => {
+    const rangePaths = Array.from({ length: 256 }, (_, rangeIndex) => getRangePath(rangeIndex));
+
+    expect(rangePaths.filter((rangePath) => !existsSync(rangePath))).toEqual([]);
+  });
+
+  test("has the letters of every supported script", () => {
+    const names =
+      "Łódź Ħamrun Țară Тверская Київ Αθήνα Đường Nguyễn Huệ القاهرة ﺍﻟﻘﺎﻫﺮﺓ پل ירושלים กรุงเทพ №";
+    const missingCharacters = [...names].filter((character) => {
+      const codePoint = character.codePointAt(0);
+      return !decodeGlyphRange(readFileSync(getRangePath(codePoint >> 8))).has(codePoint);
+    });
+
+    expect(missingCharacters).toEqual([]);
+  });
+});
+
+test("all skin assets stay within 25 MB", () => {
+  const totalBytes = [OUTPUT_DIRECTORY, THUMBNAIL_DIRECTORY]
+    .flatMap((directory) => readdirSync(directory, { recursive: true, withFileTypes: true }))
+    .filter((entry) => entry.isFile())
+    .reduce((sum, entry) => sum + statSync(path.join(entry.parentPath, entry.name)).size, 0);
+
+  expect(totalBytes).toBeLessThan(MAX_TOTAL_BYTES);
+});
