@@ -8,7 +8,7 @@ import { writeOutputDirectory } from "./outputDirectory";
 import { buildPlaceTiles } from "./places/buildPlaceTiles";
 import { buildRoutingTiles } from "./routing/buildRoutingTiles";
 
-interface BuildOptions {
+export interface BuildOptions {
   extractPath: string;
   outputDirectory: string;
   /** An OpenMapTiles-schema MBTiles file. Without it, the build has no display tiles. */

@@ -1,15 +1,32 @@
-import { constants } from "node:os";
+import { fork } from "node:child_process";
+import { once } from "node:events";
+import { existsSync } from "node:fs";
 import { parseArgs } from "node:util";
 
 import { runCommand } from "@/tools/shared/runCommand";
 
-import { buildMapData } from "./buildMapData";
+import type { BuildOptions } from "./buildMapData";
+import { removeUnfinishedOutput } from "./outputDirectory";
 
 const USAGE = "usage: npm run data:build -- EXTRACT.osm.pbf --output DIR [--tiles FILE.mbtiles]";
 
-// Node's default handlers skip the "exit" listener that removes the staging directory.
-for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"] as const) {
-  process.once(signal, () => process.exit(128 + constants.signals[signal]));
+/**
+ * A build blocks its event loop for long periods and can run out of memory. This process stays
+ * free to handle a signal at once, and to clean up however the build ends.
+ */
+async function runBuildProcess(options: BuildOptions): Promise<void> {
+  const isNewDirectory = !existsSync(options.outputDirectory);
+  const child = fork(require.resolve("./buildProcess"), [JSON.stringify(options)]);
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"] as const) {
+    process.on(signal, () => child.kill(signal));
+  }
+
+  const [exitCode, signal] = await once(child, "exit");
+  if (signal) {
+    await removeUnfinishedOutput(options.outputDirectory, isNewDirectory);
+    throw new Error(`The build was ended by ${signal}; ${options.outputDirectory} is unchanged`);
+  }
+  process.exitCode = exitCode;
 }
 
 runCommand(async () => {
@@ -27,14 +44,9 @@ runCommand(async () => {
   }
   if (!values.output) throw new Error(`--output is required\n${USAGE}`);
 
-  const reportProgress = (message: string) =>
-    console.error(`[${process.uptime().toFixed(1)} s] ${message}`);
-
-  const { buildId } = await buildMapData({
+  await runBuildProcess({
     extractPath: positionals[0],
     outputDirectory: values.output,
     tilesPath: values.tiles,
-    reportProgress,
   });
-  reportProgress(`wrote build ${buildId} to ${values.output}`);
 });

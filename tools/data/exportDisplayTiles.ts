@@ -1,5 +1,3 @@
-import { setImmediate } from "node:timers/promises";
-
 import type { MapDataWriter } from "./createMapDataWriter";
 import { getCoverageBounds } from "./getCoverageBounds";
 import { readMbtiles } from "./readMbtiles";
@@ -23,8 +21,6 @@ export function exportDisplayTiles(options: DisplayExportOptions): Promise<void>
       writer.writeDisplayTile(tile, bytes, compressedSize);
       if (index.tileCount % TILES_PER_PROGRESS_REPORT === 0) {
         reportProgress(`display: exported ${index.tileCount} tiles`);
-        // Lets a signal handler run.
-        await setImmediate();
       }
     }
     writer.writeDisplayCoverage(bounds ?? getCoverageBounds(index.getTiles()));

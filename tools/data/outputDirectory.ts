@@ -1,5 +1,5 @@
-import { existsSync, rmdirSync, rmSync } from "node:fs";
-import { mkdir, mkdtemp, readdir, readFile, rename, rm, stat } from "node:fs/promises";
+import { existsSync } from "node:fs";
+import { mkdir, mkdtemp, readdir, readFile, rename, rm, rmdir, stat } from "node:fs/promises";
 import path from "node:path";
 
 import { MAP_DATA_FORMAT } from "@/src/api/formats/manifest";
@@ -11,34 +11,33 @@ const GENERATED_ENTRIES = [...BUILD_PARENT_DIRECTORIES, "tiles", PACK_STYLE_PATH
 
 /**
  * Has `writeFiles` fill a staging directory, then moves the result into `outputDirectory`. When
- * `writeFiles` rejects or the process exits, `outputDirectory` stays as it was.
+ * `writeFiles` rejects, `outputDirectory` stays as it was.
  */
 export async function writeOutputDirectory<Result>(
   outputDirectory: string,
   writeFiles: (stagingDirectory: string) => Promise<Result>,
 ): Promise<Result> {
   await checkOutputDirectory(outputDirectory);
-  const isNewDirectory = (await mkdir(outputDirectory, { recursive: true })) !== undefined;
-  await removeAbandonedStagingDirectories(outputDirectory);
-  // Staging inside the output directory keeps every rename on one file system.
-  const stagingDirectory = await mkdtemp(path.join(outputDirectory, STAGING_PREFIX));
-
-  function removeStagingDirectory() {
-    rmSync(stagingDirectory, { recursive: true, force: true, maxRetries: 3 });
-    if (isNewDirectory && !existsSync(path.join(outputDirectory, MANIFEST_PATH))) {
-      rmdirSync(outputDirectory);
-    }
-  }
-
-  process.once("exit", removeStagingDirectory);
+  const isNewDirectory = !existsSync(outputDirectory);
+  await mkdir(outputDirectory, { recursive: true });
   try {
+    // Staging inside the output directory keeps every rename on one file system.
+    const stagingDirectory = await mkdtemp(path.join(outputDirectory, STAGING_PREFIX));
     const result = await writeFiles(stagingDirectory);
     await publishStagedFiles(stagingDirectory, outputDirectory);
     return result;
   } finally {
-    process.off("exit", removeStagingDirectory);
-    removeStagingDirectory();
+    await removeUnfinishedOutput(outputDirectory, isNewDirectory);
   }
+}
+
+/** Removes every staging directory, and `directory` itself if it is new and then empty. */
+export async function removeUnfinishedOutput(directory: string, isNewDirectory: boolean) {
+  const names = await readdir(directory).catch(() => null);
+  if (!names) return;
+  const stagingNames = names.filter((name) => name.startsWith(STAGING_PREFIX));
+  for (const name of stagingNames) await rm(path.join(directory, name), { recursive: true });
+  if (isNewDirectory && stagingNames.length === names.length) await rmdir(directory);
 }
 
 async function checkOutputDirectory(directory: string): Promise<void> {
@@ -62,12 +61,6 @@ async function hasManifest(directory: string): Promise<boolean> {
     return JSON.parse(text).format === MAP_DATA_FORMAT;
   } catch {
     return false;
-  }
-}
-
-async function removeAbandonedStagingDirectories(directory: string): Promise<void> {
-  for (const name of await readdir(directory)) {
-    if (name.startsWith(STAGING_PREFIX)) await rm(path.join(directory, name), { recursive: true });
   }
 }
 
