@@ -35,6 +35,7 @@ const config: ExpoConfig = {
     "expo-font",
     "expo-sqlite",
     "@maplibre/maplibre-react-native",
+    "./plugins/withSkinAssets",
     [
       "expo-splash-screen",
       { image: "./assets/icons/splash.png", imageWidth: 240, backgroundColor: BRAND_COLOR },
