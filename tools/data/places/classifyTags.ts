@@ -121,7 +121,7 @@ const RULES: Rule[] = [
   ["healthcare", { pharmacy: "pharmacy", hospital: "hospital", dentist: "dentist", doctor: "*" }],
   ["office", { government: "government", embassy: "diplomatic", office: "*" }],
   ["craft", { office: "*" }],
-  ["highway", { busStop: "bus_stop platform" }],
+  ["highway", { busStop: "bus_stop platform", square: "pedestrian" }],
   ["bus", { busStop: "yes" }],
   ["tram", { tramStop: "yes" }],
   ["natural", { water: "water bay spring strait", naturalFeature: "*" }],

@@ -10,8 +10,7 @@ import { getImportance, UNNAMED_IMPORTANCE } from "./getImportance";
 import type { OsmTags } from "../osm/osm.types";
 
 const MAX_NAME_COUNT = 16;
-const NAME_KEYS = [
-  "name",
+const OTHER_NAME_KEYS = [
   "name:en",
   "brand",
   "int_name",
@@ -72,7 +71,11 @@ export interface AddressTags {
 /** Returns the distinct names in `tags`, the one to display first. */
 export function getNames(tags: OsmTags): string[] {
   const translatedKeys = Object.keys(tags).filter((key) => TRANSLATED_NAME_KEY.test(key));
-  const names = [...NAME_KEYS, ...translatedKeys].flatMap((key) => splitTagValues(tags[key]));
+  const otherNames = [...OTHER_NAME_KEYS, ...translatedKeys].flatMap((key) =>
+    splitTagValues(tags[key]),
+  );
+  // A semicolon in the main name is more often punctuation than a separator.
+  const names = [tags.name?.trim() ?? "", ...otherNames].filter(Boolean);
   return [...new Set(names)].slice(0, MAX_NAME_COUNT);
 }
 

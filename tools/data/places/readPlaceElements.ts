@@ -16,6 +16,7 @@ import { readOsmFile } from "../osm/readOsmFile";
 /** This many nodes of a way, evenly spaced, are enough to locate it. */
 const SAMPLED_NODE_COUNT = 12;
 const PLACE_RELATION_TYPES = new Set(["multipolygon", "boundary", "site", "building"]);
+const MIN_LOCAL_ADMIN_LEVEL = 5;
 const MUNICIPALITY_ADMIN_LEVEL = "8";
 const NON_STREET_HIGHWAYS = new Set(
   "platform bus_stop elevator proposed abandoned razed services rest_area".split(" "),
@@ -89,7 +90,12 @@ async function readRelations(extractPath: string) {
         for (const { type, ref, role } of members) {
           if (role === "house") streetsByHouse[type].set(ref, tags.name);
         }
-      } else if (PLACE_RELATION_TYPES.has(tags.type ?? "")) {
+      } else if (
+        PLACE_RELATION_TYPES.has(tags.type ?? "") ||
+        tags.amenity ||
+        tags.tourism ||
+        tags.leisure
+      ) {
         if (tags["addr:housenumber"] || describePlace(tags)) placeRelations.push(relation);
       }
     },
@@ -146,17 +152,17 @@ export async function readPlaceElements(
 
   const municipalities: MunicipalityElement[] = [];
   for (const relation of placeRelations) {
+    const { boundary, admin_level: adminLevel, name } = relation.tags ?? {};
     const wayIds = getMemberRefs(relation, "way");
     const ways = wayIds.map((id) => memberWays.get(id)).filter((nodeIds) => nodeIds !== undefined);
-    const wayNodeIds = ways.flatMap(sampleNodeIds);
-    const { boundary, admin_level: adminLevel, name } = relation.tags ?? {};
-    // A boundary that the extract clips has no meaningful center or interior.
-    if (boundary && ways.length < wayIds.length) {
-      addElement(relation, () => ({ nodeIds: getMemberRefs(relation, "node") }));
-      continue;
-    }
+    const isComplete = ways.length === wayIds.length;
+    // A fragment of a town's boundary is near that town; a fragment of a state's locates nothing.
+    const isLocatable = isComplete || !boundary || Number(adminLevel) >= MIN_LOCAL_ADMIN_LEVEL;
+    const wayNodeIds = isLocatable ? ways.flatMap(sampleNodeIds) : [];
     addElement(relation, () => ({ nodeIds: [...wayNodeIds, ...getMemberRefs(relation, "node")] }));
-    if (boundary === "administrative" && adminLevel === MUNICIPALITY_ADMIN_LEVEL && name) {
+
+    const isMunicipality = boundary === "administrative" && adminLevel === MUNICIPALITY_ADMIN_LEVEL;
+    if (isMunicipality && isComplete && name) {
       ways.forEach(requireNodes);
       municipalities.push({ name, ways });
     }
