@@ -53,10 +53,9 @@ export function flagJunctions(
   network: RoadNetwork,
   copiedEdges: ReadonlyMap<number, number>,
 ): void {
-  const modes = TRAVEL_MODES.filter((mode) => JUNCTION_FLAGS[mode] !== 0);
   for (let node = 0; node < network.nodeCount; node++) {
     const arcs = network.getArcsFrom(node).filter((arc) => !copiedEdges.has(arc >> 1));
-    for (const mode of modes) {
+    for (const mode of TRAVEL_MODES) {
       if (!isThroughNode(network, arcs, mode)) network.nodeFlags[node] |= JUNCTION_FLAGS[mode];
     }
   }

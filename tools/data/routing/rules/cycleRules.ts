@@ -17,7 +17,7 @@ const CARRYING_SPEED_KMH = 2;
 
 /** Cyclists prefer cycleways, then quiet streets. */
 const COST_FACTORS: Partial<Record<RoadClass, number>> = {
-  trunk: 1.6,
+  trunk: 2,
   primary: 1.35,
   secondary: 1.25,
   tertiary: 1.15,

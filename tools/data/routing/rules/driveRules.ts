@@ -35,7 +35,7 @@ const SURFACE_MAX_SPEEDS_KMH: Record<Surface, number> = {
   cobbled: 35,
   compacted: 50,
   loose: 30,
-  soft: 15,
+  soft: 10,
 };
 
 export const DRIVE_RULES: ModeRules = {

@@ -11,9 +11,9 @@ export const NODE_FLAGS = {
 
 /**
  * Node flags for a junction or a dead end of the mode's roads. Only there does a turn take time,
- * and only there is a U-turn possible. Walkers need neither.
+ * and only there is a U-turn possible.
  */
-export const JUNCTION_FLAGS: Record<TravelMode, number> = { drive: 32, cycle: 64, walk: 0 };
+export const JUNCTION_FLAGS: Record<TravelMode, number> = { drive: 32, cycle: 64, walk: 128 };
 
 /** Turn rule flags for a turn restriction or a closed barrier. */
 export const FORBIDDEN_TURN_FLAGS: Record<TravelMode, number> = { drive: 1, walk: 2, cycle: 4 };

@@ -63,6 +63,7 @@ export class BidirectionalSearch {
   private readonly edgeLevels: Uint8Array;
   private readonly forward: Direction;
   private readonly backward: Direction;
+  private readonly unsettledRoots: [Direction, number][] = [];
 
   constructor(network: RoadNetwork, workspace: SearchWorkspace, query: SearchQuery) {
     const { area, forward, backward } = workspace;
@@ -96,9 +97,11 @@ export class BidirectionalSearch {
     const { getArcCost } = this.costModel;
     for (const { arc, fraction } of origins) {
       this.setLabel(this.forward, arc, Math.round(getArcCost(arc) * (1 - fraction)), NONE);
+      this.unsettledRoots.push([this.forward, arc]);
     }
     for (const { arc, fraction } of destinations) {
       this.setLabel(this.backward, arc ^ 1, Math.round(getArcCost(arc) * fraction), NONE);
+      this.unsettledRoots.push([this.backward, arc ^ 1]);
     }
   }
 
@@ -114,11 +117,22 @@ export class BidirectionalSearch {
    * path that costs less than `bestCost + costMargin` has been found.
    */
   advance(stepCount: number, costMargin: number): boolean {
-    const { forward, backward } = this;
+    const { forward, backward, unsettledRoots } = this;
     this.pendingArc = NONE;
-    for (let step = 0; step < stepCount && this.pendingArc === NONE; step++) {
+    // Roots go first: a path that leaves an arc and returns to it meets only between them.
+    while (unsettledRoots.length > 0) {
+      if (!this.settleLabel(...unsettledRoots[0])) return false;
+      unsettledRoots.shift();
+    }
+
+    for (let step = 0; step < stepCount; step++) {
       if (this.getLowerBound() >= this.bestCost + costMargin) return true;
-      this.settleNext(forward.queue.length <= backward.queue.length ? forward : backward);
+      const direction = forward.queue.length <= backward.queue.length ? forward : backward;
+      const label = direction.queue.pop() ?? NONE;
+      if (direction.labels.states[label] !== SETTLED && !this.settleLabel(direction, label)) {
+        this.enqueue(direction, label);
+        return false;
+      }
     }
     return false;
   }
@@ -141,12 +155,10 @@ export class BidirectionalSearch {
     };
   }
 
-  private settleNext(direction: Direction): void {
-    const { queue, reversal } = direction;
+  /** Returns false, with `pendingArc` set, when a tile must be loaded first. */
+  private settleLabel(direction: Direction, label: number): boolean {
+    const { reversal } = direction;
     const { states, costs } = direction.labels;
-    const label = queue.pop() ?? NONE;
-    if (states[label] === SETTLED) return;
-
     const { arcTails, arcNexts, nodeFirstArcs } = this.network;
     const { getArcCost, getTurnCost } = this.costModel;
     const { edgeLevels } = this;
@@ -165,16 +177,15 @@ export class BidirectionalSearch {
 
       if (arcTails[arc ^ 1] === NONE) {
         if (this.unreachableArcs.has(arc)) continue;
-        // The label is settled again once the tile has been loaded.
         this.pendingArc = arc;
-        this.enqueue(direction, label);
-        return;
+        return false;
       }
       const cost = costs[label] + turnCost + arcCost;
       if (states[arc] === UNSEEN || cost < costs[arc]) this.setLabel(direction, arc, cost, label);
     }
     states[label] = SETTLED;
     this.settledCount++;
+    return true;
   }
 
   private setLabel(direction: Direction, label: number, cost: number, parent: number): void {

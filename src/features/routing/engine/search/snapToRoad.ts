@@ -29,13 +29,16 @@ const SNAP_RADII_M = [50, 300, 2_000];
 const SNAP_RADII_OUTSIDE_BOUNDS_M = [50, 300];
 /** Arcs this close to the best one count as equally near, as all arcs of one junction do. */
 const TIE_DISTANCE_M = 0.3;
-/** An arc at a right angle to the heading, or against it, counts as this much farther away. */
+/** A segment at a right angle to the heading counts as this much farther away. */
 const HEADING_PENALTY_M = 25;
 
 interface Candidate {
-  anchor: Anchor;
+  arc: number;
+  points: LatLon[];
+  segmentIndex: number;
+  segmentFraction: number;
+  /** The distance plus the heading penalty. */
   scoreM: number;
-  isFragment: boolean;
 }
 
 export function getTilesAround(position: LatLon, radiusM: number): TileId[] {
@@ -69,57 +72,56 @@ function findEdgesInReach(graph: TileGraph, id: TileId, position: LatLon, radius
   return edges;
 }
 
-function getHeadingPenaltyM(headingDegrees: number | undefined, bearingDegrees: number): number {
+function getHeadingPenaltyM(
+  headingDegrees: number | undefined,
+  start: LatLon,
+  end: LatLon,
+): number {
   if (headingDegrees === undefined) return 0;
-  const deviation = Math.abs(wrapDegrees(bearingDegrees - headingDegrees));
+  const deviation = Math.abs(wrapDegrees(getBearingDegrees(start, end) - headingDegrees));
   return HEADING_PENALTY_M * Math.min(1.5, (deviation / 90) ** 2);
 }
 
-/** Returns a candidate for each direction of `edge` that `mode` may travel. */
-function projectOntoEdge(
+/** Returns the best point of `arc` within `radiusM` of `position`; null when there is none. */
+function projectOntoArc(
   graph: TileGraph,
-  edge: number,
+  arc: number,
   position: SnapPosition,
-  { mode, radiusM }: { mode: TravelMode; radiusM: number },
-): Candidate[] {
-  const arcs = [2 * edge, 2 * edge + 1].filter((arc) => graph.getTraversal(arc, mode));
-  if (arcs.length === 0 || graph.getRoadType(2 * edge).roadClass === "ferry") return [];
+  radiusM: number,
+): Candidate | null {
+  const points = graph.getLine(arc).map(toLatLon);
+  let best: Candidate | null = null;
+  for (let segmentIndex = 0; segmentIndex < points.length - 1; segmentIndex++) {
+    const start = points[segmentIndex];
+    const end = points[segmentIndex + 1];
+    const { distanceM, fraction } = projectOntoSegment(position, start, end);
+    if (distanceM > radiusM) continue;
+    const scoreM = distanceM + getHeadingPenaltyM(position.headingDegrees, start, end);
+    if (!best || scoreM < best.scoreM) {
+      best = { arc, points, segmentIndex, segmentFraction: fraction, scoreM };
+    }
+  }
+  return best;
+}
 
-  const points = graph.getLine(2 * edge).map(toLatLon);
-  const projections = points.slice(1).map((end, i) => projectOntoSegment(position, points[i], end));
-  const distancesM = projections.map(({ distanceM }) => distanceM);
-  const distanceM = Math.min(...distancesM);
-  if (distanceM > radiusM) return [];
+function measureLengthM(points: LatLon[]): number {
+  return points.slice(1).reduce((sum, point, index) => sum + getDistanceM(points[index], point), 0);
+}
 
-  const index = distancesM.indexOf(distanceM);
-  const [start, end] = [points[index], points[index + 1]];
-  const lengthsM = points.slice(1).map((point, i) => getDistanceM(points[i], point));
-  const sumLengthsM = (count: number) => lengthsM.slice(0, count).reduce((a, b) => a + b, 0);
-  const offsetM = sumLengthsM(index) + lengthsM[index] * projections[index].fraction;
-  const fraction = offsetM === 0 ? 0 : offsetM / sumLengthsM(lengthsM.length);
-  const coordinate = toCoordinate(interpolatePosition(start, end, projections[index].fraction));
-
-  return arcs.map((arc) => {
-    const isForward = arc === 2 * edge;
-    const bearingDegrees = getBearingDegrees(start, end) + (isForward ? 0 : 180);
-    return {
-      anchor: {
-        arc,
-        coordinate,
-        fraction: isForward ? fraction : 1 - fraction,
-        segmentIndex: isForward ? index : lengthsM.length - 1 - index,
-      },
-      scoreM: distanceM + getHeadingPenaltyM(position.headingDegrees, bearingDegrees),
-      isFragment: graph.edgeLevels[mode][edge] === FRAGMENT_LEVEL,
-    };
-  });
+function createAnchor({ arc, points, segmentIndex, segmentFraction }: Candidate): Anchor {
+  const point = interpolatePosition(
+    points[segmentIndex],
+    points[segmentIndex + 1],
+    segmentFraction,
+  );
+  const offsetM = measureLengthM([...points.slice(0, segmentIndex + 1), point]);
+  const fraction = offsetM === 0 ? 0 : Math.min(1, offsetM / measureLengthM(points));
+  return { arc, fraction, coordinate: toCoordinate(point), segmentIndex };
 }
 
 function selectBestAnchors(candidates: Candidate[]): Anchor[] {
   const bestScoreM = candidates.reduce((best, { scoreM }) => Math.min(best, scoreM), Infinity);
-  return candidates
-    .filter(({ scoreM }) => scoreM <= bestScoreM + TIE_DISTANCE_M)
-    .map(({ anchor }) => anchor);
+  return candidates.filter(({ scoreM }) => scoreM <= bestScoreM + TIE_DISTANCE_M).map(createAnchor);
 }
 
 /**
@@ -153,10 +155,17 @@ export async function snapToRoad(
     }
     candidates = [];
     for (const edge of edges) {
-      candidates.push(...projectOntoEdge(graph, edge, position, { mode, radiusM }));
+      for (const arc of [2 * edge, 2 * edge + 1]) {
+        const isUsable =
+          graph.getTraversal(arc, mode) && graph.getRoadType(arc).roadClass !== "ferry";
+        const candidate = isUsable && projectOntoArc(graph, arc, position, radiusM);
+        if (candidate) candidates.push(candidate);
+      }
       if (task.isYieldDue()) await task.checkpoint();
     }
-    const connectedCandidates = candidates.filter(({ isFragment }) => !isFragment);
+    const connectedCandidates = candidates.filter(
+      ({ arc }) => graph.edgeLevels[mode][arc >> 1] !== FRAGMENT_LEVEL,
+    );
     if (connectedCandidates.length > 0) return selectBestAnchors(connectedCandidates);
   }
 

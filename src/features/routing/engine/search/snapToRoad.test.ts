@@ -1,0 +1,106 @@
+import { loadAsciiMap } from "@/test/support/routing/testRouter";
+
+const BLOCK = {
+  drawing: `
+    a-1-2-b
+    |     |
+    d-----c`,
+};
+
+it("starts and ends at the nearest points inside edges", async () => {
+  const { findRoute } = await loadAsciiMap({
+    drawing: `
+        1     2
+      a-----b----c`,
+    ways: { ab: {}, bc: {} },
+  });
+  expect((await findRoute("1", "2")).distanceM).toBeCloseTo(300, 0);
+});
+
+it("routes directly between two points of one edge", async () => {
+  const { findNodes } = await loadAsciiMap({ ...BLOCK, ways: { ab: {}, bcda: {} } });
+  expect(await findNodes("2", "1")).toBe("21");
+});
+
+it("goes around the block to a point behind the origin on a one-way edge", async () => {
+  const { findNodes } = await loadAsciiMap({ ...BLOCK, ways: { ab: { oneway: "yes" }, bcda: {} } });
+  expect(await findNodes("2", "1")).toBe("2bcda1");
+});
+
+it("goes around a closed one-way way", async () => {
+  const { findNodes } = await loadAsciiMap({ ...BLOCK, ways: { abcda: { oneway: "yes" } } });
+  expect(await findNodes("2", "1")).toBe("2bcda1");
+});
+
+it("returns a route of two points and no length when both ends are equal", async () => {
+  const { findRoute } = await loadAsciiMap({ ...BLOCK, ways: { ab: {}, bcda: {} } });
+  const { geometry, distanceM, steps } = await findRoute("1", "1");
+  expect([geometry.length, distanceM]).toEqual([2, 0]);
+  expect(steps.map(({ maneuver }) => maneuver)).toEqual(["depart", "arrive"]);
+});
+
+it.each([
+  ["drive", "2bcda1"],
+  ["cycle", "2bcda1"],
+  ["walk", "21"],
+])("with an eastward heading, routes mode %s along %s", async (mode, expectedNodes) => {
+  const { findNodes } = await loadAsciiMap({ ...BLOCK, ways: { ab: {}, bcda: {} } });
+  expect(await findNodes("2", "1", mode, 90)).toBe(expectedNodes);
+});
+
+it("picks the carriageway that matches the heading over a nearer one", async () => {
+  const { findNodes } = await loadAsciiMap({
+    drawing: `
+      b----1----a
+      c----2-3--d`,
+    cellSizeM: 12,
+    ways: { abcda: { oneway: "yes" } },
+  });
+  expect(await findNodes("1", "3", "drive", 90)).toBe("23");
+});
+
+it("ignores a heading that no road allows", async () => {
+  const { findNodes } = await loadAsciiMap({ ...BLOCK, ways: { abcda: { oneway: "yes" } } });
+  expect(await findNodes("1", "2", "drive", 270)).toBe("12");
+});
+
+it("skips a nearer road that the mode cannot use", async () => {
+  const { findNodes } = await loadAsciiMap({
+    drawing: `
+      e--1--f
+      a--2--b`,
+    ways: { aefb: { highway: "footway" }, ab: {} },
+  });
+  expect(await findNodes("1", "b")).toBe("2b");
+});
+
+it("skips a disconnected fragment", async () => {
+  const { findNodes } = await loadAsciiMap({
+    drawing: `
+      e--1--f
+
+      a--2--b--c`,
+    ways: { ef: {}, ab: {}, bc: {} },
+  });
+  expect(await findNodes("1", "c")).toBe("2bc");
+});
+
+it("finds the middle of a segment whose nodes are kilometers away", async () => {
+  const { findNodes } = await loadAsciiMap({
+    drawing: "a---1-----2---b",
+    cellSizeM: 900,
+    ways: { ab: {} },
+  });
+  expect(await findNodes("1", "2")).toBe("12");
+});
+
+it("routes across the antimeridian", async () => {
+  const { findRoute, getNodeNames } = await loadAsciiMap({
+    drawing: "a-1--x--y--2-b",
+    corner: { lat: -16.8, lon: 179.997 },
+    ways: { axyb: {} },
+  });
+  const route = await findRoute("1", "2");
+  expect(getNodeNames(route)).toBe("1xy2");
+  expect(route.distanceM).toBeCloseTo(450, 0);
+});
