@@ -23,7 +23,7 @@ export function OnboardingHero() {
         alt=""
         style={StyleSheet.absoluteFill}
       />
-      <Svg width="100%" height={insets.top + SCRIM_FADE_HEIGHT}>
+      <Svg width="100%" height={insets.top + SCRIM_FADE_HEIGHT} style={styles.scrim}>
         <Defs>
           <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0.3" stopColor={SCRIM_COLOR} stopOpacity={0.75} />
@@ -39,5 +39,6 @@ export function OnboardingHero() {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, marginBottom: -RADII.sheet },
+  scrim: { position: "absolute" },
   attribution: { position: "absolute", right: SPACING.md, bottom: RADII.sheet + SPACING.sm },
 });

@@ -117,7 +117,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.summary,
   },
   appIcon: { flex: 1, borderRadius: RADII.card },
-  title: { marginVertical: SPACING.md },
-  highlight: { paddingHorizontal: 0 },
+  title: { marginTop: SPACING.md, marginBottom: SPACING.sm },
+  highlight: { paddingHorizontal: 0, paddingVertical: SPACING.xs },
   actions: { gap: SPACING.xs, paddingTop: SPACING.lg, paddingHorizontal: SPACING.xxl },
 }));
