@@ -17,7 +17,7 @@ export function OnboardingHero() {
   return (
     <View style={[styles.hero, { minHeight: insets.top + MIN_VISIBLE_HEIGHT }]}>
       <Image
-        source={require("@/assets/images/skins/coast-daytime.jpg")}
+        source={require("@/assets/images/onboarding-skins.jpg")}
         contentFit="cover"
         accessible={false}
         alt=""
