@@ -38,7 +38,7 @@ describe("tab bar", () => {
 
   test("is hidden on Search", async () => {
     await renderApp();
-    await pressControl("button", "Search for a place");
+    await pressControl("button", /Where to/);
     expect(screen.queryByRole("tab", { name: "Map" })).toBeNull();
   });
 });
