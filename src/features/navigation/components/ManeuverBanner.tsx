@@ -25,14 +25,16 @@ export function ManeuverBanner({ step, distanceM, destinationName }: Props) {
   const { bannerTextColor, activeTextColor } = useControlTheme();
   const sizes = useIsCompact() ? COMPACT_SIZES : REGULAR_SIZES;
   const distance = getDistanceQuantity(distanceM, useSetting("units"));
+  const isNow = distance.value === "0";
 
   return (
     <BannerCard
       testID="maneuver-banner"
-      accessibilityLabel={NAVIGATION_STRINGS.maneuverLabel(
-        formatQuantity(distance),
-        step.instruction,
-      )}
+      accessibilityLabel={
+        isNow
+          ? step.instruction
+          : NAVIGATION_STRINGS.maneuverLabel(formatQuantity(distance), step.instruction)
+      }
       tileSize={sizes.tile}
       icon={<ManeuverArrow step={step} size={sizes.arrow} color={activeTextColor} />}
     >
@@ -44,9 +46,9 @@ export function ManeuverBanner({ step, distanceM, destinationName }: Props) {
         maxFontSizeMultiplier={1.3}
         style={styles.distance}
       >
-        {distance.value}
+        {isNow ? NAVIGATION_STRINGS.now : distance.value}
         <SkinnedText size={sizes.label} color={bannerTextColor} style={styles.unit}>
-          {` ${distance.unit}`}
+          {!isNow && ` ${distance.unit}`}
         </SkinnedText>
       </SkinnedText>
       <SkinnedText size={sizes.label} color={bannerTextColor} numberOfLines={2}>

@@ -10,6 +10,7 @@ export const NAVIGATION_STRINGS = {
   startNeedsLocation: "Turn on location to start navigation.",
   startNeedsPreciseLocation: "Turn on precise location to start navigation.",
 
+  now: "Now",
   then: "Then",
   roundaboutExit: (exitNumber: number, name: string) => `Exit ${exitNumber} · ${name}`,
   maneuverLabel: (distance: string, instruction: string) => `In ${distance}: ${instruction}`,

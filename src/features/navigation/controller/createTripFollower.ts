@@ -54,17 +54,17 @@ export function createTripFollower({
     setPuck(createPuckFeature(pose.position, pose.headingDegrees)),
   );
   let cameraPadding: Partial<MapPadding> | null = null;
-  let target: { trip: Trip; pose: PuckPose; speedMps: number; setAt: number } | null = null;
+  let target: { trip: Trip; pose: PuckPose; session: NavSession; setAt: number } | null = null;
   let repeatedRanges: RepeatedRange[] = [];
   let travelledM: number | null = null;
 
   function moveCamera(durationMs: number, easing: "ease" | "linear"): void {
     if (!cameraPadding || !target) return;
-    const { trip, pose, speedMps } = target;
+    const { trip, pose, session } = target;
     map.moveCamera({
       center: pose.position,
-      bearing: getCameraBearing(trip.line, pose, speedMps),
-      zoom: getCameraZoom(speedMps),
+      bearing: getCameraBearing(trip.line, pose, session.speedMps),
+      zoom: getCameraZoom(trip.line, pose, session),
       padding: cameraPadding,
       durationMs,
       easing,
@@ -90,7 +90,7 @@ export function createTripFollower({
     const elapsedMs = now - (target?.setAt ?? 0);
     const jumps = isMotionReduced || distanceM > MAX_GLIDE_DISTANCE_M;
     const durationMs = jumps ? 0 : Math.min(MAX_GLIDE_DURATION_MS, elapsedMs * 1.1);
-    target = { trip, pose, speedMps: session.speedMps, setAt: now };
+    target = { trip, pose, session, setAt: now };
     animator.animateTo(trip.line, pose, durationMs);
     moveCamera(durationMs, "linear");
   }

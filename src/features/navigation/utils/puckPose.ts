@@ -1,6 +1,6 @@
 import type { LatLon } from "@/src/types/geo.types";
 import { getChordBearing, getPositionAt, type MeasuredLine } from "@/src/utils/geo/measuredLine";
-import { interpolatePosition, wrapDegrees } from "@/src/utils/geo/spherical";
+import { getDistanceM, interpolatePosition, wrapDegrees } from "@/src/utils/geo/spherical";
 
 import { OFF_ROUTE_FIX_COUNT } from "../constants/guidance";
 import type { MeasuredRoute, NavSession } from "../types/guidance.types";
@@ -8,10 +8,12 @@ import type { MeasuredRoute, NavSession } from "../types/guidance.types";
 const HEADING_HALF_CHORD_M = 6;
 const MIN_LOOKAHEAD_M = 25;
 const LOOKAHEAD_TIME_S = 2.5;
-const CLOSEST_ZOOM = 17;
-const FARTHEST_ZOOM = 14.5;
+const CLOSEST_ZOOM = 16.5;
+const FARTHEST_ZOOM = 13.5;
 /** Up to this speed the camera stays at `CLOSEST_ZOOM`. */
-const CLOSEST_ZOOM_SPEED_MPS = 6;
+const CLOSEST_ZOOM_SPEED_MPS = 8;
+/** Up to this distance from the puck, the route is in view at `CLOSEST_ZOOM`. */
+const CLOSEST_ZOOM_RADIUS_M = 45;
 
 export interface PuckPose {
   position: LatLon;
@@ -67,8 +69,13 @@ export function getCameraBearing(line: MeasuredLine, pose: PuckPose, speedMps: n
   return getChordBearing(line, pose.offsetM - MIN_LOOKAHEAD_M / 2, pose.offsetM + lookaheadM);
 }
 
-/** Halves the scale when the speed doubles, so that the same travel time stays in view. */
-export function getCameraZoom(speedMps: number): number {
-  const zoomOut = Math.log2(Math.max(1, speedMps / CLOSEST_ZOOM_SPEED_MPS));
-  return Math.max(FARTHEST_ZOOM, CLOSEST_ZOOM - zoomOut);
+/** Keeps the same travel time in view at any speed, and the point where the user left the route. */
+export function getCameraZoom(line: MeasuredLine, pose: PuckPose, session: NavSession): number {
+  const routeDistanceM = getDistanceM(pose.position, getPositionAt(line, session.progressM));
+  const scale = Math.max(
+    1,
+    session.speedMps / CLOSEST_ZOOM_SPEED_MPS,
+    routeDistanceM / CLOSEST_ZOOM_RADIUS_M,
+  );
+  return Math.max(FARTHEST_ZOOM, CLOSEST_ZOOM - Math.log2(scale));
 }
