@@ -1,0 +1,19 @@
+import { captureScreen } from "./captureScreen";
+import { expect, test } from "../e2e/support/fixtures";
+import { getCamera } from "../e2e/support/map";
+
+test("map and skin picker", async ({ page, openApp }) => {
+  await openApp();
+  await expect.poll(async () => (await getCamera(page)).zoom).toBeGreaterThan(15);
+  await captureScreen(page, "map");
+
+  await page.getByRole("button", { name: "Change skin" }).click();
+  await page.getByRole("radio", { name: "Sketch skin" }).click();
+  await captureScreen(page, "skin-picker");
+});
+
+test("map with location denied", async ({ page, openApp }) => {
+  await openApp({ permission: "denied" });
+  await expect(page.getByText("Location is off")).toBeVisible();
+  await captureScreen(page, "map-location-denied");
+});
