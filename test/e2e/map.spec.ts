@@ -1,7 +1,7 @@
 import { SAMPLE_POSITION } from "@/dev/location/createSimulatedLocation";
 import { getDistanceM } from "@/src/utils/geo/spherical";
 
-import { expect, test, waitForMapIdle } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
 import {
   countRenderedFeatures,
   getCamera,
@@ -10,6 +10,7 @@ import {
   getSpriteUrl,
   longPressMap,
   projectPosition,
+  waitForMapIdle,
 } from "./support/map";
 
 const ATTRIBUTION = "© OpenMapTiles © OpenStreetMap";
@@ -50,7 +51,7 @@ test("acceptance 1: a fresh install shows the position in the default skin, with
 
   expect(await getSpriteUrl(page)).toContain("/coast/");
   expect(await countRenderedFeatures(page, "puck")).toBeGreaterThan(0);
-  expect(await countRenderedFeatures(page, "openmaptiles")).toBeGreaterThan(100);
+  expect(await countRenderedFeatures(page, "basemap")).toBeGreaterThan(100);
   await expect(page.getByText(ATTRIBUTION)).toBeInViewport();
   await expect(page.getByText(/sign in|log in|password/i)).toHaveCount(0);
 });

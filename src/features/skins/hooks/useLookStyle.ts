@@ -8,10 +8,10 @@ import { resolveStyleUrls } from "../utils/resolveStyleUrls";
 
 /** Returns `look`'s style with absolute URLs. The object changes only when the look does. */
 export function useLookStyle(look: BundledLook): StyleSpecification {
-  const { mapDataUrl, skinAssetsUrl } = useServices();
+  const { mapTilesUrl, skinAssetsUrl } = useServices();
 
   return useMemo(
-    () => resolveStyleUrls(look.loadStyle(), { mapDataUrl, skinAssetsUrl }),
-    [look, mapDataUrl, skinAssetsUrl],
+    () => resolveStyleUrls(look.loadStyle(), { mapDataUrl: mapTilesUrl, skinAssetsUrl }),
+    [look, mapTilesUrl, skinAssetsUrl],
   );
 }
