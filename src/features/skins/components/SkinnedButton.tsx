@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/src/components/common/Icon";
-import { RADII, SIZES } from "@/src/constant/theme";
+import { OPACITIES, RADII, SIZES } from "@/src/constant/theme";
 import type { IconName } from "@/src/types/icon.types";
 
 import { getSurfaceStyle, useControlTheme } from "../hooks/useControlTheme";
@@ -37,15 +37,16 @@ export function SkinnedButton({ icon, isActive, isDisabled, style, ...pressableP
         getSurfaceStyle(theme),
         isActive && { backgroundColor: theme.activeColor },
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
         style,
       ]}
     >
-      {typeof icon === "function" ? (
-        icon(iconColor, ICON_SIZE)
-      ) : (
-        <Icon name={icon} size={ICON_SIZE} color={iconColor} />
-      )}
+      <View style={isDisabled && styles.disabledIcon}>
+        {typeof icon === "function" ? (
+          icon(iconColor, ICON_SIZE)
+        ) : (
+          <Icon name={icon} size={ICON_SIZE} color={iconColor} />
+        )}
+      </View>
     </Pressable>
   );
 }
@@ -59,5 +60,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   pressed: { opacity: 0.85, transform: [{ scale: 0.94 }] },
-  disabled: { opacity: 0.65, boxShadow: "none" },
+  disabledIcon: { opacity: OPACITIES.disabled },
 });

@@ -1,0 +1,82 @@
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import { SAMPLE_POSITION } from "@/dev/location/createSimulatedLocation";
+import { getMainMap } from "@/src/features/map/hooks/useMainMap";
+
+import { FakeMapView } from "./support/FakeMapView";
+import { renderApp } from "./support/renderApp";
+
+const getMapViewProps = () => screen.UNSAFE_getByType(FakeMapView).props;
+const pressButton = (name) =>
+  act(async () => fireEvent.press(screen.getByRole("button", { name })));
+
+async function renderMapScreen(options) {
+  const environment = await renderApp(options);
+  const layout = { width: 402, height: 874 };
+  fireEvent(screen.getByTestId("map"), "layout", { nativeEvent: { layout } });
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  return { ...environment, map: getMainMap(environment.services) };
+}
+
+describe("Map screen", () => {
+  it("does not render the map view for a new fix", async () => {
+    const { location } = await renderMapScreen();
+    const previousProps = getMapViewProps();
+
+    await act(async () => location.setPosition({ lat: 43.735, lon: 7.42 }));
+
+    expect(previousProps.overlays.puck.getState().geometry.coordinates).toEqual([7.42, 43.735]);
+    expect(getMapViewProps()).toBe(previousProps);
+  });
+
+  it("returns to the user on Recentre", async () => {
+    const { map } = await renderMapScreen();
+    act(() => {
+      getMapViewProps().onGestureStart();
+      map.moveCamera({ center: { lat: 48, lon: 2 } });
+    });
+
+    await pressButton("Recentre");
+
+    expect(map.viewport.getState().center).toMatchObject(SAMPLE_POSITION);
+  });
+
+  it("offers to point a rotated map north", async () => {
+    const { map } = await renderMapScreen();
+    act(() => map.moveCamera({ bearing: 70 }));
+
+    await pressButton("Point the map north");
+
+    expect(map.viewport.getState().bearing).toBe(0);
+  });
+
+  it("opens system settings from the banner when location is denied", async () => {
+    const { location } = await renderMapScreen({ permission: "denied" });
+    const openSettingsSpy = jest.spyOn(location, "openSystemSettings");
+
+    await pressButton("Open location settings");
+
+    expect(openSettingsSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it("asks for location from the banner when it was never asked for", async () => {
+    await renderMapScreen({ permission: "undetermined" });
+
+    await pressButton("Allow location");
+
+    expect(screen.queryByText("Location is off")).toBeNull();
+  });
+});
+
+describe("Skin Picker", () => {
+  it("changes the style and keeps the camera", async () => {
+    const { map } = await renderMapScreen();
+    const previousViewport = map.viewport.getState();
+    await pressButton("Change skin");
+
+    await act(async () => fireEvent.press(screen.getByRole("radio", { name: "Sketch skin" })));
+
+    expect(getMapViewProps().mapStyle.sprite).toContain("asset://skins/sketch/");
+    expect(map.viewport.getState()).toBe(previousViewport);
+  });
+});
