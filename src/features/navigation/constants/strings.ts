@@ -40,6 +40,7 @@ export const NAVIGATION_STRINGS = {
 
   confirmEndTitle: "End navigation?",
   confirmEndMessage: (destinationName: string) => `You’re still on your way to ${destinationName}.`,
+  confirmEnd: "End trip",
   confirmEndCancel: "Keep going",
 
   arrivedTitle: "You have arrived!",

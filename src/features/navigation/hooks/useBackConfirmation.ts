@@ -15,7 +15,7 @@ async function confirmEnd({ trip, session, endNavigation }: NavigationController
     (await requestConfirmation({
       title: NAVIGATION_STRINGS.confirmEndTitle,
       message: NAVIGATION_STRINGS.confirmEndMessage(destinationName),
-      confirmLabel: NAVIGATION_STRINGS.end,
+      confirmLabel: NAVIGATION_STRINGS.confirmEnd,
       cancelLabel: NAVIGATION_STRINGS.confirmEndCancel,
       icon: "navigate",
       isDestructive: true,

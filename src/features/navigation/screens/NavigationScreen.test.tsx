@@ -1,0 +1,127 @@
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { AccessibilityInfo, BackHandler, Platform } from "react-native";
+
+import { getMainMap } from "@/src/features/map/hooks/useMainMap";
+import { getLocationPipeline } from "@/src/services/location/locationPipeline";
+import { createDestination, createRoute, toPosition } from "@/test/support/navigationFixtures";
+import { renderApp } from "@/test/support/renderApp";
+
+import { getNavigationController } from "../controller/navigationController";
+
+// prettier-ignore
+const ROUTE = createRoute([[0, 0], [0, 500], [100, 500], [100, 900]], {
+  turns: [
+    { pointIndex: 1 },
+    { pointIndex: 2, maneuver: "left", instruction: "Turn left", streetName: "Mill Lane" },
+  ],
+});
+const INSTANT = { timeScale: Infinity };
+
+const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const pressButton = (name) =>
+  act(async () => fireEvent.press(screen.getByRole("button", { name })));
+
+async function renderNavigation(options) {
+  const environment = await renderApp(options);
+  const { services, location } = environment;
+  const controller = getNavigationController(services);
+  await act(async () => {
+    await location.setPosition(toPosition([0, 0]));
+    controller.startNavigation(ROUTE, createDestination(ROUTE));
+    router.navigate("/navigation");
+  });
+  await advanceTime();
+
+  return {
+    ...environment,
+    controller,
+    map: getMainMap(services),
+    travelRoute: (distanceM) =>
+      act(() => location.travelLine(ROUTE.geometry, { speedMps: 10, distanceM, ...INSTANT })),
+  };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it("shows the next turn and the one that follows closely", async () => {
+  const { travelRoute } = await renderNavigation();
+
+  await travelRoute(200);
+
+  expect(screen.getByLabelText("In 300 m: Turn right onto Hill Road")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Then: Turn left")).toBeOnTheScreen();
+  expect(screen.getByLabelText("800 m to go")).toBeOnTheScreen();
+});
+
+it("does not send the route to the map again on a fix", async () => {
+  const { map, travelRoute } = await renderNavigation();
+  const routeData = map.overlays.route.getState();
+
+  await travelRoute(600);
+
+  expect(map.overlays.route.getState()).toBe(routeData);
+});
+
+it("leaves the camera alone after the overview, until Recentre", async () => {
+  const { map, travelRoute } = await renderNavigation();
+  await pressButton("Show whole route");
+  const moveCamera = jest.spyOn(map, "moveCamera");
+
+  await travelRoute(100);
+  expect(moveCamera).not.toHaveBeenCalled();
+  await pressButton("Recentre");
+  expect(moveCamera).toHaveBeenCalledTimes(1);
+});
+
+it("counts down to the next reroute attempt without a connection", async () => {
+  const findRoutes = jest.fn().mockRejectedValue(new Error("Offline"));
+  const { location } = await renderNavigation({ services: { router: { findRoutes } } });
+
+  await act(() => location.leaveLine(ROUTE.geometry, INSTANT));
+  await advanceTime(6000);
+
+  expect(screen.getByText("No connection – follow the line")).toBeOnTheScreen();
+  expect(screen.getByText("Trying again in 24 s")).toBeOnTheScreen();
+});
+
+it("links to system settings when permission is withdrawn", async () => {
+  const { services, location } = await renderNavigation();
+  location.configure({ permission: "denied" });
+  await act(() => getLocationPipeline(services).refreshPermissions());
+
+  await pressButton("Settings");
+
+  expect(location.state.getState().systemSettingsOpenCount).toBe(1);
+});
+
+it("gives prompts to the screen reader while muted", async () => {
+  const { travelRoute } = await renderNavigation();
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+
+  await pressButton("Mute voice");
+  await travelRoute(300);
+
+  expect(announce).toHaveBeenCalledWith("In 300 metres, turn right onto Hill Road.");
+});
+
+it("returns to the map on End", async () => {
+  await renderNavigation();
+
+  await pressButton("End navigation");
+
+  expect(screen).toHavePathname("/");
+});
+
+if (Platform.OS === "android") {
+  it("asks before the back button ends the navigation", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    const { controller } = await renderNavigation();
+    const [, handleBackPress] = addListener.mock.calls.at(-1);
+
+    await act(async () => handleBackPress());
+    expect(controller.session.getState().state).toBe("navigating");
+    await pressButton("End trip");
+    expect(controller.session.getState()).toBeNull();
+  });
+}
