@@ -37,7 +37,7 @@ export function ManeuverArrow({ step, size, color }: Props) {
       </G>
       {roundaboutExit !== undefined && (
         <Text
-          x={isMirrored ? 20 : 28}
+          x={isMirrored ? 18.5 : 29.5}
           y={29}
           fill={color}
           fontFamily={FONT_FAMILIES.extraBold}

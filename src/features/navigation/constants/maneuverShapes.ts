@@ -45,5 +45,5 @@ export const MANEUVER_SHAPES: Record<Exclude<Maneuver, "ferry" | "arrive">, Mane
   rampLeft: mirrorShape(RAMP_RIGHT),
   uTurn: { stem: "M37 44V18a11 11 0 0 0-22 0v9", head: [15, 27, 180] },
   merge: { stem: "M11 43q13-8 13-20v-6", head: [24, 17, 0], branch: "M37 43q-13-8-13-20" },
-  roundabout: { stem: "M26 48v-9a16 16 0 1 0-15.5-20", head: [10.5, 19, 190] },
+  roundabout: { stem: "M28 47v-8a16 16 0 1 0-15.5-20", head: [12.5, 19, 185] },
 };
