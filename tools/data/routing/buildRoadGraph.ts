@@ -1,3 +1,4 @@
+import { decodeRoadLabel, encodeRoadLabel } from "@/src/features/routing/engine/format/roadLabel";
 import { TRAVEL_MODES } from "@/src/features/routing/engine/format/roadType";
 import { NONE, type RoadNetwork } from "@/src/features/routing/engine/graph/RoadNetwork";
 
@@ -16,6 +17,16 @@ export interface RoadGraph {
   labels: BlobColumnBuilder;
   /** For each edge that was copied for a restriction, the edge that it copies. */
   originalEdges: ReadonlyMap<number, number>;
+}
+
+/** Gives the links that leave `node` this signpost, unless their own tags have one. */
+function addExitSignpost({ network, edgeLabels, labels }: RoadGraph, node: number, text: string) {
+  for (const arc of network.getArcsFrom(node)) {
+    if (!network.getRoadType(arc).isLink || !network.getTraversal(arc, "drive")) continue;
+    const label = decodeRoadLabel(labels.get(edgeLabels[arc >> 1]));
+    label.signposts[arc & 1] ||= text;
+    edgeLabels[arc >> 1] = labels.push(encodeRoadLabel(label));
+  }
 }
 
 /** Builds the whole network with its turn rules. Its edges have no hierarchy levels yet. */
@@ -38,5 +49,9 @@ export async function buildRoadGraph(readOsm: OsmReader): Promise<RoadGraph> {
   flagLeftHandTraffic(network);
 
   const edgeLabels = edgeList.edgeWays.toArray().map((way) => source.wayLabels[way]);
-  return { network, edgeShapes, edgeLabels, labels: source.labels, originalEdges };
+  const graph = { network, edgeShapes, edgeLabels, labels: source.labels, originalEdges };
+  for (const [point, text] of source.pointSignposts) {
+    if (pointNodes[point] !== NONE) addExitSignpost(graph, pointNodes[point], text);
+  }
+  return graph;
 }

@@ -6,7 +6,7 @@ import { GrowableArray } from "../osm/GrowableArray";
 import { NodeCoordinateIndex } from "../osm/NodeCoordinateIndex";
 import type { OsmTags, OsmVisitor, OsmWay } from "../osm/osm.types";
 import { getBarrierFlags, getNodeFlags } from "./rules/classifyNode";
-import { classifyWay, getRoadLabel } from "./rules/classifyWay";
+import { classifyWay, formatSignpost, getRoadLabel } from "./rules/classifyWay";
 import { parseRestriction, type Restriction } from "./rules/parseRestriction";
 
 /** Runs one pass over all elements of an extract. */
@@ -19,6 +19,8 @@ export interface RoadSource {
   pointFlags: Uint8Array;
   /** Turn rule flags of each point's barrier. */
   pointBarriers: Uint8Array;
+  /** By point: the signposted destination of a motorway junction. */
+  pointSignposts: Map<number, string>;
   wayIds: Float64Array;
   /** Way `w` has the points `wayPoints[wayOffsets[w]]` up to `wayOffsets[w + 1]`. */
   wayOffsets: Int32Array;
@@ -76,12 +78,14 @@ export async function readRoadSource(readOsm: OsmReader): Promise<RoadSource> {
   const points = new NodeCoordinateIndex(nodeIds);
   const pointFlags = new Uint8Array(points.size);
   const pointBarriers = new Uint8Array(points.size);
+  const pointSignposts = new Map<number, string>();
   await readOsm({
     onNode(node) {
       const point = points.storeNode(node);
       if (point === -1 || !node.tags) return;
       pointFlags[point] = getNodeFlags(node.tags);
       pointBarriers[point] = getBarrierFlags(node.tags);
+      if (node.tags.exit_to) pointSignposts.set(point, formatSignpost(node.tags.exit_to));
     },
   });
 
@@ -89,6 +93,7 @@ export async function readRoadSource(readOsm: OsmReader): Promise<RoadSource> {
     points,
     pointFlags,
     pointBarriers,
+    pointSignposts,
     wayIds: wayIds.toArray(),
     wayOffsets: wayOffsets.toArray(),
     wayPoints: new Int32Array(nodeIds.length).map((_, index) => points.findIndex(nodeIds[index])),

@@ -112,16 +112,19 @@ function splitList(value = ""): string[] {
   return value.split(";").flatMap((item) => item.trim() || []);
 }
 
+/** Joins the first road number and the first destinations of two semicolon-separated lists. */
+export function formatSignpost(destinations?: string, refs?: string): string {
+  const items = [...splitList(refs).slice(0, 1), ...splitList(destinations)];
+  return items.slice(0, MAX_SIGNPOST_ITEM_COUNT).join(", ");
+}
+
 function getSignpost(tags: OsmTags, direction: Direction): string {
   const getValue = (key: string) => {
     const plainDirection = tags.oneway === "-1" ? "backward" : "forward";
     return tags[`${key}:${direction}`] ?? (direction === plainDirection ? tags[key] : undefined);
   };
-  const items = [
-    ...splitList(getValue("destination:ref")).slice(0, 1),
-    ...splitList(getValue("destination") ?? getValue("destination:street")),
-  ];
-  return items.slice(0, MAX_SIGNPOST_ITEM_COUNT).join(", ");
+  const destinations = getValue("destination") ?? getValue("destination:street");
+  return formatSignpost(destinations, getValue("destination:ref"));
 }
 
 export function getRoadLabel(tags: OsmTags): RoadLabel {

@@ -47,16 +47,17 @@ export function getTurnManeuver(angle: number): Maneuver {
   return angle < 0 ? "sharpLeft" : "sharpRight";
 }
 
+function getRank({ roadClass }: RoadType): number {
+  return PROMINENCE_RANKS[roadClass];
+}
+
 /** Returns the branches that a traveler could mistake for the way on. */
 function getRivals({ entry, exit, branches }: Junction): Branch[] {
-  const routeRank = Math.max(
-    PROMINENCE_RANKS[entry.roadType.roadClass],
-    PROMINENCE_RANKS[exit.roadType.roadClass],
-  );
+  const routeRank = Math.max(getRank(entry.roadType), getRank(exit.roadType));
   const isOnMainLine = !entry.roadType.isLink && !exit.roadType.isLink;
   return branches.filter(({ roadType, isPrivate }) => {
     if (isPrivate || (roadType.isLink && isOnMainLine)) return false;
-    return PROMINENCE_RANKS[roadType.roadClass] <= routeRank;
+    return getRank(roadType) <= routeRank;
   });
 }
 
@@ -76,33 +77,43 @@ function classifyRamp({ entry, exit, angle, branches }: Junction): Maneuver | nu
   return isLeft ? "rampLeft" : "rampRight";
 }
 
-function isMerge({ entry, exit, angle, hasOtherRoads }: Junction): boolean {
-  const isJoining = entry.roadType.isLink && !exit.roadType.isLink && isHighway(exit.roadType);
-  return isJoining && hasOtherRoads && Math.abs(angle) <= SLIGHT_ANGLE;
+function isMerge({ entry, exit, angle }: Junction): boolean {
+  const isJoining = entry.roadType.isLink && !exit.roadType.isLink;
+  const isFastRoad = isHighway(entry.roadType) || isHighway(exit.roadType);
+  return isJoining && isFastRoad && Math.abs(angle) <= SLIGHT_ANGLE;
 }
 
+/** True where the traveler gives way to a more important road, whatever its name. */
+function isJoiningLargerRoad({ entry, exit }: Junction): boolean {
+  return entry.roadType.isLink
+    ? !exit.roadType.isLink
+    : getRank(exit.roadType) < getRank(entry.roadType);
+}
+
+/** Classifies a junction at which the route goes roughly ahead. */
 function classifyRoadAhead(junction: Junction): Maneuver | null {
   const { entry, exit, angle } = junction;
   const rival = getStraightest(getRivals(junction));
-  if (!rival || Math.abs(rival.angle) >= Math.abs(angle) + SLIGHT_ANGLE) return null;
-
-  const isClearlyStraighter = Math.abs(rival.angle) >= Math.abs(angle) + STRAIGHT_ANGLE;
   const isContinuation = isSameRoad(entry, exit) && !exit.roadType.isLink;
-  if (isContinuation && isClearlyStraighter) return null;
-  if (Math.abs(rival.angle - angle) < FORK_SPREAD) {
+  const leadAngle = rival ? Math.abs(rival.angle) - Math.abs(angle) : Infinity;
+  if (isContinuation && leadAngle >= STRAIGHT_ANGLE) return null;
+
+  if (rival && leadAngle < SLIGHT_ANGLE && Math.abs(rival.angle - angle) < FORK_SPREAD) {
     return angle < rival.angle ? "forkLeft" : "forkRight";
   }
-  return Math.abs(angle) <= STRAIGHT_ANGLE ? null : getTurnManeuver(angle);
+  const isNoticeable = leadAngle < SLIGHT_ANGLE || isJoiningLargerRoad(junction);
+  return isNoticeable && Math.abs(angle) > STRAIGHT_ANGLE ? getTurnManeuver(angle) : null;
 }
 
-function classifyTurn(junction: Junction): Maneuver | null {
-  const { entry, exit, angle, branches, hasOtherRoads } = junction;
-  if (!hasOtherRoads) return null;
-  const isContinuation = isSameRoad(entry, exit) || (entry.name === "" && exit.name === "");
-  // A street that turns a corner is a bend, unless another road leads straight on or competes.
-  const hasRoadAhead = branches.some((branch) => Math.abs(branch.angle) <= STRAIGHT_ANGLE);
-  const isBend = isContinuation && !hasRoadAhead && getRivals(junction).length === 0;
-  return isBend && !entry.roadType.isLink ? null : getTurnManeuver(angle);
+/** A street that turns a corner only bends, unless another road leads straight on or competes. */
+function isBend(junction: Junction): boolean {
+  const { entry, exit, branches } = junction;
+  return (
+    isSameRoad(entry, exit) &&
+    !isJoiningLargerRoad(junction) &&
+    !branches.some(({ angle }) => Math.abs(angle) <= STRAIGHT_ANGLE) &&
+    getRivals(junction).length === 0
+  );
 }
 
 /** Returns null where a traveler needs no instruction. Roundabouts are handled by the caller. */
@@ -112,11 +123,13 @@ export function classifyJunction(junction: Junction, mode: TravelMode): Maneuver
   if (exit.roadType.roadClass === "ferry") return isOnFerry ? null : "ferry";
   if (isOnFerry) return "straight";
   if (entry.arc === (exit.arc ^ 1)) return "uTurn";
+  if (!junction.hasOtherRoads) return null;
 
   if (mode === "drive") {
     const ramp = classifyRamp(junction);
     if (ramp) return ramp;
     if (isMerge(junction)) return "merge";
   }
-  return Math.abs(angle) <= SLIGHT_ANGLE ? classifyRoadAhead(junction) : classifyTurn(junction);
+  if (Math.abs(angle) <= SLIGHT_ANGLE) return classifyRoadAhead(junction);
+  return isBend(junction) ? null : getTurnManeuver(angle);
 }

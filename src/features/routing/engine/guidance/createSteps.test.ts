@@ -107,6 +107,44 @@ it("announces a U-turn at a dead end", async () => {
   expect(await findTurns("1", "a", "drive", 90)).toEqual(["Make a U-turn"]);
 });
 
+it("announces one U-turn across a dual carriageway", async () => {
+  const avenue = { name: "Park Avenue", oneway: "yes" };
+  const { findTurns } = await loadAsciiMap({
+    drawing: `
+      h--2--g-----f
+      a--1--b-----c`,
+    cellSizeM: 20,
+    ways: { abcfgha: avenue, bg: {} },
+  });
+  expect(await findTurns("1", "2")).toEqual(["Make a U-turn to stay on Park Avenue"]);
+});
+
+it("gives no step for the sidestep of a staggered crossing", async () => {
+  const street = { name: "High Street" };
+  const { findTurns } = await loadAsciiMap({
+    drawing: `
+           n
+           |
+      a----b
+           c----d
+           |
+           s`,
+    cellSizeM: 8,
+    ways: { ab: street, cd: street, nbcs: { name: "Mill Lane" } },
+  });
+  expect(await findTurns("a", "d")).toEqual([]);
+});
+
+it("describes an unnamed way by its kind", async () => {
+  const { findTurns } = await loadAsciiMap({
+    drawing: `
+      a--b--c
+         d`,
+    ways: { abc: {}, bd: { highway: "steps" } },
+  });
+  expect(await findTurns("a", "d", "walk")).toEqual(["Turn right onto the steps"]);
+});
+
 describe("on a motorway", () => {
   const MOTORWAY = {
     drawing: `
@@ -130,6 +168,15 @@ describe("on a motorway", () => {
       maneuver: "rampRight",
       signpost: "Basel, Freiburg",
     });
+  });
+
+  it("takes an exit's destination from its junction node when the ramp has none", async () => {
+    const { findTurns } = await loadAsciiMap({
+      ...MOTORWAY,
+      ways: { ...MOTORWAY.ways, be: { highway: "motorway_link" } },
+      nodes: { b: { highway: "motorway_junction", exit_to: "Airport" } },
+    });
+    expect((await findTurns("a", "f"))[0]).toBe("Take the exit on the right towards Airport");
   });
 
   it("announces the merge from a slip road", async () => {

@@ -3,8 +3,9 @@ import { getBearingDegrees, getDistanceM, toLatLon, wrapDegrees } from "@/src/ut
 
 import type { QueryTask } from "../QueryTask";
 import { findActions } from "./findActions";
-import { formatInstruction } from "./formatInstruction";
 import type { Action, TracedRoute } from "./guidance.types";
+import { formatAction, formatArrival, formatDeparture } from "./instructions";
+import { mergeActions } from "./mergeActions";
 
 /** A destination nearer than this to the route's end lies on the route. */
 const MIN_SIDE_DISTANCE_M = 3;
@@ -22,36 +23,40 @@ function getArrivalSide({ geometry, request }: TracedRoute): Side | undefined {
 
 export async function createSteps(route: TracedRoute, task: QueryTask): Promise<Step[]> {
   const { geometry, legs } = route;
-  const lastLeg = legs[legs.length - 1];
+  const actions = mergeActions(await findActions(route, task), legs);
   const arrivalSide = getArrivalSide(route);
-  const actions: Action[] = [
-    {
-      maneuver: "depart",
-      legIndex: 0,
-      angle: getBearingDegrees(toLatLon(geometry[0]), toLatLon(geometry[1])),
-      previousLeg: null,
-      streetName: legs[0].name,
-    },
-    ...(await findActions(route, task)),
-    {
-      maneuver: "arrive",
-      legIndex: legs.length,
-      angle: 0,
-      previousLeg: lastLeg,
-      streetName: lastLeg.name,
-      ...(arrivalSide && { arrivalSide }),
-    },
-  ];
 
-  return actions.map((action, index) => {
-    const { legIndex, angle, previousLeg, ...stepFields } = action;
-    const stepLegs = legs.slice(legIndex, actions[index + 1]?.legIndex);
+  /** Returns the extent of the step that starts with `legIndex` and ends at `nextAction`. */
+  function measureStep(legIndex: number, nextAction: Action | undefined) {
+    const stepLegs = legs.slice(legIndex, nextAction?.junction.legIndex);
     return {
-      instruction: formatInstruction(action),
-      ...stepFields,
       distanceM: stepLegs.reduce((sum, leg) => sum + leg.distanceM, 0),
       durationS: stepLegs.reduce((sum, leg) => sum + leg.durationS, 0),
-      pointIndex: legs[legIndex]?.pointIndex ?? geometry.length - 1,
+      pointIndex: legs[legIndex].pointIndex,
     };
-  });
+  }
+
+  const bearingDegrees = getBearingDegrees(toLatLon(geometry[0]), toLatLon(geometry[1]));
+  return [
+    {
+      instruction: formatDeparture(bearingDegrees, legs[0].name),
+      maneuver: "depart",
+      streetName: legs[0].name,
+      ...measureStep(0, actions[0]),
+    },
+    ...actions.map((action, index) => {
+      const { junction, exit, angle, isStreetAhead, ...stepFields } = action;
+      const instruction = formatAction(action);
+      return { instruction, ...stepFields, ...measureStep(junction.legIndex, actions[index + 1]) };
+    }),
+    {
+      instruction: formatArrival(arrivalSide),
+      maneuver: "arrive",
+      streetName: legs[legs.length - 1].name,
+      ...(arrivalSide && { arrivalSide }),
+      distanceM: 0,
+      durationS: 0,
+      pointIndex: geometry.length - 1,
+    },
+  ];
 }

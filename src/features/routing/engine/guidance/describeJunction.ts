@@ -11,11 +11,14 @@ export interface JunctionContext {
   mode: TravelMode;
 }
 
+/** Describes the junction at the start of `legs[legIndex]`. */
 export function describeJunction(
   { graph, costModel, mode }: JunctionContext,
-  entry: Leg,
-  exit: Leg,
+  legs: Leg[],
+  legIndex: number,
 ): Junction {
+  const entry = legs[legIndex - 1];
+  const exit = legs[legIndex];
   const entryArc = entry.arc ^ 1;
   const node = graph.arcTails[entryArc];
   const arrivalBearing = graph.getBearingDegrees(entryArc) + 180;
@@ -31,6 +34,7 @@ export function describeJunction(
     }
   }
   return {
+    legIndex,
     entry,
     exit,
     angle: getAngle(exit.arc),

@@ -10,22 +10,26 @@ import type { Action, Branch, Junction, Leg, TracedRoute } from "./guidance.type
 
 /** An unnamed connector up to this length takes the name of the street that it leads to. */
 const MAX_CONNECTOR_LENGTH_M = 30;
-const MAX_LINK_LENGTH_M = 1_500;
+const JUNCTIONS_PER_CHECKPOINT = 32;
 
-export function getDrivingSide(nodeFlags: number): Side {
+type Target = Pick<Action, "streetName" | "isStreetAhead" | "exit">;
+
+export function getDrivingSide({ nodeFlags }: Junction): Side {
   return nodeFlags & NODE_FLAGS.hasLeftHandTraffic ? "left" : "right";
 }
 
-/** Returns the name of the street that `legs[legIndex]` is, or directly leads to. */
-function findStreetName(legs: Leg[], legIndex: number): string {
+/** Names the street that `legs[legIndex]` is, or that it leads to as a link or a connector. */
+function findTarget(legs: Leg[], legIndex: number): Target {
+  const exit = legs[legIndex];
   let distanceM = 0;
   for (let index = legIndex; index < legs.length; index++) {
     const { name, roadType } = legs[index];
-    if (name !== "") return name;
+    const isStreetAhead = distanceM > MAX_CONNECTOR_LENGTH_M;
+    if (name !== "") return { exit, streetName: name, isStreetAhead };
     distanceM += legs[index].distanceM;
-    if (distanceM > (roadType.isLink ? MAX_LINK_LENGTH_M : MAX_CONNECTOR_LENGTH_M)) break;
+    if (distanceM > MAX_CONNECTOR_LENGTH_M && !roadType.isLink) break;
   }
-  return "";
+  return { exit, streetName: "", isStreetAhead: false };
 }
 
 /** A person counts the roads that leave a roundabout, but no private drives, tracks or paths. */
@@ -34,70 +38,76 @@ function isCountedExit({ roadType, isPrivate }: Branch): boolean {
   return isRoad && !roadType.isRoundabout && !isPrivate;
 }
 
-function getMiniRoundaboutExit({ angle, branches, nodeFlags }: Junction): number {
-  const sign = getDrivingSide(nodeFlags) === "right" ? 1 : -1;
-  const passedBranches = branches.filter((branch) => sign * branch.angle > sign * angle);
-  return passedBranches.filter(isCountedExit).length + 1;
+/** The exits that the route passes at a junction are the branches on its curb side. */
+function countPassedExits(junction: Junction): number {
+  const isEntry = junction.exit.roadType.isRoundabout && !junction.entry.roadType.isRoundabout;
+  if (isEntry) return 0;
+  const sign = getDrivingSide(junction) === "right" ? 1 : -1;
+  return junction.branches.filter((branch) => {
+    return sign * branch.angle > sign * junction.angle && isCountedExit(branch);
+  }).length;
 }
 
-/** Returns the actions at the junctions of a route, without the departure and the arrival. */
+function isOnRoundabout({ entry, exit, branches, nodeFlags }: Junction): boolean {
+  const isMiniRoundabout = (nodeFlags & NODE_FLAGS.isMiniRoundabout) !== 0 && branches.length > 0;
+  return isMiniRoundabout || entry.roadType.isRoundabout || exit.roadType.isRoundabout;
+}
+
+/** `junctions` runs from the entry, or the first junction of a route that starts on the ring. */
+function createRoundaboutAction(junctions: Junction[], legs: Leg[]): Action | null {
+  const first = junctions[0];
+  const last = junctions[junctions.length - 1];
+  const endsOnRing = last.exit.roadType.isRoundabout;
+  if (endsOnRing && first.entry.roadType.isRoundabout) return null;
+
+  const passedExitCount = junctions.reduce((sum, junction) => sum + countPassedExits(junction), 0);
+  return {
+    maneuver: "roundabout",
+    junction: first,
+    angle: first.angle,
+    ...findTarget(legs, last.legIndex),
+    drivingSide: getDrivingSide(first),
+    ...(!endsOnRing && { roundaboutExit: passedExitCount + 1 }),
+  };
+}
+
+function createTurnAction(junction: Junction, { legs, request }: TracedRoute): Action | null {
+  const maneuver = classifyJunction(junction, request.mode);
+  if (!maneuver) return null;
+  const { exit, angle, legIndex } = junction;
+  const isSignposted =
+    exit.signpost !== "" && (exit.roadType.isLink || maneuver.startsWith("fork"));
+  return {
+    maneuver,
+    junction,
+    angle,
+    ...findTarget(maneuver === "ferry" ? legs.slice(0, legIndex + 1) : legs, legIndex),
+    ...(maneuver === "uTurn" && { drivingSide: getDrivingSide(junction) }),
+    ...(isSignposted && { signpost: exit.signpost }),
+  };
+}
+
+/** Returns the actions at the junctions of a route, in travel order. */
 export async function findActions(route: TracedRoute, task: QueryTask): Promise<Action[]> {
   const { graph, legs } = route;
   const { mode } = route.request;
   const context = { graph, mode, costModel: createCostModel(graph, mode) };
-  const getJunction = (index: number) => describeJunction(context, legs[index - 1], legs[index]);
-  const usesRoundabouts = mode !== "walk";
-  const actions: Action[] = [];
+  const actions: (Action | null)[] = [];
+  let ringJunctions: Junction[] = [];
 
   for (let legIndex = 1; legIndex < legs.length; legIndex++) {
-    if (legIndex % 32 === 0) await task.checkpoint();
-    const junction = getJunction(legIndex);
-    const { entry, exit, angle, nodeFlags } = junction;
-    const base = { legIndex, angle, previousLeg: entry };
-    const drivingSide = getDrivingSide(nodeFlags);
-
-    if (usesRoundabouts && (exit.roadType.isRoundabout || entry.roadType.isRoundabout)) {
-      // The entry is on the ring only when the route starts there; its first exit then counts.
-      let passedExitCount =
-        entry.roadType.isRoundabout && exit.roadType.isRoundabout
-          ? junction.branches.filter(isCountedExit).length
-          : 0;
-      while (legIndex < legs.length && legs[legIndex].roadType.isRoundabout) {
-        legIndex++;
-        if (legs[legIndex]?.roadType.isRoundabout) {
-          passedExitCount += getJunction(legIndex).branches.filter(isCountedExit).length;
-        }
-      }
-      const endsOnRing = legIndex === legs.length;
-      if (endsOnRing && entry.roadType.isRoundabout) break;
-      actions.push({
-        ...base,
-        maneuver: "roundabout",
-        streetName: endsOnRing ? exit.name : findStreetName(legs, legIndex),
-        drivingSide,
-        ...(!endsOnRing && { roundaboutExit: passedExitCount + 1 }),
-      });
+    if (legIndex % JUNCTIONS_PER_CHECKPOINT === 0) await task.checkpoint();
+    const junction = describeJunction(context, legs, legIndex);
+    // Walkers may go either way around a roundabout, so they get plain turns.
+    if (mode === "walk" || !isOnRoundabout(junction)) {
+      actions.push(createTurnAction(junction, route));
       continue;
     }
-
-    const isMiniRoundabout = (nodeFlags & NODE_FLAGS.isMiniRoundabout) !== 0;
-    if (usesRoundabouts && isMiniRoundabout && junction.branches.length > 0) {
-      const roundaboutExit = getMiniRoundaboutExit(junction);
-      const streetName = findStreetName(legs, legIndex);
-      actions.push({ ...base, maneuver: "roundabout", streetName, drivingSide, roundaboutExit });
-      continue;
+    ringJunctions.push(junction);
+    if (!junction.exit.roadType.isRoundabout || legIndex === legs.length - 1) {
+      actions.push(createRoundaboutAction(ringJunctions, legs));
+      ringJunctions = [];
     }
-
-    const maneuver = classifyJunction(junction, mode);
-    if (!maneuver) continue;
-    const isSignposted = /^(ramp|fork)/.test(maneuver) && exit.signpost !== "";
-    actions.push({
-      ...base,
-      maneuver,
-      streetName: maneuver === "ferry" ? exit.name : findStreetName(legs, legIndex),
-      ...(maneuver === "uTurn" && { drivingSide }),
-      ...(isSignposted && { signpost: exit.signpost }),
-    });
   }
-  return actions;
+  return actions.filter((action) => action !== null);
 }

@@ -36,6 +36,8 @@ export interface Branch {
 
 /** The node between two legs, as the traveler sees it. */
 export interface Junction {
+  /** Index of `exit` in the route's legs. */
+  legIndex: number;
   entry: Leg;
   exit: Leg;
   /** Of the route's own turn, measured like `Branch.angle`. */
@@ -46,15 +48,16 @@ export interface Junction {
   nodeFlags: number;
 }
 
-/** A step before its text, distance and duration are known. */
+/** A step at a junction, before its text, distance and duration are known. */
 export interface Action extends Pick<
   Step,
-  "maneuver" | "streetName" | "roundaboutExit" | "drivingSide" | "signpost" | "arrivalSide"
+  "maneuver" | "streetName" | "roundaboutExit" | "drivingSide" | "signpost"
 > {
-  /** The action takes place at the start of this leg; `legs.length` for the arrival. */
-  legIndex: number;
-  /** The turn angle, or the compass bearing of a departure. */
+  /** Where the action starts. */
+  junction: Junction;
+  /** The leg on which it ends, which for a roundabout lies several junctions later. */
+  exit: Leg;
   angle: number;
-  /** The leg before the action; null for the departure. */
-  previousLeg: Leg | null;
+  /** True when `streetName` names the street at the far end of an unnamed link. */
+  isStreetAhead: boolean;
 }

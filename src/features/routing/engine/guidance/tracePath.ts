@@ -56,7 +56,7 @@ export async function tracePath(
     legs.push({
       arc,
       roadType: graph.getRoadType(arc),
-      name: name || ref,
+      name: name || (/^\d+$/.test(ref) ? `Route ${ref}` : ref),
       ref,
       signpost: signposts[arc & 1],
       pointIndex,
