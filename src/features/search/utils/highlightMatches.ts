@@ -1,3 +1,5 @@
+import { splitWords } from "../engine/text/splitWords";
+
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 
 export interface TextSegment {
@@ -6,7 +8,7 @@ export interface TextSegment {
 }
 
 function foldText(text: string): string {
-  return text.normalize("NFD").replace(/\p{M}/gu, "").toUpperCase();
+  return splitWords(text).join("");
 }
 
 /** Returns the longest prefix of `word` that equals one of `foldedTerms` once folded. */

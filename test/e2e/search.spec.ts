@@ -1,0 +1,47 @@
+import { expect, test } from "./support/fixtures";
+import { getOverlayFeatures, projectPosition, waitForMapIdle } from "./support/map";
+
+function parseDistanceM(rowLabel: string) {
+  const [, value, unit] = /([\d.]+) (m|km)$/.exec(rowLabel);
+  return Number(value) * (unit === "km" ? 1000 : 1);
+}
+
+test("acceptance 3: cash machines are listed by distance, and one opens the Place Sheet", async ({ page, openApp }) => {
+  await openApp();
+  await waitForMapIdle(page);
+
+  await page.getByRole("button", { name: /^Search/ }).click();
+  await page.getByRole("searchbox").fill("cash machine");
+
+  await expect(page.getByText("Nearest first")).toBeVisible();
+  const rows = page.getByTestId("place-row");
+  const labels = await rows.evaluateAll((elements) => elements.map((row) => row.ariaLabel));
+  const distancesM = labels.map(parseDistanceM);
+  expect(distancesM.length).toBeGreaterThan(1);
+  expect(distancesM[0]).toBeLessThan(500);
+  expect(distancesM).toEqual([...distancesM].sort((a, b) => a - b));
+
+  await rows.first().click();
+
+  const sheet = page.getByTestId("place-sheet");
+  await expect(sheet.getByRole("heading")).toHaveText(labels[0].split(", ")[0]);
+  await expect(sheet.getByRole("button", { name: "Directions" })).toBeInViewport();
+});
+
+test("the pin stays above the Place Sheet on a small phone", async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp({ path: "/search" });
+  await page.getByRole("searchbox").fill("Monaco casino de monte carlo");
+  await page.getByRole("button", { name: /^Casino de Monte.Carlo/ }).first().click();
+  await expect(page.getByRole("button", { name: "Directions" })).toBeInViewport();
+  await waitForMapIdle(page);
+
+  const [pin] = await getOverlayFeatures(page, "pin");
+  const [lon, lat] = pin.geometry.coordinates;
+  const pinPoint = await projectPosition(page, { lat, lon });
+
+  const sheetBox = await page.getByTestId("place-sheet").boundingBox();
+  expect(pinPoint.x).toBeCloseTo(160, 0);
+  expect(pinPoint.y).toBeGreaterThan(60);
+  expect(pinPoint.y).toBeLessThan(sheetBox.y - 20);
+});
