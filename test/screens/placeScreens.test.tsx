@@ -196,8 +196,22 @@ describe("Route Preview", () => {
       distanceM: 1400,
       durationS,
       steps: [
-        { maneuver: "depart", instruction: "Head north", streetName: `Street ${index}`, distanceM: 1400, durationS, pointIndex: 0 },
-        { maneuver: "arrive", instruction: "Arrive", streetName: "", distanceM: 0, durationS: 0, pointIndex: 1 },
+        {
+          maneuver: "depart",
+          instruction: "Head north",
+          streetName: `Street ${index}`,
+          distanceM: 1400,
+          durationS,
+          pointIndex: 0,
+        },
+        {
+          maneuver: "arrive",
+          instruction: "Arrive",
+          streetName: "",
+          distanceM: 0,
+          durationS: 0,
+          pointIndex: 1,
+        },
       ],
       fetchedAt: 0,
     }));
@@ -217,7 +231,10 @@ describe("Route Preview", () => {
     await press(/^9 min, 1\.4 km · arrive .*, via Street 1, \+3 min$/, "radio");
     await press("Start");
 
-    expect(startNavigation).toHaveBeenCalledWith(expect.objectContaining({ id: "route-1" }), CASINO);
+    expect(startNavigation).toHaveBeenCalledWith(
+      expect.objectContaining({ id: "route-1" }),
+      CASINO,
+    );
   });
 
   test("a change of mode aborts the running request", async () => {
@@ -227,7 +244,10 @@ describe("Route Preview", () => {
     await press("Cycle", "radio");
 
     const calls = findRoutes.mock.calls.map(([{ mode }, { signal }]) => [mode, signal.aborted]);
-    expect(calls).toEqual([["drive", true], ["cycle", false]]);
+    expect(calls).toEqual([
+      ["drive", true],
+      ["cycle", false],
+    ]);
   });
 
   test("each error code shows its own message and disables Start", async () => {
@@ -244,7 +264,9 @@ describe("Route Preview", () => {
   });
 
   test("a request that had no connection is repeated on reconnection", async () => {
-    const findRoutes = jest.fn(findTwoRoutes).mockRejectedValueOnce(new RouteError("noConnection", ""));
+    const findRoutes = jest
+      .fn(findTwoRoutes)
+      .mockRejectedValueOnce(new RouteError("noConnection", ""));
     const { deviceStatus } = await openPreview(findRoutes);
     act(() => deviceStatus.isOnline.setState(false));
 
@@ -257,18 +279,24 @@ describe("Route Preview", () => {
   test.each([
     ["denied", "Turn on location to start navigation."],
     ["approximate", "Turn on precise location to start navigation."],
-  ])("with %s location the route is previewed and Start is disabled", async (permission, reason) => {
-    const params = { originLat: USER_POSITION.lat, originLon: USER_POSITION.lon };
-    await openPreview(findTwoRoutes, { permission, params });
+  ])(
+    "with %s location the route is previewed and Start is disabled",
+    async (permission, reason) => {
+      const params = { originLat: USER_POSITION.lat, originLon: USER_POSITION.lon };
+      await openPreview(findTwoRoutes, { permission, params });
 
-    expect(screen.getAllByTestId("route-row")).toHaveLength(2);
-    expect(screen.getByText(reason)).toBeVisible();
-    expect(screen.getByRole("button", { name: "Start" })).toBeDisabled();
-  });
+      expect(screen.getAllByTestId("route-row")).toHaveLength(2);
+      expect(screen.getByText(reason)).toBeVisible();
+      expect(screen.getByRole("button", { name: "Start" })).toBeDisabled();
+    },
+  );
 
   test("without an origin the user picks the map's center", async () => {
     const findRoutes = jest.fn(findTwoRoutes);
     const { services } = await openPreview(findRoutes, { permission: "denied" });
+    // The camera queues its moves until the map has a size.
+    const layout = { width: 402, height: 874 };
+    fireEvent(screen.getByTestId("fake-map"), "layout", { nativeEvent: { layout } });
     act(() => getMainMap(services).moveCamera({ center: USER_POSITION }));
 
     await press("Route from here");

@@ -26,9 +26,9 @@ function replaceRoute(page: Page, href: string) {
 test("search", async ({ page, openApp }) => {
   await openApp();
   await waitForMapIdle(page);
-  await pressButton(page, /^Search/);
+  await pressButton(page, "Where to?");
   const field = page.getByRole("searchbox");
-  await captureWithText(page, "Where to?", "search-intro");
+  await captureWithText(page, "Find your next stop", "search-intro");
 
   await field.fill("casino");
   await pressButton(page, /^Casino de Monte Carlo/);

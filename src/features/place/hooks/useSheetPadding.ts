@@ -14,19 +14,19 @@ const SIDE_CLEARANCE = 48;
  * Returns the camera padding that keeps content between the top controls and a sheet. It is null
  * until the sheet has reported its height to `setSheetHeight`.
  */
-export function useSheetPadding() {
+export function useSheetPadding({ hasTopBar }: { hasTopBar: boolean }) {
   const insets = useSafeAreaInsets();
   const [sheetHeight, setSheetHeight] = useState<number | null>(null);
 
   const padding = useMemo<MapPadding | null>(() => {
     if (sheetHeight === null) return null;
     return {
-      top: insets.top + SPACING.sm + SIZES.mapButton + TOP_CLEARANCE,
+      top: insets.top + (hasTopBar ? SPACING.sm + SIZES.mapButton : 0) + TOP_CLEARANCE,
       bottom: sheetHeight + BOTTOM_CLEARANCE,
       left: SIDE_CLEARANCE,
       right: SIDE_CLEARANCE,
     };
-  }, [insets.top, sheetHeight]);
+  }, [hasTopBar, insets.top, sheetHeight]);
 
   return { padding, setSheetHeight };
 }

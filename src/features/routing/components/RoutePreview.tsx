@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/src/components/common/Banner";
@@ -49,10 +49,17 @@ export function RoutePreview({ target, initialMapOrigin, startUnavailableReason,
   const { place: destination } = useResolvedPlace(target);
   const { state, usesMapOrigin, retry } = useRoutePreview(destination, mode, mapOrigin);
   const routes = state.status === "ready" ? state.routes : null;
-  const { padding, setSheetHeight } = useSheetPadding();
+  const { padding, setSheetHeight } = useSheetPadding({ hasTopBar: true });
   const { selectedIndex, selectRoute } = useRoutesOnMap(routes, padding);
+  const hasFailed = state.status === "failed";
+  const { lat, lon } = destination;
 
   usePinOverlay(destination);
+
+  // With no route to fit, the sheet could cover the destination.
+  useEffect(() => {
+    if (hasFailed && padding) map.moveCamera({ center: { lat, lon }, padding });
+  }, [map, hasFailed, lat, lon, padding]);
 
   function changeMode(travelMode: TravelMode) {
     // The mode applies at once; a failed write only loses it as the default after a restart.
@@ -94,12 +101,14 @@ export function RoutePreview({ target, initialMapOrigin, startUnavailableReason,
           </View>
         }
       >
-        <PillToggle
-          accessibilityLabel={ROUTE_PREVIEW_STRINGS.travelMode}
-          options={MODE_OPTIONS}
-          value={mode}
-          onChange={changeMode}
-        />
+        {state.status !== "choosingOrigin" && (
+          <PillToggle
+            accessibilityLabel={ROUTE_PREVIEW_STRINGS.travelMode}
+            options={MODE_OPTIONS}
+            value={mode}
+            onChange={changeMode}
+          />
+        )}
         {state.status === "ready" ? (
           <RouteList routes={state.routes} selectedIndex={selectedIndex} onSelect={selectRoute} />
         ) : (

@@ -46,7 +46,7 @@ export const ROUTE_ERROR_STRINGS: Record<PreviewErrorCode, { title: string; mess
   },
   outsideMapData: {
     title: "Outside the mapped area",
-    message: "There are no roads on file for one end of this trip. Choose another place.",
+    message: "The map doesn’t cover one end of this trip. Choose another place.",
   },
   noConnection: {
     title: "No connection",

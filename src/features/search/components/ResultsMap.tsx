@@ -33,7 +33,7 @@ interface Props {
 /** The results as pins on the main map, above a short list. */
 export function ResultsMap({ places, queryText, onSelectPlace, onShowList }: Props) {
   const map = useMainMap();
-  const { padding, setSheetHeight } = useSheetPadding();
+  const { padding, setSheetHeight } = useSheetPadding({ hasTopBar: true });
   const pins = useMemo(
     () =>
       createFeatureCollection(

@@ -18,7 +18,7 @@ export const SEARCH_STRINGS = {
   clearRecentLabel: "Clear recent searches",
   clearRecentFailedToast: "Couldn’t clear your recent searches. Try again.",
   loadFailed: "Couldn’t load your saved places and recent searches",
-  introTitle: "Where to?",
+  introTitle: "Find your next stop",
   introMessage:
     "Search for a place, an address or coordinates. What you type never leaves your phone.",
   formatPlaceCount: (count: number) => (count === 1 ? "1 place" : `${count} places`),
