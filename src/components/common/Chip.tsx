@@ -27,7 +27,7 @@ export function Chip({ label, onPress, icon, iconColor, isSelected = false }: Pr
       style={[styles.chip, isSelected && styles.selectedChip]}
     >
       {icon && <Icon name={icon} size={16} color={isSelected ? colors.iconOnPrimary : iconColor} />}
-      <AppText variant="small" weight="bold" color={isSelected ? "onPrimary" : "text"}>
+      <AppText variant="caption" weight="bold" color={isSelected ? "onPrimary" : "text"}>
         {label}
       </AppText>
     </Touchable>
@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.xs,
-    paddingHorizontal: 9,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.divider,
