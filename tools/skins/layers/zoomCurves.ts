@@ -66,7 +66,7 @@ export function scaleByZoom(size: number, scale: ZoomScale): number | Expression
 export function scaleRoadWidth({ major, minor }: RoadWidth): ExpressionSpecification {
   return mapStops(ROAD_FACTORS, ([highway, primary, secondary, minorFactor]) => [
     "match",
-    ["get", "class"],
+    ["case", ["==", ["get", "ramp"], 1], "minor", ["get", "class"]],
     ["motorway", "trunk"],
     roundSize(major * highway),
     "primary",

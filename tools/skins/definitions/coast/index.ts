@@ -111,7 +111,15 @@ function createBuildingLayers(palette: CoastPalette) {
 function createStreetLayers(palette: CoastPalette) {
   const curb: Stroke = { color: palette.curb, width: { major: 13, minor: 9 } };
   const asphalt: Stroke = {
-    color: ["match", ["get", "class"], "minor", palette.minorRoad, palette.majorRoad],
+    color: [
+      "match",
+      ["get", "class"],
+      "minor",
+      palette.minorRoad,
+      "motorway",
+      palette.motorway,
+      palette.majorRoad,
+    ],
     width: ROAD_WIDTH,
   };
   return createRoadLayers({

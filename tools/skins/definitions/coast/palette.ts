@@ -14,6 +14,7 @@ export const PALETTE = {
   pier: "#c98f56",
   path: "#fffaf0",
   curb: "#ffffff",
+  motorway: "#4f8fa8",
   majorRoad: "#7fb2c4",
   minorRoad: "#9cc6d2",
   rail: "#a9805a",
