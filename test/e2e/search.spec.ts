@@ -51,3 +51,32 @@ test("the pin stays above the Place Sheet on a small phone", async ({ page, open
   expect(pinPoint.y).toBeGreaterThan(60);
   expect(pinPoint.y).toBeLessThan(sheetBox.y - 20);
 });
+
+test("the list keeps its scroll offset after a visit to a place", async ({ page, openApp }) => {
+  await openApp({ path: "/search" });
+  await page.getByRole("button", { name: "Food" }).click();
+  await expect(page.getByText("Nearest first")).toBeVisible();
+  const lastRow = page.getByTestId("place-row").last();
+  await lastRow.click();
+
+  await page.getByRole("button", { name: "Close" }).click();
+
+  await expect(lastRow).toBeInViewport();
+});
+
+test("a press on an alternative's time label selects its row", async ({ page, openApp }) => {
+  await openApp({
+    path: "/route-preview?lat=43.73916&lon=7.42802",
+    settings: { travelMode: "cycle" },
+  });
+  const alternativeRow = page.getByTestId("route-row").nth(1);
+  await expect(alternativeRow).not.toBeChecked();
+  await waitForMapIdle(page);
+  const labels = await getOverlayFeatures(page, "routeLabels");
+  const [lon, lat] = labels[1].geometry.coordinates;
+  const { x, y } = await projectPosition(page, { lat, lon });
+
+  await page.mouse.click(x, y);
+
+  await expect(alternativeRow).toBeChecked();
+});

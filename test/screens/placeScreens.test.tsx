@@ -67,6 +67,15 @@ describe("Search", () => {
     expect(searchPlaces.mock.calls[0][0].text).toBe("Fuel");
   });
 
+  test("a search from the world view is centered on the user", async () => {
+    const searchPlaces = jest.fn(fakePlaceSearch.searchPlaces);
+    await openSearch({ searchPlaces });
+
+    await press("Food");
+
+    expect(searchPlaces.mock.calls[0][0].center).toMatchObject(USER_POSITION);
+  });
+
   test("an empty limited result shows both notices", async () => {
     const results = { places: [], order: "relevance", isLimited: true };
     await openSearch({ searchPlaces: async () => results });

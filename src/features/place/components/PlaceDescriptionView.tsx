@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
 import { RADII, SPACING } from "@/src/constant/theme";
@@ -9,7 +9,9 @@ import type { PlaceDescription } from "@/src/services/types/place.types";
 
 import { PLACE_STRINGS } from "../constants/strings";
 
-const IMAGE_HEIGHT = 160;
+const MAX_IMAGE_HEIGHT = 160;
+/** Keeps the image from filling the sheet on a short screen. */
+const MAX_IMAGE_HEIGHT_RATIO = 0.19;
 
 interface Props extends PlaceDescription {
   placeName: string;
@@ -18,6 +20,7 @@ interface Props extends PlaceDescription {
 /** An image that fails to load is left out, with its credit. */
 export function PlaceDescriptionView({ placeName, description, image }: Props) {
   const styles = useStyles();
+  const height = Math.min(MAX_IMAGE_HEIGHT, useWindowDimensions().height * MAX_IMAGE_HEIGHT_RATIO);
   const [failedUri, setFailedUri] = useState<string>();
 
   return (
@@ -30,7 +33,7 @@ export function PlaceDescriptionView({ placeName, description, image }: Props) {
             source={{ uri: image.uri }}
             contentFit="cover"
             onError={() => setFailedUri(image.uri)}
-            style={styles.image}
+            style={[styles.image, { height }]}
           />
           <AppText variant="caption" weight="medium" color="textSecondary" style={styles.text}>
             {PLACE_STRINGS.formatImageCredit(image.author, image.license)}
@@ -44,6 +47,6 @@ export function PlaceDescriptionView({ placeName, description, image }: Props) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   figure: { gap: 6 },
-  image: { height: IMAGE_HEIGHT, borderRadius: RADII.button, backgroundColor: colors.tint },
+  image: { borderRadius: RADII.button, backgroundColor: colors.tint },
   text: { marginHorizontal: SPACING.xs },
 }));

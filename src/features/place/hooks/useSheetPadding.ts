@@ -6,8 +6,8 @@ import type { MapPadding } from "@/src/services/types/mapView.types";
 
 /** Leaves room for a pin, which extends upward from its position. */
 const TOP_CLEARANCE = 48;
-/** Leaves room for the attribution. */
-const BOTTOM_CLEARANCE = 40;
+/** Leaves room for the attribution and half of the puck. */
+const BOTTOM_CLEARANCE = 48;
 const SIDE_CLEARANCE = 48;
 
 /**

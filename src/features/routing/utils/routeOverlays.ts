@@ -9,6 +9,8 @@ import { formatDuration } from "@/src/utils/format";
 import { getDistanceM, interpolatePosition, toLatLon } from "@/src/utils/geo/spherical";
 
 const SAMPLE_COUNT = 60;
+/** The pin and the puck are drawn over labels, so an end needs more clearance than a line. */
+const END_CLEARANCE_FACTOR = 4;
 
 /** Returns `SAMPLE_COUNT` evenly spaced positions along `route`, without its two ends. */
 function sampleRoute({ geometry }: Route): LatLon[] {
@@ -33,13 +35,13 @@ function getLabelPositions(routes: readonly Route[]): LatLon[] {
   const samplesByRoute = routes.map(sampleRoute);
 
   return samplesByRoute.map((samples) => {
-    const obstacles = [
-      samples[0],
-      samples[SAMPLE_COUNT - 1],
-      ...samplesByRoute.filter((other) => other !== samples).flat(),
-    ];
+    const ends = [samples[0], samples[SAMPLE_COUNT - 1]];
+    const otherSamples = samplesByRoute.filter((other) => other !== samples).flat();
     const clearancesM = samples.map((sample) =>
-      Math.min(...obstacles.map((obstacle) => getDistanceM(sample, obstacle))),
+      Math.min(
+        ...ends.map((end) => getDistanceM(sample, end) / END_CLEARANCE_FACTOR),
+        ...otherSamples.map((other) => getDistanceM(sample, other)),
+      ),
     );
     return samples[clearancesM.indexOf(Math.max(...clearancesM))];
   });

@@ -10,10 +10,16 @@ import type { Services } from "@/src/services/types/services.types";
 import type { SearchContext, SearchSession } from "../types/searchSession.types";
 import { createSearchSession } from "../utils/createSearchSession";
 
+/** Below this zoom the map shows continents, and its center is no useful bias. */
+const MIN_BIAS_ZOOM = 4;
+
 function getSearchContext(services: Services): SearchContext {
+  const { center, zoom } = getMainMap(services).viewport.getState();
+  const userPosition = getLocationPipeline(services).lastFix.getState() ?? undefined;
+
   return {
-    center: getMainMap(services).viewport.getState().center,
-    userPosition: getLocationPipeline(services).lastFix.getState() ?? undefined,
+    center: userPosition && zoom < MIN_BIAS_ZOOM ? userPosition : center,
+    userPosition,
     savedPlaces: getSavedPlacesStore(services).getState(),
   };
 }
