@@ -19,6 +19,11 @@ export function SearchScrollView({ session, children }: Props) {
   const scrollViewRef = useRef<ScrollView>(null);
   const pendingOffsetRef = useRef(session.getScrollOffset());
 
+  function storeOffset(offset: number) {
+    // A throttled event can arrive after unmount, when its offset is no longer valid.
+    if (scrollViewRef.current) session.setScrollOffset(offset);
+  }
+
   function restoreOffset() {
     if (pendingOffsetRef.current === 0) return;
     scrollViewRef.current?.scrollTo({ y: pendingOffsetRef.current, animated: false });
@@ -31,7 +36,7 @@ export function SearchScrollView({ session, children }: Props) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={SCROLL_THROTTLE_MS}
-      onScroll={(event) => session.setScrollOffset(event.nativeEvent.contentOffset.y)}
+      onScroll={(event) => storeOffset(event.nativeEvent.contentOffset.y)}
       onContentSizeChange={restoreOffset}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
     >
