@@ -1,11 +1,12 @@
 import { Platform } from "react-native";
 
-import { type Adapters, createServices } from "@/src/services/createServices";
+import { createServices } from "@/src/services/createServices";
 import type { Services } from "@/src/services/types/services.types";
 import { createStore, type ReadableStore } from "@/src/utils/store";
 
 import type { DevOptions } from "./devOptions";
 import { type AdjustableClock, createAdjustableClock } from "./fakes/createAdjustableClock";
+import { createFakeBillingStore, type FakeBillingStore } from "./fakes/createFakeBillingStore";
 import { createSimulatedNetwork, type SimulatedNetwork } from "./fakes/createSimulatedNetwork";
 import { fakePlaceDetails } from "./fakes/fakePlaceDetails";
 import { fakePlaceSearch } from "./fakes/fakePlaceSearch";
@@ -15,17 +16,17 @@ import {
   type SimulatedLocation,
 } from "./location/createSimulatedLocation";
 import { persistSimulatedLocation } from "./persistSimulatedLocation";
+import type { PlatformAdapters } from "./platformAdapters.types";
 
 /** The app's services, and the controls of the stand-ins among them. */
 export interface DevEnvironment {
   services: Services;
+  billingStore: FakeBillingStore;
   clock: AdjustableClock;
   location: SimulatedLocation;
   network: SimulatedNetwork;
   spokenTexts: ReadableStore<string[]>;
 }
-
-type PlatformAdapters = Omit<Adapters, "clock" | "location"> & Partial<Pick<Adapters, "location">>;
 
 /* eslint-disable @typescript-eslint/no-require-imports -- each module throws on the other platform */
 function createPlatformAdapters(mapDataUrl: string): PlatformAdapters {
@@ -48,9 +49,16 @@ export function createDevEnvironment(options: DevOptions): DevEnvironment {
     createSimulatedLocation({ clock, emitsIdleFixes: true }),
     adapters.keyValueStorage,
   );
+  const billingStore = createFakeBillingStore({
+    keyValueStorage: adapters.keyValueStorage,
+    clock,
+    isOnline: network.isOnline,
+    latencyMs: 500,
+  });
 
   const onDeviceServices = createServices({
     ...adapters,
+    billingStore,
     clock,
     deviceStatus: { ...adapters.deviceStatus, isOnline: network.isOnline },
     location: options.usesRealLocation && adapters.location ? adapters.location : location,
@@ -68,5 +76,5 @@ export function createDevEnvironment(options: DevOptions): DevEnvironment {
     ...(options.usesFakes && { router: fakeRouter, placeSearch: fakePlaceSearch }),
   };
 
-  return { services, clock, location, network, spokenTexts };
+  return { services, billingStore, clock, location, network, spokenTexts };
 }

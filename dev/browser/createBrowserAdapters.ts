@@ -1,15 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import type { Adapters } from "@/src/services/createServices";
 import { createDeviceStatus } from "@/src/services/native/createDeviceStatus";
 import { getDefaultUnits } from "@/src/services/native/getDefaultUnits";
 import { openSqliteConnection } from "@/src/services/native/openSqliteConnection";
 import { createNativeSpeech } from "@/src/services/native/speech";
 
 import { BrowserMapView } from "./BrowserMapView";
+import { createBrowserSkinFileStorage } from "./createBrowserSkinFileStorage";
+import type { PlatformAdapters } from "../platformAdapters.types";
 
 /** Uses the phone's adapter wherever its library has a web build, and a stand-in elsewhere. */
-export function createBrowserAdapters(mapDataUrl: string): Omit<Adapters, "clock" | "location"> {
+export function createBrowserAdapters(mapDataUrl: string): PlatformAdapters {
   return {
     deviceStatus: createDeviceStatus(),
     keyValueStorage: AsyncStorage,
@@ -18,6 +19,7 @@ export function createBrowserAdapters(mapDataUrl: string): Omit<Adapters, "clock
     mapDataUrl,
     mapTilesUrl: mapDataUrl,
     skinAssetsUrl: `${window.location.origin}/skins`,
+    skinFiles: createBrowserSkinFileStorage(),
     MapView: BrowserMapView,
     speech: createNativeSpeech(),
   };

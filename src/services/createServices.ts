@@ -6,20 +6,28 @@ import { createPlaceDetails } from "@/src/features/search/engine/createPlaceDeta
 import { createPlaceSearch } from "@/src/features/search/engine/createPlaceSearch";
 
 import { createDefaultSettings, createSettingsStore } from "./createSettingsStore";
+import { createPurchases } from "./purchases/createPurchases";
+import type { BillingStore } from "./types/purchases.types";
 import type { Services } from "./types/services.types";
 import type { Units } from "./types/settings.types";
 
 type OnDeviceServiceName =
-  "settings" | "database" | "mapData" | "router" | "placeSearch" | "placeDetails";
+  "settings" | "database" | "mapData" | "router" | "placeSearch" | "placeDetails" | "purchases";
 
 /** The services that depend on the platform, and the inputs of those that do not. */
 export interface Adapters extends Omit<Services, OnDeviceServiceName> {
   defaultUnits: Units;
+  billingStore: BillingStore;
   openConnection: () => Promise<SqlExecutor>;
 }
 
 /** Completes `adapters` with the services that are plain TypeScript. */
-export function createServices({ defaultUnits, openConnection, ...adapters }: Adapters): Services {
+export function createServices({
+  billingStore,
+  defaultUnits,
+  openConnection,
+  ...adapters
+}: Adapters): Services {
   const { clock, deviceStatus, keyValueStorage, mapDataUrl } = adapters;
   const database = createDatabase(openConnection);
   const mapData = createMapDataSource({ mapDataUrl, database, deviceStatus, clock });
@@ -32,5 +40,6 @@ export function createServices({ defaultUnits, openConnection, ...adapters }: Ad
     router: createRouter({ mapData, clock }),
     placeSearch: createPlaceSearch({ mapData }),
     placeDetails: createPlaceDetails({ mapData }),
+    purchases: createPurchases({ billingStore, keyValueStorage, clock }),
   };
 }

@@ -1,4 +1,5 @@
 import { createAdjustableClock } from "@/dev/fakes/createAdjustableClock";
+import { createFakeBillingStore } from "@/dev/fakes/createFakeBillingStore";
 import { fakePlaceDetails } from "@/dev/fakes/fakePlaceDetails";
 import { fakePlaceSearch } from "@/dev/fakes/fakePlaceSearch";
 import { fakeRouter } from "@/dev/fakes/fakeRouter";
@@ -9,10 +10,12 @@ import {
 import { openNodeConnection } from "@/dev/node/openNodeConnection";
 import { createDatabase } from "@/src/database/createDatabase";
 import { createDefaultSettings, createSettingsStore } from "@/src/services/createSettingsStore";
+import { createPurchases } from "@/src/services/purchases/createPurchases";
 import type { Services } from "@/src/services/types/services.types";
 import type { Settings } from "@/src/services/types/settings.types";
 import { createStore } from "@/src/utils/store";
 
+import { createMemorySkinFileStorage } from "./createMemorySkinFileStorage";
 import { createMemoryStorage } from "./createMemoryStorage";
 
 const MAP_DATA_URL = "https://map-data.example";
@@ -31,6 +34,11 @@ export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
   const keyValueStorage = options.services?.keyValueStorage ?? createMemoryStorage();
   const location = createSimulatedLocation({ clock, permission: options.permission ?? "granted" });
   const speech = { speak: jest.fn(), stop: jest.fn() };
+  const billingStore = createFakeBillingStore({
+    keyValueStorage,
+    clock,
+    isOnline: deviceStatus.isOnline,
+  });
 
   const services: Services = {
     clock,
@@ -47,14 +55,16 @@ export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
     mapData: { getBuilds: async () => [] },
     mapTilesUrl: MAP_DATA_URL,
     skinAssetsUrl: "asset://skins",
+    skinFiles: createMemorySkinFileStorage(),
     MapView: () => null,
     location,
     speech,
     router: fakeRouter,
     placeSearch: fakePlaceSearch,
     placeDetails: fakePlaceDetails,
+    purchases: createPurchases({ billingStore, keyValueStorage, clock }),
     ...options.services,
   };
 
-  return { services, clock, deviceStatus, location, speech };
+  return { services, billingStore, clock, deviceStatus, location, speech };
 }

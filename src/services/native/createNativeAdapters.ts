@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createDeviceStatus } from "./createDeviceStatus";
+import { createSkinFileStorage } from "./createSkinFileStorage";
 import { getDefaultUnits } from "./getDefaultUnits";
 import { createNativeLocationProvider } from "./locationProvider";
 import { NativeMapView } from "./map/NativeMapView";
@@ -8,6 +9,7 @@ import { openSqliteConnection } from "./openSqliteConnection";
 import { registerMapDataAlias } from "./registerMapDataAlias";
 import { createNativeSpeech } from "./speech";
 import type { Adapters } from "../createServices";
+import { unconfiguredBillingStore } from "../purchases/unconfiguredBillingStore";
 
 /** Must run at module scope of the entry point, because it defines the background tasks. */
 export function createNativeAdapters(mapDataUrl: string): Adapters {
@@ -20,8 +22,10 @@ export function createNativeAdapters(mapDataUrl: string): Adapters {
     mapDataUrl,
     mapTilesUrl: registerMapDataAlias(mapDataUrl),
     skinAssetsUrl: "asset://skins",
+    skinFiles: createSkinFileStorage(),
     MapView: NativeMapView,
     location: createNativeLocationProvider(),
     speech: createNativeSpeech(),
+    billingStore: unconfiguredBillingStore,
   };
 }

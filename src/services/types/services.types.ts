@@ -5,8 +5,10 @@ import type { LocationProvider } from "./location.types";
 import type { MapDataSource } from "./mapData.types";
 import type { MapViewComponent } from "./mapView.types";
 import type { PlaceDetails, PlaceSearch } from "./place.types";
+import type { Purchases } from "./purchases.types";
 import type { Router } from "./router.types";
 import type { SettingsStore } from "./settings.types";
+import type { SkinFileStorage } from "./skinFiles.types";
 import type { Speech } from "./speech.types";
 
 /** Everything that an entry point hands to the app. */
@@ -24,6 +26,7 @@ export interface Services {
   mapTilesUrl: string;
   /** Base URL of the bundled sprites and glyphs, without a trailing slash. */
   skinAssetsUrl: string;
+  skinFiles: SkinFileStorage;
   MapView: MapViewComponent;
 
   location: LocationProvider;
@@ -31,4 +34,5 @@ export interface Services {
   router: Router;
   placeSearch: PlaceSearch;
   placeDetails: PlaceDetails;
+  purchases: Purchases;
 }
