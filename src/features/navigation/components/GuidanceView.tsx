@@ -1,5 +1,5 @@
 import { useKeepAwake } from "expo-keep-awake";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SIZES, SPACING } from "@/src/constant/theme";
@@ -8,6 +8,7 @@ import { useMainMap } from "@/src/features/map/hooks/useMainMap";
 import { SkinButton } from "@/src/features/skins/components/SkinButton";
 import { SkinnedButton } from "@/src/features/skins/components/SkinnedButton";
 import { useSkinPicker } from "@/src/features/skins/hooks/useSkinPicker";
+import { useServices } from "@/src/services/ServicesContext";
 import { getLineBounds } from "@/src/utils/geo/bounds";
 import { sliceLine } from "@/src/utils/geo/measuredLine";
 import { toCoordinate } from "@/src/utils/geo/spherical";
@@ -20,6 +21,7 @@ import { NAVIGATION_STRINGS } from "../constants/strings";
 import { useNavigationController } from "../hooks/useNavigationController";
 import { useScreenPadding } from "../hooks/useScreenPadding";
 import type { Trip } from "../types/navigation.types";
+import { offerBackgroundLocation } from "../utils/offerBackgroundLocation";
 import { getPuckPose } from "../utils/puckPose";
 
 const OVERVIEW_MARGIN = 48;
@@ -32,6 +34,7 @@ interface Props {
 }
 
 export function GuidanceView({ trip, isFollowing, onFollowingChange }: Props) {
+  const services = useServices();
   const map = useMainMap();
   const navigation = useNavigationController();
   const screenPadding = useScreenPadding();
@@ -39,6 +42,7 @@ export function GuidanceView({ trip, isFollowing, onFollowingChange }: Props) {
   const headerHeightRef = useRef(0);
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => void offerBackgroundLocation(services), [services]);
 
   function showOverview() {
     const session = navigation.session.getState();

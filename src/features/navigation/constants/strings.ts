@@ -52,6 +52,14 @@ export const NAVIGATION_STRINGS = {
   done: "Done",
 } as const;
 
+export const BACKGROUND_LOCATION_STRINGS = {
+  title: "Keep exploring with the app closed?",
+  message:
+    "Allow location all the time, and the fog lifts and your journey records while your phone is in your pocket. Guidance also picks up again if your phone closes the app. Your position stays on this phone.",
+  confirmLabel: "Continue",
+  cancelLabel: "Not now",
+} as const;
+
 export const VOICE_STRINGS = {
   now: (instruction: string) => `${instruction}.`,
   sequence: (instruction: string, clause: string) => `${instruction}, then ${clause}.`,

@@ -5,140 +5,178 @@ import type { Fix } from "@/src/services/types/location.types";
 import type { Services } from "@/src/services/types/services.types";
 import { createStore, type Unsubscribe } from "@/src/utils/store";
 
-import { TICK_INTERVAL_MS } from "../constants/guidance";
-import { applyFix, applyTick } from "../guidance/guidance";
+import { createPromptSpeaker } from "./createPromptSpeaker";
+import { startTracking } from "./startTracking";
+import { applyFixes, applyTick } from "../guidance/guidance";
 import { measureRoute } from "../guidance/measuredRoute";
 import {
   applyReroute,
   applyRerouteFailure,
   createSession,
+  discardMotion,
   endSession,
   getRerouteRequest,
   isGuiding,
   retryReroute,
   startSession,
 } from "../guidance/session";
+import { createTripStorage } from "../storage/createTripStorage";
 import type { GuidanceContext, GuidanceResult, NavSession, Prompt } from "../types/guidance.types";
-import type { NavigationController, Trip } from "../types/navigation.types";
+import type {
+  NavigationController,
+  NavigationEvent,
+  NavigationEventListener,
+  Trip,
+} from "../types/navigation.types";
+import { getStartUnavailableReason } from "../utils/getStartUnavailableReason";
 
-type Dependencies = Pick<Services, "clock" | "deviceStatus" | "router" | "settings" | "speech">;
+type Dependencies = Pick<
+  Services,
+  "clock" | "database" | "deviceStatus" | "router" | "settings" | "speech"
+>;
 type Transition = (session: NavSession, context: GuidanceContext) => GuidanceResult;
 
 export function createNavigationController(
-  { clock, deviceStatus, router, settings, speech }: Dependencies,
+  dependencies: Dependencies,
   pipeline: LocationPipeline,
 ): NavigationController {
+  const { clock, deviceStatus, router, settings, speech } = dependencies;
+  const storage = createTripStorage(dependencies);
+  const speakPrompts = createPromptSpeaker(dependencies);
   const trip = createStore<Trip | null>(null);
   const session = createStore<NavSession | null>(null);
+  const isGuidanceActive = createStore(false);
   const lastPrompt = createStore<Prompt | null>(null);
+  const eventListeners = new Set<NavigationEventListener>();
   let stopTracking: Unsubscribe | undefined;
-  let pendingReroute: AbortController | undefined;
-  /** The clock of the fixes minus the device's clock. */
-  let fixClockOffsetMs = 0;
+  let reroute: { abortController: AbortController; completion: Promise<void> } | undefined;
+  let canResume = true;
 
-  function speakPrompts(prompts: readonly Prompt[]): void {
-    if (!settings.getState().voice) return;
-    // A batch can yield several prompts, and those before an interrupting one are stale.
-    const interruptionIndex = prompts.findLastIndex((prompt) => prompt.interrupts);
-    if (interruptionIndex >= 0) speech.stop();
-    for (const prompt of prompts.slice(Math.max(0, interruptionIndex))) speech.speak(prompt.text);
+  /** A listener reports its own failures, which must not affect guidance. */
+  function emitEvent(event: NavigationEvent): Promise<unknown> {
+    return Promise.allSettled([...eventListeners].map(async (listener) => listener(event)));
   }
 
-  function handleFixes(fixes: readonly Fix[]): void {
-    fixClockOffsetMs = fixes[fixes.length - 1].ts - clock.getTime();
-    applyTransition((currentSession, context) => {
-      const result: GuidanceResult = { session: currentSession, prompts: [] };
-      for (const fix of fixes) {
-        const { session: nextSession, prompts } = applyFix(result.session, fix, context);
-        result.session = nextSession;
-        result.prompts.push(...prompts);
-      }
-      return result;
-    });
-  }
-
-  function startTracking(): Unsubscribe {
-    const removeConsumer = pipeline.addConsumer({
-      accuracy: "navigation",
-      continuesInBackground: true,
-      handleFixes,
-    });
-    const tickTimer = setInterval(() => {
-      const ts = clock.getTime() + fixClockOffsetMs;
-      applyTransition((currentSession, context) => applyTick(currentSession, ts, context));
-    }, TICK_INTERVAL_MS);
-
-    return () => {
-      removeConsumer();
-      clearInterval(tickTimer);
-    };
-  }
-
-  async function requestReroute(fromSession: NavSession, fromTrip: Trip): Promise<void> {
-    pendingReroute = new AbortController();
-    const { signal } = pendingReroute;
+  async function findNewRoute(fromSession: NavSession, fromTrip: Trip, signal: AbortSignal) {
     const request = getRerouteRequest(fromSession, fromTrip.route);
     const routes = await router.findRoutes(request, { signal, maxRouteCount: 1 }).catch(() => null);
     if (signal.aborted) return;
 
     if (routes) trip.setState({ ...fromTrip, ...measureRoute(routes[0]) });
-    applyTransition(routes ? applyReroute : applyRerouteFailure);
+    await applyTransition(routes ? applyReroute : applyRerouteFailure);
   }
 
-  function cancelReroute(): void {
-    pendingReroute?.abort();
-    pendingReroute = undefined;
+  function updateReroute(currentSession: NavSession, currentTrip: Trip): void {
+    if (currentSession.state !== "rerouting") {
+      reroute?.abortController.abort();
+      reroute = undefined;
+    } else if (!reroute) {
+      const abortController = new AbortController();
+      const completion = findNewRoute(currentSession, currentTrip, abortController.signal);
+      reroute = { abortController, completion };
+    }
   }
 
-  /** Stores the next session, and starts or stops the effects that its state calls for. */
-  function applyTransition(transition: Transition): void {
-    const currentTrip = trip.getState();
-    const currentSession = session.getState();
-    if (!currentTrip || !currentSession) return;
-    const context = { measuredRoute: currentTrip, units: settings.getState().units };
-    const { session: nextSession, prompts } = transition(currentSession, context);
+  async function handleFixes(fixes: readonly Fix[]): Promise<void> {
+    await applyTransition((current, context) => applyFixes(current, fixes, context));
+    // In Android's background, JS timers and so the router run only while this task is pending.
+    if (!deviceStatus.isForeground.getState()) await reroute?.completion;
+  }
 
-    if (nextSession.state !== "rerouting") cancelReroute();
-    else if (!pendingReroute) void requestReroute(nextSession, currentTrip);
+  function handleTick(ts: number): void {
+    void applyTransition((current, context) => applyTick(current, ts, context));
+  }
 
-    if (isGuiding(nextSession)) {
-      stopTracking ??= startTracking();
+  function updateTracking(isNeeded: boolean): void {
+    if (isNeeded) {
+      stopTracking ??= startTracking(pipeline, clock, { handleFixes, handleTick });
     } else {
       stopTracking?.();
       stopTracking = undefined;
     }
+  }
+
+  /**
+   * Publishes the next session synchronously, and starts or stops the effects that its state calls
+   * for. Resolves when the writes that it causes are done.
+   */
+  async function applyTransition(transition: Transition): Promise<void> {
+    const currentTrip = trip.getState();
+    const previousSession = session.getState();
+    if (!currentTrip || !previousSession) return;
+    const context = { measuredRoute: currentTrip, units: settings.getState().units };
+    const { session: nextSession, prompts } = transition(previousSession, context);
+    const isActive = isGuiding(nextSession);
+
+    updateReroute(nextSession, currentTrip);
+    updateTracking(isActive);
     speakPrompts(prompts);
     session.setState(nextSession);
+    isGuidanceActive.setState(isActive);
     lastPrompt.setState(prompts.at(-1) ?? lastPrompt.getState());
+
+    if (isActive) return storage.saveTrip(currentTrip, nextSession);
+    if (!isGuiding(previousSession)) return;
+    // A row that survives a failed delete expires by its age.
+    await Promise.allSettled([
+      storage.deleteTrip(),
+      nextSession.state === "arrived" &&
+        emitEvent({ type: "arrived", session: nextSession, route: currentTrip.route }),
+    ]);
+  }
+
+  function updateSession(update: (current: NavSession) => NavSession): void {
+    void applyTransition((current) => ({ session: update(current), prompts: [] }));
   }
 
   function endNavigation(): void {
-    applyTransition((currentSession) => ({ session: endSession(currentSession), prompts: [] }));
+    canResume = false;
+    updateSession(endSession);
     speech.stop();
     session.setState(null);
     trip.setState(null);
+    lastPrompt.setState(null);
   }
 
-  settings.subscribe(() => {
-    if (!settings.getState().voice) speech.stop();
-  });
+  async function resumeStoredTrip(): Promise<void> {
+    const stored = await storage.loadTrip();
+    if (!stored || !canResume) return;
+    trip.setState(stored.trip);
+    session.setState(stored.session);
+    updateSession(discardMotion);
+  }
+
   deviceStatus.isOnline.subscribe(() => {
-    if (!deviceStatus.isOnline.getState()) return;
-    applyTransition((currentSession) => ({ session: retryReroute(currentSession), prompts: [] }));
+    if (deviceStatus.isOnline.getState()) updateSession(retryReroute);
   });
+  pipeline.permissions.subscribe(() => {
+    if (getStartUnavailableReason(pipeline.permissions.getState())) updateSession(discardMotion);
+  });
+  pipeline.deferUntil(resumeStoredTrip());
 
   return {
     trip,
     session,
+    isGuidanceActive,
     lastPrompt,
     endNavigation,
     startNavigation(route, destination) {
       // A double tap on Start must not restart the prompt.
-      if (isGuiding(session.getState()) && trip.getState()?.route === route) return;
+      if (isGuidanceActive.getState() && trip.getState()?.route === route) return;
       endNavigation();
+      const newSession = createSession(route, clock.getTime());
       trip.setState({ ...measureRoute(route), destination, originName: route.steps[0].streetName });
-      session.setState(createSession(route, clock.getTime()));
-      applyTransition(startSession);
+      session.setState(newSession);
+      void applyTransition(startSession);
+      void emitEvent({ type: "started", session: newSession, route });
+    },
+    addEventListener(listener) {
+      eventListeners.add(listener);
+      return () => void eventListeners.delete(listener);
+    },
+    eraseStoredTrip() {
+      endNavigation();
+      return storage.deleteTrip();
     },
   };
 }

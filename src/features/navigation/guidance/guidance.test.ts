@@ -77,7 +77,7 @@ describe("off-route detection", () => {
     expect(getDistanceM(position, toPosition([0, 120]))).toBeLessThan(3);
   });
 
-  it("ignores fixes with an accuracy worse than 50 m", async () => {
+  it("does not count fixes with an accuracy worse than 50 m", async () => {
     const fixes = createFixes([...driveNorth(0, 100), ...driveNorth(110, 200, 80)]).map(
       (fix, index) => (index > 10 ? { ...fix, accuracyM: 65 } : fix),
     );
@@ -222,6 +222,17 @@ describe("progress", () => {
     const { prompts } = await replayPositions(CORNER_ROUTE, positions);
 
     expect(prompts).toContainEqual({ fixIndex: 40, text: "Turn right onto Hill Road." });
+  });
+
+  it("follows coarse fixes instead of dead reckoning when the user stops", async () => {
+    const positions = [...driveNorth(0, 400), ...repeatValue(toPosition([20, 400]), 90)];
+    const fixes = createFixes(positions).map((fix, index) =>
+      index > 40 ? { ...fix, accuracyM: 65 } : fix,
+    );
+
+    const { sessions } = await replayFixes(CORNER_ROUTE, fixes);
+
+    expect(sessions.at(-1).progressM).toBeCloseTo(400, -2);
   });
 
   it("announces a turn again when extrapolation has overshot it", async () => {

@@ -21,6 +21,7 @@ import type {
   GuidanceResult,
   MeasuredRoute,
   NavSession,
+  RouteMatch,
 } from "../types/guidance.types";
 
 const EXTRAPOLATION_DELAY_MS = 2000;
@@ -32,6 +33,8 @@ const MIN_REGRESSION_M = 15;
 const PROMPT_RESET_DISTANCE_M = 100;
 /** How much farther than the arrival radius the route's end may be along the line. */
 const ARRIVAL_OFFSET_TOLERANCE_M = 15;
+/** A fix between `MAX_ACCURACY_M` and this can only correct the progress. */
+const MAX_COARSE_ACCURACY_M = 150;
 const SPEED_SMOOTHING_FACTOR = 0.3;
 
 function withoutPrompts(session: NavSession): GuidanceResult {
@@ -85,6 +88,33 @@ function applyArrival(session: NavSession, { route, line }: MeasuredRoute): Guid
   };
 }
 
+function applyMatch(
+  session: NavSession,
+  fix: Fix,
+  projections: readonly LineProjection[],
+  measuredRoute: MeasuredRoute,
+): NavSession & { match: RouteMatch } {
+  const { mode } = measuredRoute.route.request;
+  const match = matchFix(session.match, { fix, projections, mode, progressM: session.progressM });
+  const [best] = match.hypotheses;
+  const smoothedSpeedMps =
+    session.speedMps + SPEED_SMOOTHING_FACTOR * (best.speedMps - session.speedMps);
+  return {
+    ...moveProgress(session, best.offsetM, measuredRoute),
+    match,
+    speedMps: fix.speedMps || Math.max(0, smoothedSpeedMps),
+  };
+}
+
+/** A coarse fix is no evidence of a deviation or an arrival, but it beats dead reckoning. */
+function applyCoarseFix(session: NavSession, fix: Fix, measuredRoute: MeasuredRoute): NavSession {
+  if (session.state !== "navigating" || fix.accuracyM > MAX_COARSE_ACCURACY_M) return session;
+  const projections = findProjections(measuredRoute.line, fix, fix.accuracyM);
+  if (projections.length === 0) return session;
+  const signal = session.signal === "waiting" ? "weak" : session.signal;
+  return { ...applyMatch(session, fix, projections, measuredRoute), signal };
+}
+
 function applyOnRouteFix(
   session: NavSession,
   fix: Fix,
@@ -92,16 +122,11 @@ function applyOnRouteFix(
   context: GuidanceContext,
 ): GuidanceResult {
   const { measuredRoute } = context;
-  const { mode } = measuredRoute.route.request;
-  const match = matchFix(session.match, { fix, projections, mode, progressM: session.progressM });
-  const [best] = match.hypotheses;
-  const smoothedSpeedMps =
-    session.speedMps + SPEED_SMOOTHING_FACTOR * (best.speedMps - session.speedMps);
+  const matchedSession = applyMatch(session, fix, projections, measuredRoute);
+  const [best] = matchedSession.match.hypotheses;
   const nextSession: NavSession = {
-    ...moveProgress(session, best.offsetM, measuredRoute),
+    ...matchedSession,
     state: "navigating",
-    match,
-    speedMps: fix.speedMps || Math.max(0, smoothedSpeedMps),
     hasJoinedRoute: true,
     offRouteFixCount: 0,
     retryAtTs: null,
@@ -178,16 +203,20 @@ export function applyTick(
   });
 
   const isOnRoute = session.state === "navigating" && session.offRouteFixCount === 0;
-  if (!isOnRoute || !session.match || fixAgeMs < EXTRAPOLATION_DELAY_MS) {
-    return withoutPrompts(nextSession);
-  }
-  return addDuePrompt(extrapolateProgress(nextSession, context.measuredRoute), context);
+  if (!isOnRoute || !session.match) return withoutPrompts(nextSession);
+  const isFixOverdue = ts - session.match.ts >= EXTRAPOLATION_DELAY_MS;
+  return addDuePrompt(
+    isFixOverdue ? extrapolateProgress(nextSession, context.measuredRoute) : nextSession,
+    context,
+  );
 }
 
 /** Returns the session after `fix`, and its prompts. The caller reroutes on "rerouting". */
 export function applyFix(session: NavSession, fix: Fix, context: GuidanceContext): GuidanceResult {
   if (!isGuiding(session)) return withoutPrompts(session);
-  if (fix.accuracyM > MAX_ACCURACY_M) return applyTick(session, fix.ts, context);
+  if (fix.accuracyM > MAX_ACCURACY_M) {
+    return applyTick(applyCoarseFix(session, fix, context.measuredRoute), fix.ts, context);
+  }
   if (!session.lastFix || isReachable(session.lastFix, fix)) {
     return applyAcceptedFix(session, fix, context);
   }
@@ -204,4 +233,15 @@ export function applyFix(session: NavSession, fix: Fix, context: GuidanceContext
     offRouteFixCount: OFF_ROUTE_FIX_COUNT - 1,
   };
   return applyAcceptedFix(relocatedSession, fix, context);
+}
+
+export function applyFixes(
+  session: NavSession,
+  fixes: readonly Fix[],
+  context: GuidanceContext,
+): GuidanceResult {
+  return fixes.reduce((previous, fix) => {
+    const next = applyFix(previous.session, fix, context);
+    return { session: next.session, prompts: [...previous.prompts, ...next.prompts] };
+  }, withoutPrompts(session));
 }

@@ -19,7 +19,7 @@ function getInitialRouteFields({ id, request, geometry }: Route) {
   };
 }
 
-export function isGuiding(session: NavSession | null): session is NavSession {
+export function isGuiding(session: NavSession | null): boolean {
   return session !== null && ["navigating", "offRoute", "rerouting"].includes(session.state);
 }
 
@@ -44,11 +44,18 @@ export function startSession(session: NavSession, context: GuidanceContext): Gui
   return addOpeningPrompt({ ...session, state: "navigating" }, context);
 }
 
-/** Keeps the progress of a stored session, and discards its motion, which is out of date. */
-export function resumeSession(session: NavSession): NavSession {
+/**
+ * Returns to the last observed progress and waits for a fix. It applies when fixes have stopped for
+ * an unknown time: after a kill, or when permission is withdrawn.
+ */
+export function discardMotion(session: NavSession): NavSession {
+  if (!isGuiding(session)) return session;
+  const observedOffsetM = session.match?.hypotheses[0].offsetM ?? session.progressM;
   return {
     ...session,
     state: "navigating",
+    progressM: Math.max(0, Math.min(session.progressM, observedOffsetM)),
+    lastPrompt: session.match ? null : session.lastPrompt,
     signal: "waiting",
     speedMps: 0,
     course: null,
