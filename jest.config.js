@@ -1,6 +1,7 @@
 const iosPreset = require("jest-expo/ios/jest-preset");
 
 const ES_MODULE_PACKAGES = [
+  "@mapbox",
   "@rapideditor",
   "d3-.*",
   "flatqueue",
