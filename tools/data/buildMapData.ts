@@ -3,6 +3,8 @@ import type { DataLayer } from "@/src/services/types/mapData.types";
 
 import { createMapDataWriter } from "./createMapDataWriter";
 import { exportDisplayTiles } from "./exportDisplayTiles";
+import { buildDetailsTiles } from "./knowledgeBase/buildDetailsTiles";
+import type { KnowledgeBaseOptions } from "./knowledgeBase/downloadKnowledgeBase";
 import type { LayerBuildContext } from "./layerBuild.types";
 import { writeOutputDirectory } from "./outputDirectory";
 import { buildPlaceTiles } from "./places/buildPlaceTiles";
@@ -13,12 +15,14 @@ export interface BuildOptions {
   outputDirectory: string;
   /** An OpenMapTiles-schema MBTiles file. Without it, the build has no display tiles. */
   tilesPath?: string;
+  /** Without it, the build has no descriptions or images. */
+  knowledgeBase?: Pick<KnowledgeBaseOptions, "apiUrl" | "cacheDirectory" | "contact">;
   reportProgress?: (message: string) => void;
 }
 
 /** Builds a map data directory. On failure, `outputDirectory` stays as it was. */
 export function buildMapData(options: BuildOptions): Promise<Manifest> {
-  const { extractPath, tilesPath, reportProgress = () => undefined } = options;
+  const { extractPath, tilesPath, knowledgeBase, reportProgress = () => undefined } = options;
 
   return writeOutputDirectory(options.outputDirectory, async (stagingDirectory) => {
     const writer = createMapDataWriter(stagingDirectory);
@@ -37,7 +41,8 @@ export function buildMapData(options: BuildOptions): Promise<Manifest> {
       });
     }
     await buildRoutingTiles(createContext("routing"));
-    await buildPlaceTiles(createContext("places"));
+    const links = await buildPlaceTiles(createContext("places"));
+    if (knowledgeBase) await buildDetailsTiles(createContext("details"), links, knowledgeBase);
 
     if (writer.indexes.routing.tileCount + writer.indexes.places.tileCount === 0) {
       throw new Error(`The extract ${extractPath} holds no roads and no places`);

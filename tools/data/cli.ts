@@ -1,6 +1,7 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
+import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { runCommand } from "@/tools/shared/runCommand";
@@ -8,7 +9,9 @@ import { runCommand } from "@/tools/shared/runCommand";
 import type { BuildOptions } from "./buildMapData";
 import { removeUnfinishedOutput } from "./outputDirectory";
 
-const USAGE = "usage: npm run data:build -- EXTRACT.osm.pbf --output DIR [--tiles FILE.mbtiles]";
+const USAGE =
+  "usage: npm run data:build -- EXTRACT.osm.pbf --output DIR [--tiles FILE.mbtiles] [--knowledge-base URL]";
+const KNOWLEDGE_BASE_CACHE_DIRECTORY = path.join(__dirname, "../../.cache/knowledge-base");
 
 /**
  * A build blocks its event loop for long periods and can run out of memory. This process stays
@@ -29,12 +32,24 @@ async function runBuildProcess(options: BuildOptions): Promise<void> {
   process.exitCode = exitCode;
 }
 
+function getKnowledgeBaseOptions(apiUrl: string | undefined): BuildOptions["knowledgeBase"] {
+  if (apiUrl === undefined) return undefined;
+  if (!/^https?:\/\//.test(apiUrl) || !URL.canParse(apiUrl)) {
+    throw new Error(
+      `--knowledge-base must be the http(s) URL of a Wikibase api.php; got "${apiUrl}"`,
+    );
+  }
+  const contact = process.env.KNOWLEDGE_BASE_CONTACT;
+  return { apiUrl, contact, cacheDirectory: KNOWLEDGE_BASE_CACHE_DIRECTORY };
+}
+
 runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
       output: { type: "string" },
       tiles: { type: "string" },
+      "knowledge-base": { type: "string" },
       help: { type: "boolean", short: "h" },
     },
   });
@@ -48,5 +63,6 @@ runCommand(async () => {
     extractPath: positionals[0],
     outputDirectory: values.output,
     tilesPath: values.tiles,
+    knowledgeBase: getKnowledgeBaseOptions(values["knowledge-base"]),
   });
 });

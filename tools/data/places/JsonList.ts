@@ -1,39 +1,58 @@
+import { randomUUID } from "node:crypto";
+import { closeSync, openSync, readSync, unlinkSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
 import { GrowableArray } from "../osm/GrowableArray";
 
-const CHUNK_SIZE = 8 * 1024 * 1024;
+const MAX_PENDING_ITEM_COUNT = 10_000;
 
-/** An append-only list that stores its items as JSON outside the JavaScript heap. */
+/** An append-only list that keeps its items as JSON in a temporary file. Call `close` when done. */
 export class JsonList<Item> {
-  private readonly chunks: Buffer[] = [];
-  private chunkOffset = 0;
-  /** Three values per item: its chunk's index, its start and its end. */
-  private readonly locations = new GrowableArray(Uint32Array);
+  private readonly file: number;
+  /** Item `i` is the bytes [offsets[i], offsets[i + 1]) of the file. */
+  private readonly offsets = new GrowableArray(Float64Array);
+  private byteCount = 0;
+  private pendingItems: string[] = [];
+
+  constructor() {
+    const filePath = path.join(tmpdir(), `wanderglyph-${randomUUID()}`);
+    this.file = openSync(filePath, "wx+");
+    // The file has no name from here on, so it disappears however the process ends.
+    unlinkSync(filePath);
+    this.offsets.push(0);
+  }
 
   get length(): number {
-    return this.locations.length / 3;
+    return this.offsets.length - 1;
   }
 
   push(item: Item): void {
     const json = JSON.stringify(item);
-    const byteLength = Buffer.byteLength(json);
-    let chunk = this.chunks.at(-1);
-    if (!chunk || this.chunkOffset + byteLength > chunk.length) {
-      chunk = Buffer.allocUnsafe(Math.max(CHUNK_SIZE, byteLength));
-      this.chunks.push(chunk);
-      this.chunkOffset = 0;
-    }
-    this.locations.push(this.chunks.length - 1);
-    this.locations.push(this.chunkOffset);
-    this.chunkOffset += chunk.write(json, this.chunkOffset);
-    this.locations.push(this.chunkOffset);
+    this.byteCount += Buffer.byteLength(json);
+    this.offsets.push(this.byteCount);
+    if (this.pendingItems.push(json) === MAX_PENDING_ITEM_COUNT) this.flush();
   }
 
   get(index: number): Item {
-    const [chunkIndex, start, end] = this.locations.toArray().subarray(3 * index, 3 * index + 3);
-    return JSON.parse(this.chunks[chunkIndex].toString("utf8", start, end)) as Item;
+    this.flush();
+    const offsets = this.offsets.toArray();
+    const bytes = Buffer.allocUnsafe(offsets[index + 1] - offsets[index]);
+    readSync(this.file, bytes, 0, bytes.length, offsets[index]);
+    return JSON.parse(bytes.toString()) as Item;
   }
 
   *[Symbol.iterator](): Iterator<Item> {
     for (let index = 0; index < this.length; index++) yield this.get(index);
+  }
+
+  close(): void {
+    closeSync(this.file);
+  }
+
+  private flush(): void {
+    if (this.pendingItems.length === 0) return;
+    writeFileSync(this.file, this.pendingItems.join(""));
+    this.pendingItems = [];
   }
 }

@@ -7,7 +7,8 @@ import {
   type AddressTags,
   type PlaceDescription,
 } from "./describeElement";
-import { JsonList } from "./JsonList";
+import type { JsonList } from "./JsonList";
+import type { LayerBuildContext } from "../layerBuild.types";
 import { GrowableArray } from "../osm/GrowableArray";
 import { NodeCoordinateIndex } from "../osm/NodeCoordinateIndex";
 import type { OsmElement, OsmRelation, OsmTags, OsmWay } from "../osm/osm.types";
@@ -103,13 +104,11 @@ async function readRelations(extractPath: string) {
   return { placeRelations, streetsByHouse };
 }
 
-/** Reads everything that search indexes, in three passes that accept any order of elements. */
+/** Fills the empty lists from the extract, in three passes that accept any order of elements. */
 export async function readPlaceElements(
-  extractPath: string,
-  reportProgress: (message: string) => void,
+  { extractPath, reportProgress }: LayerBuildContext,
+  { places, streetWays }: Pick<PlaceElements, "places" | "streetWays">,
 ): Promise<PlaceElements> {
-  const places = new JsonList<PlaceElement>();
-  const streetWays = new JsonList<StreetWay>();
   const neededNodeIds = new GrowableArray(Float64Array);
   const requireNodes = (nodeIds: number[]) => nodeIds.forEach((id) => neededNodeIds.push(id));
 

@@ -12,6 +12,25 @@ const ZOOMS = [ROOT_PLACE_TILE.zoom, 5, 8, 10, 11, 12, 13];
 /** A tile of this many places takes about 500 kB. A tile of the last zoom has no limit. */
 const DEFAULT_TILE_CAPACITY = 4_000;
 
+/** Appends `indexedPlaces` to `list`. Returns their list indexes by descending importance. */
+function storePlaces(indexedPlaces: Iterable<IndexedPlace>, list: JsonList<IndexedPlace>) {
+  const latColumn = new GrowableArray(Float64Array);
+  const lonColumn = new GrowableArray(Float64Array);
+  const importanceColumn = new GrowableArray(Float32Array);
+  for (const indexedPlace of indexedPlaces) {
+    list.push(indexedPlace);
+    latColumn.push(indexedPlace.place.lat);
+    lonColumn.push(indexedPlace.place.lon);
+    importanceColumn.push(indexedPlace.importance);
+  }
+  const [lats, lons] = [latColumn.toArray(), lonColumn.toArray()];
+  const importances = importanceColumn.toArray();
+  return {
+    rankedIndexes: Array.from(importances.keys()).sort((a, b) => importances[b] - importances[a]),
+    getPosition: (index: number) => ({ lat: lats[index], lon: lons[index] }),
+  };
+}
+
 /**
  * Writes each place to exactly one tile. A tile takes the most important places of its area that no
  * ancestor holds, and leaves the rest to its children, so the pyramid is deep only where places
@@ -23,31 +42,31 @@ export async function writePlacePyramid(
   tileCapacity = DEFAULT_TILE_CAPACITY,
 ): Promise<number> {
   const places = new JsonList<IndexedPlace>();
-  const latColumn = new GrowableArray(Float64Array);
-  const lonColumn = new GrowableArray(Float64Array);
-  const importanceColumn = new GrowableArray(Float32Array);
-  for (const indexedPlace of indexedPlaces) {
-    places.push(indexedPlace);
-    latColumn.push(indexedPlace.place.lat);
-    lonColumn.push(indexedPlace.place.lon);
-    importanceColumn.push(indexedPlace.importance);
+  try {
+    const { rankedIndexes, getPosition } = storePlaces(indexedPlaces, places);
+
+    const writeSubtree = async (tile: TileId, indexes: number[]): Promise<void> => {
+      const childZoom = ZOOMS.find((zoom) => zoom > tile.zoom);
+      const ownIndexes = childZoom === undefined ? indexes : indexes.slice(0, tileCapacity);
+      const children =
+        childZoom === undefined
+          ? []
+          : groupByTile(indexes.slice(tileCapacity), getPosition, childZoom);
+
+      const ownPlaces = ownIndexes.map((index) => places.get(index));
+      await writeTile(
+        tile,
+        encodePlaceTile(
+          ownPlaces,
+          children.map((child) => child.tile),
+        ),
+      );
+      for (const child of children) await writeSubtree(child.tile, child.items);
+    };
+
+    if (places.length > 0) await writeSubtree(ROOT_PLACE_TILE, rankedIndexes);
+    return places.length;
+  } finally {
+    places.close();
   }
-  const [lats, lons] = [latColumn.toArray(), lonColumn.toArray()];
-  const importances = importanceColumn.toArray();
-  const getPosition = (index: number) => ({ lat: lats[index], lon: lons[index] });
-
-  async function writeSubtree(tile: TileId, sortedIndexes: number[]): Promise<void> {
-    const childZoom = ZOOMS.find((zoom) => zoom > tile.zoom);
-    const ownCount = childZoom === undefined ? Infinity : tileCapacity;
-    const children = groupByTile(sortedIndexes.slice(ownCount), getPosition, childZoom ?? 0);
-    const childTiles = children.map((child) => child.tile);
-    const ownPlaces = sortedIndexes.slice(0, ownCount).map((index) => places.get(index));
-
-    await writeTile(tile, encodePlaceTile(ownPlaces, childTiles));
-    for (const child of children) await writeSubtree(child.tile, child.items);
-  }
-
-  const indexes = Array.from(importances.keys()).sort((a, b) => importances[b] - importances[a]);
-  if (indexes.length > 0) await writeSubtree(ROOT_PLACE_TILE, indexes);
-  return places.length;
 }

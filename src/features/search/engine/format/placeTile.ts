@@ -49,15 +49,22 @@ function alignOffset(offset: number): number {
   return Math.ceil(offset / SECTION_ALIGNMENT) * SECTION_ALIGNMENT;
 }
 
+function toUnits(degrees: number): number {
+  return Math.round(degrees * UNITS_PER_DEGREE);
+}
+
+/** Returns `position` as a tile stores it. */
+export function roundPosition({ lat, lon }: LatLon): LatLon {
+  return { lat: toUnits(lat) / UNITS_PER_DEGREE, lon: toUnits(lon) / UNITS_PER_DEGREE };
+}
+
 function createSections(indexedPlaces: readonly IndexedPlace[]): PlaceTileSections {
   const records = new PbfWriter();
   const entries = indexedPlaces.flatMap((indexedPlace) => {
     const { place, importance, shape = [] } = indexedPlace;
-    const lat = Math.round(place.lat * UNITS_PER_DEGREE);
-    const lon = Math.round(place.lon * UNITS_PER_DEGREE);
+    const [lat, lon] = [toUnits(place.lat), toUnits(place.lon)];
     const recordOffset = records.pos;
-    const storedPlace = { ...place, lat: lat / UNITS_PER_DEGREE, lon: lon / UNITS_PER_DEGREE };
-    writePlaceRecord(records, { place: storedPlace, shape });
+    writePlaceRecord(records, { place: { ...place, ...roundPosition(place) }, shape });
     return createIndexEntries(indexedPlace).map(({ nameLength, rolesByTerm }) => {
       return { nameLength, rolesByTerm, lat, lon, recordOffset, importance };
     });
