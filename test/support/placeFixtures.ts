@@ -1,10 +1,13 @@
 import { MapDataError } from "@/src/api/mapDataError";
 import { createPlaceSearch } from "@/src/features/search/engine/createPlaceSearch";
+import { encodePlaceTile, PlaceTile } from "@/src/features/search/engine/format/placeTile";
 import { offsetPosition } from "@/src/utils/geo/spherical";
 import { getTileKey } from "@/src/utils/geo/tiles";
 import { writePlacePyramid } from "@/tools/data/places/writePlacePyramid";
 
 export const CENTER = { lat: 47, lon: 9 };
+
+const EMPTY_TILE = new PlaceTile(encodePlaceTile([]));
 
 let nextId = 1;
 
@@ -40,8 +43,12 @@ export async function createPlacesBuild(indexedPlaces, { tileCapacity, buildId }
   return build;
 }
 
+/** Returns a `PlaceSearch` over `builds` alone, without the bundled cities. */
 export function createSearchOver(...builds) {
-  return createPlaceSearch({ mapData: { getBuilds: async () => builds } });
+  return createPlaceSearch({
+    mapData: { getBuilds: async () => builds },
+    getWorldCities: () => EMPTY_TILE,
+  });
 }
 
 /** Resolves with the names that a search for `text` around `CENTER` finds in `indexedPlaces`. */

@@ -12,8 +12,9 @@ import type { LatLon } from "@/src/types/geo.types";
 import { createTileCache } from "./createTileCache";
 import { findAddressAt, findNamedPlaceAt } from "./findByPosition";
 import { encodePlaceTile, PlaceTile } from "./format/placeTile";
+import { loadWorldCities } from "./loadWorldCities";
 import { isUnreachableError, PyramidReader } from "./PyramidReader";
-import { searchText, type RankedPlaces } from "./searchText";
+import { isCategoryText, searchText, type RankedPlaces } from "./searchText";
 import { parseCoordinates } from "./text/parseCoordinates";
 
 const MAX_TEXT_LENGTH = 100;
@@ -21,6 +22,7 @@ const COORDINATE_DECIMAL_COUNT = 5;
 
 interface PlaceSearchDependencies {
   mapData: MapDataSource;
+  getWorldCities?: () => PlaceTile;
 }
 
 function createPin({ lat, lon }: LatLon): Place {
@@ -42,8 +44,11 @@ function createSavedPlacesTile(savedPlaces: readonly Place[]): PlaceTile {
   return new PlaceTile(encodePlaceTile(indexedPlaces));
 }
 
-/** Searches the place tiles of `mapData` on the device. */
-export function createPlaceSearch({ mapData }: PlaceSearchDependencies): PlaceSearch {
+/** Searches the place tiles of `mapData`, the saved places and the world's cities on the device. */
+export function createPlaceSearch({
+  mapData,
+  getWorldCities = loadWorldCities,
+}: PlaceSearchDependencies): PlaceSearch {
   const tileCache = createTileCache();
   const savedPlacesTiles = new WeakMap<readonly Place[], PlaceTile>();
 
@@ -87,6 +92,7 @@ export function createPlaceSearch({ mapData }: PlaceSearchDependencies): PlaceSe
     if (position) return { places: [createPin(position)], order: "relevance", isLimited: false };
 
     const localTiles = savedPlaces.length > 0 ? [getSavedPlacesTile(savedPlaces)] : [];
+    if (!isCategoryText(text)) localTiles.push(getWorldCities());
     const savedPlacesById = new Map(savedPlaces.map((place) => [place.id, place]));
 
     // Offline, an older build may hold more of this area than the preferred one does.

@@ -17,6 +17,7 @@ const NEAR_DISTANCE_M = 300;
 const FAR_DISTANCE_M = 300_000;
 /** A match whose text score is below this share of the best one's is noise. */
 const MIN_RELATIVE_TEXT_SCORE = 0.55;
+const LOOSE_TEXT_SCORE = 0.6;
 
 /** A tile is always read when its distance is at most this share of its own width. */
 const NEAR_TILE_PRIORITY = 0.25;
@@ -38,6 +39,11 @@ interface NameSearch {
 export function getProximity(distanceM: number): number {
   const farLog = Math.log1p(FAR_DISTANCE_M / NEAR_DISTANCE_M);
   return Math.max(0, 1 - Math.log1p(distanceM / NEAR_DISTANCE_M) / farLog);
+}
+
+/** Some city in the world loosely matches almost any text, so such a match counts only nearby. */
+function isLooseMatch({ score, isInName, hasAllWords }: TextMatch): boolean {
+  return !hasAllWords || (isInName && score < LOOSE_TEXT_SCORE);
 }
 
 function getTileWidthM(zoom: number): number {
@@ -72,7 +78,7 @@ export async function findByName(
         const baseScore = match.score + IMPORTANCE_WEIGHT * tile.getImportance(entryIndex);
         if (baseScore + PROXIMITY_WEIGHT < candidates.minScore) return;
         const distanceM = getDistanceM(center, tile.getPosition(entryIndex));
-        if (distanceM > radiusM) return;
+        if (distanceM > radiusM || (distanceM > FAR_DISTANCE_M && isLooseMatch(match))) return;
 
         bestTextScore = Math.max(bestTextScore, match.score);
         if (match.hasAllWords) matchCountWithAllWords++;

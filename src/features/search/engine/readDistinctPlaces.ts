@@ -6,6 +6,7 @@ import type { Candidate } from "./CandidateList";
 import { splitWords } from "./text/splitWords";
 
 export const MAX_RESULT_COUNT = 30;
+export const WORLD_CITY_ID_PREFIX = "geonames/";
 
 /** Within this distance, two places of one name and kind are the same place. */
 const DEFAULT_DUPLICATE_RADIUS_M = 80;
@@ -43,6 +44,14 @@ function getKindRadiusM(place: Place): number {
   return DUPLICATE_RADII_M[getKind(place)] ?? DEFAULT_DUPLICATE_RADIUS_M;
 }
 
+/** A bundled city has its English name, and the same city in the map data has its local one. */
+function isTranslatedCity(a: Place, b: Place): boolean {
+  const areCities = a.category === "city" && b.category === "city";
+  return (
+    areCities && a.id.startsWith(WORLD_CITY_ID_PREFIX) !== b.id.startsWith(WORLD_CITY_ID_PREFIX)
+  );
+}
+
 /** Returns the distance within which two places of the same name are one, or -1. */
 function getDuplicateRadiusM(a: Place, b: Place): number {
   if (isGeneric(a) || isGeneric(b)) {
@@ -71,7 +80,7 @@ export function readDistinctPlaces(candidates: readonly Candidate[]): Place[] {
     const nameKey = splitWords(place.name).join("");
     const original = results.find(
       (other) =>
-        other.nameKey === nameKey &&
+        (other.nameKey === nameKey || isTranslatedCity(place, other.place)) &&
         getDistanceM(place, other.place) <= getDuplicateRadiusM(place, other.place),
     );
     if (!original) results.push({ place, nameKey });

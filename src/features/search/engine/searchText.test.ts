@@ -276,6 +276,11 @@ describe("categories", () => {
     ]);
   });
 
+  it("includes the places that are named after a landmark's category", async () => {
+    const street = createIndexedPlace("Castle Lane", { category: "street" });
+    expect(await searchNames([...places, street], "castle")).toEqual(["Castle Lane", "Old Fort"]);
+  });
+
   it("searches names when the category has no places", async () => {
     expect(await searchNames([createIndexedPlace("Marina Books")], "marina")).toEqual([
       "Marina Books",

@@ -1,3 +1,4 @@
+import { getCategory } from "@/src/features/place/constants/categories";
 import type { PlaceQuery, PlaceResults } from "@/src/services/types/place.types";
 import type { LatLon } from "@/src/types/geo.types";
 import { getDistanceM } from "@/src/utils/geo/spherical";
@@ -30,8 +31,13 @@ function rankByRelevance(candidates: readonly Candidate[]): RankedPlaces {
   return { places: readDistinctPlaces(candidates), order: "relevance" };
 }
 
-/** Selects the members of the categories, and the places that `words` name exactly. */
+/**
+ * Selects the members of the categories, and the places that `words` name exactly. Streets, parks
+ * and shops are named after a landmark, so for "casino" any name with that word is selected too.
+ */
 function createCategoryOrNameSelector(categoryIds: string[], words: string[]): EntrySelector {
+  const isLandmarkWord =
+    categoryIds.length === 1 && getCategory(categoryIds[0]).group === "landmark";
   const selectMembers = createCategorySelector(categoryIds);
   const queryWords = parseQueryWords(words).map(({ text, lookups }) => ({
     text,
@@ -41,8 +47,8 @@ function createCategoryOrNameSelector(categoryIds: string[], words: string[]): E
   }));
   return (tile, onEntry) => {
     selectMembers(tile, onEntry);
-    matchEntries(tile, queryWords, (entryIndex, { isWholeName }) => {
-      if (isWholeName) onEntry(entryIndex);
+    matchEntries(tile, queryWords, (entryIndex, { isInName, isWholeName }) => {
+      if (isLandmarkWord ? isInName : isWholeName) onEntry(entryIndex);
     });
   };
 }
@@ -119,6 +125,10 @@ async function searchName(
     }
   }
   return rankByRelevance([...candidates, ...townCandidates].sort((a, b) => b.score - a.score));
+}
+
+export function isCategoryText(text: string): boolean {
+  return parseCategoryIds(splitWords(text)) !== null;
 }
 
 /** Searches by category when the text names one, and by name otherwise. */
