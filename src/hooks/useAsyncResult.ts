@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 
-export type AsyncResult<Value> =
+type AsyncResult<Value> =
   { status: "loading" } | { status: "ready"; value: Value } | { status: "failed"; error: unknown };
 
 type Load<Value> = (signal: AbortSignal) => Promise<Value>;

@@ -81,14 +81,16 @@ test("route preview", async ({ page, openApp }) => {
   await page.getByTestId("route-row").last().click();
   await captureScreen(page, "route-preview-cycle");
 
-  await replaceRoute(page, "/route-preview?lat=43.9&lon=7.9");
-  await captureWithText(page, /Outside the mapped|No road/, "route-preview-outside");
-
   await page.evaluate(() => {
     wanderglyph.services.router.findRoutes = () => new Promise(() => {});
   });
-  await replaceRoute(page, `/route-preview?${CASINO_QUERY}`);
+  await page.getByRole("radio", { name: "Walk" }).click();
   await captureWithText(page, "Finding routes", "route-preview-loading");
+});
+
+test("route preview outside the map data", async ({ page, openApp }) => {
+  await openApp({ path: "/route-preview?lat=43.9&lon=7.9" });
+  await captureWithText(page, "Outside the mapped area", "route-preview-outside");
 });
 
 test("route preview without a connection", async ({ page, openApp }) => {

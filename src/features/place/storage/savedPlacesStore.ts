@@ -11,7 +11,7 @@ import {
 } from "./savedPlacesTable";
 
 /** The saved places, most recent first. A method that rejects leaves the state unchanged. */
-export interface SavedPlacesStore extends ReadableStore<readonly SavedPlace[]> {
+interface SavedPlacesStore extends ReadableStore<readonly SavedPlace[]> {
   /** Replaces the state with the table's rows. */
   loadPlaces: () => Promise<void>;
   savePlace: (place: Place) => Promise<void>;

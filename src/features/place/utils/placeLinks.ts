@@ -3,7 +3,7 @@ const WEB_URL = /^https?:\/\/(?:www\.)?([^\s/?#@\\]+\.[^\s/?#@\\]+)(?:[/?#]\S*)?
 const PHONE_SEPARATORS = /[\s\-–./()]/g;
 const DIALABLE_NUMBER = /^\+?\d{3,17}$/;
 
-export interface PlaceLink {
+interface PlaceLink {
   label: string;
   url: string;
 }

@@ -2,7 +2,7 @@ import { splitWords } from "../engine/text/splitWords";
 
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }
