@@ -18,7 +18,13 @@ const THUMBNAIL_CENTER: [number, number] = [7.42165, 43.7349];
 const THUMBNAIL_PUCK = [7.42127, 43.73503];
 
 const ONBOARDING_PATH = path.join(PROJECT_DIRECTORY, "assets/images/onboarding-skins.jpg");
-const ONBOARDING_LOOK_IDS = ["coast-daytime", "sketch-notebook"];
+const ONBOARDING_LOOK_IDS = [
+  "coast-daytime",
+  "pixel-overworld",
+  "graffiti-blacklight",
+  "frontier-parchment",
+  "sketch-notebook",
+];
 const ONBOARDING_SIZE = { width: 402, height: 450 };
 /** How far each strip leans to the right from bottom to top. */
 const STRIP_SLANT = 130;

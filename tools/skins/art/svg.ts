@@ -13,3 +13,20 @@ export function drawStroke(path: string, color: string, width: number, attribute
   const style = `fill="none" stroke-linecap="round" stroke-linejoin="round"`;
   return `<path d="${path}" ${style} stroke="${color}" stroke-width="${width}" ${attributes}/>`;
 }
+
+/** Returns elements that draw `rows` from the origin. A character without a color is clear. */
+export function drawBitmap(
+  rows: string[],
+  colors: Record<string, string>,
+  pixelSize: number,
+): string {
+  return Object.entries(colors)
+    .map(([character, color]) => {
+      const pixels = rows.flatMap((row, y) =>
+        [...row].flatMap((pixel, x) => (pixel === character ? [`M${x} ${y}h1v1h-1z`] : [])),
+      );
+      const style = `fill="${color}" shape-rendering="crispEdges"`;
+      return `<path d="${pixels.join("")}" ${style} transform="scale(${pixelSize})"/>`;
+    })
+    .join("");
+}

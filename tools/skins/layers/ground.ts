@@ -6,7 +6,7 @@ import {
   createFillLayer,
   createLineLayer,
   createLineLayers,
-  type Stroke,
+  type LineMarks,
   type Surface,
 } from "./primitives";
 import { interpolateByZoom } from "./zoomCurves";
@@ -26,7 +26,7 @@ interface GroundDesign {
   /** The sea of the world outline, by name, bottom first. It should match the skin's ocean. */
   sea: Record<string, Surface>;
   /** The coast of the world outline, by name, bottom first. Widths do not follow the zoom. */
-  coastline: Record<string, Stroke>;
+  coastline: LineMarks;
   borderColor: string;
 }
 

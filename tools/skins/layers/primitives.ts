@@ -55,6 +55,8 @@ export interface Stamp extends ZoomRange {
   offset?: [number, number];
   /** Turns the icon with the line; otherwise it stays upright. */
   followsLine?: boolean;
+  /** Lays an upright icon flat on a tilted map. */
+  isFlat?: boolean;
   /** Makes the icon give way to other symbols within this distance; otherwise it always draws. */
   collisionPadding?: number;
   /** With no `collisionPadding`: hides the colliding symbols of lower layers. */
@@ -157,7 +159,7 @@ export function createStampLayer(
       "icon-size": stamp.size,
       "icon-offset": stamp.offset,
       "icon-rotation-alignment": alignment,
-      "icon-pitch-alignment": alignment,
+      "icon-pitch-alignment": stamp.isFlat ? "map" : alignment,
       "icon-allow-overlap": isAlwaysDrawn,
       "icon-ignore-placement": isAlwaysDrawn && !stamp.isObstacle,
       "icon-padding": stamp.collisionPadding ?? 0,

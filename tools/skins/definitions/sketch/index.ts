@@ -145,7 +145,7 @@ export const sketch: SkinDefinition<SketchPalette> = {
         haloColor: palette.paper,
         haloWidth: 0,
         rotationDegrees: -3,
-        backgroundPadding: [7, 13, 5, 13],
+        backgroundPadding: [10, 14, 7, 14],
       },
       country: { size: 23, color: palette.text, haloColor: palette.paper, haloWidth: 2 },
       water: { color: palette.waterText, haloColor: palette.paper },

@@ -1,5 +1,40 @@
 import type { SketchPalette } from "./palette";
+import { createColorReplacement } from "../../colors";
 import type { LookDefinition } from "../../skin.types";
+
+
+const BLUEPRINT_INK = createColorReplacement({
+  "#fbf8ee": "#17498f",
+  "#23366e": "#eaf4ff",
+  "#45434a": "#a8cdf5",
+  "#3f9be8": "#0a2a5c",
+  "#4fb548": "#6fc4e8",
+  "#c9ebb4": "#1f5ca8",
+  "#ffd9a0": "#eaf4ff",
+  "#ffe81a": "#ffb703",
+  "#e0202a": "#fff8dc",
+  "#ff7b82": "#ffb703",
+  "#ffffff": "#17498f",
+  "#b9c8ee": "#3f7fcf",
+  "#ffc77a": "#2a6ab8",
+  "#dcd9d2": "#0f3570",
+});
+const CHALK = createColorReplacement({
+  "#fbf8ee": "#24382f",
+  "#23366e": "#f4f4ea",
+  "#45434a": "#b5c2b8",
+  "#3f9be8": "#6fc4f0",
+  "#4fb548": "#9be07f",
+  "#c9ebb4": "#3f6b45",
+  "#ffd9a0": "#fff0a0",
+  "#ffe81a": "#ff8fb8",
+  "#e0202a": "#ffffff",
+  "#ff7b82": "#ff8fb8",
+  "#ffffff": "#24382f",
+  "#b9c8ee": "#5f8a9c",
+  "#ffc77a": "#8a6a3a",
+  "#dcd9d2": "#34483f",
+});
 
 export const LOOKS: LookDefinition<SketchPalette>[] = [
   {
@@ -16,6 +51,65 @@ export const LOOKS: LookDefinition<SketchPalette>[] = [
       bannerColor: "#23366e",
       bannerTextColor: "#fffdf5",
       statusBarStyle: "dark",
+    },
+  },
+  {
+    slug: "blueprint",
+    name: "Blueprint",
+    controls: {
+      surfaceColor: "#123c78",
+      textColor: "#f2f8ff",
+      activeColor: "#ffc933",
+      activeTextColor: "#0a2450",
+      borderColor: "#eaf4ff",
+      borderWidth: 2,
+      boxShadow: "2px 3px 0px #0a2450",
+      statusBarStyle: "light",
+    },
+    recolor: BLUEPRINT_INK,
+    palette: {
+      text: "#ffffff",
+      noteText: "#123c78",
+      blueCrayon: "#8fd0ff",
+      waterWash: "#123c78",
+      waterText: "#bfe2ff",
+      redPen: "#ffc933",
+      highlighter: "#2a6ab8",
+      mutedRoute: "#7fa6d9",
+      warmMarker: "#2a6ab8",
+      pinkMarker: "#2a6ab8",
+      greenMarker: "#2a6ab8",
+      blueMarker: "#2a6ab8",
+      violetMarker: "#2a6ab8",
+    },
+  },
+  {
+    slug: "chalkboard",
+    name: "Chalkboard",
+    controls: {
+      surfaceColor: "#1e3028",
+      textColor: "#f4f4ea",
+      activeColor: "#fff0a0",
+      activeTextColor: "#1e3028",
+      borderColor: "#f4f4ea",
+      borderWidth: 2,
+      boxShadow: "2px 3px 0px #0e1a14",
+      statusBarStyle: "light",
+    },
+    recolor: CHALK,
+    palette: {
+      text: "#ffffff",
+      noteText: "#1e3028",
+      waterWash: "#223c40",
+      waterText: "#b5e6ff",
+      redPen: "#ffb3cf",
+      highlighter: "#7a7030",
+      mutedRoute: "#7f9488",
+      warmMarker: "#8a5a2a",
+      pinkMarker: "#8a4560",
+      greenMarker: "#3f6b45",
+      blueMarker: "#35617a",
+      violetMarker: "#5f4f8a",
     },
   },
 ];

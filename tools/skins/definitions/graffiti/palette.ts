@@ -1,0 +1,27 @@
+export const PALETTE = {
+  ink: "#141018",
+  outline: "#ffffff",
+  buildingInk: "#4a4352",
+  asphalt: "#57505f",
+  pier: "#141018",
+  curb: "#ffffff",
+  laneLine: "#ffd21f",
+  water: "#1463ff",
+  town: "#f5f2ea",
+  field: "#c5e88f",
+  beach: "#ffd21f",
+  border: "#6a2be0",
+  text: "#ffffff",
+  textHalo: "#141018",
+  route: "#ff1f8f",
+  routeInk: "#141018",
+  routeCasing: "#ffffff",
+  mutedRoute: "#b9a3e8",
+  warmPaint: "#ffd21f",
+  greenPaint: "#7be01b",
+  coolPaint: "#27e0ff",
+  pinkPaint: "#ff9ccb",
+  violetPaint: "#bb9bff",
+};
+
+export type GraffitiPalette = typeof PALETTE;

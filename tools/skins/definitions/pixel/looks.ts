@@ -1,0 +1,142 @@
+import type { PixelPalette } from "./palette";
+import {
+  createColorAdjustment,
+  createColorReplacement,
+  createGradientMap,
+  keepColor,
+} from "../../colors";
+import type { LookDefinition } from "../../skin.types";
+
+
+const LCD_SHADES = createGradientMap(["#0f2410", "#0f2410", "#3c6430", "#9bbc3f", "#e3f2b0"]);
+const VOLCANIC_ROCK = createColorAdjustment({ lightnessRange: [0.1, 0.85], chromaScale: 0.7 });
+
+export const LOOKS: LookDefinition<PixelPalette>[] = [
+  {
+    slug: "overworld",
+    name: "Overworld",
+    controls: {
+      surfaceColor: "#26203a",
+      textColor: "#fff6d6",
+      activeColor: "#f2dc96",
+      activeTextColor: "#26203a",
+      borderColor: "#fff6d6",
+      borderWidth: 3,
+      boxShadow: "0px 4px 0px #26203a",
+      statusBarStyle: "light",
+    },
+  },
+  {
+    slug: "pocket",
+    name: "Pocket",
+    controls: {
+      surfaceColor: "#d6e89c",
+      textColor: "#0f2410",
+      activeColor: "#0f2410",
+      activeTextColor: "#d6e89c",
+      borderColor: "#0f2410",
+      borderWidth: 3,
+      boxShadow: "0px 4px 0px #3c6430",
+      bannerColor: "#0f2410",
+      bannerTextColor: "#d6e89c",
+      statusBarStyle: "dark",
+    },
+    recolor: createColorReplacement(
+      {
+        "#7ccb4e": "#b0c964",
+        "#56a83c": "#8bac3f",
+        "#6db945": "#a0bb52",
+        "#63ae41": "#96b34a",
+        "#2f6fe0": "#5a8238",
+        "#2454bd": "#3c6430",
+      },
+      LCD_SHADES,
+    ),
+    palette: {
+      road: "#e3f2b0",
+      roadEdge: "#6b9238",
+      path: "#cbe08a",
+      shallows: "#7fa345",
+      border: "#6b9238",
+      route: "#0f2410",
+      routeEdge: "#f4fbd6",
+      routeDot: "#f4fbd6",
+      mutedRoute: "#5a8238",
+      waterText: "#0f2410",
+    },
+  },
+  {
+    slug: "volcano",
+    name: "Volcano",
+    controls: {
+      surfaceColor: "#1a1016",
+      textColor: "#ffe9c4",
+      activeColor: "#ffb02e",
+      activeTextColor: "#1a1016",
+      borderColor: "#ff7a1f",
+      borderWidth: 3,
+      boxShadow: "0px 4px 0px #000000",
+      statusBarStyle: "light",
+    },
+    recolor: createColorReplacement(
+      {
+        "#7ccb4e": "#3d3038",
+        "#56a83c": "#2a2028",
+        "#ffd23c": "#ff7a1f",
+        "#6db945": "#4a3b44",
+        "#63ae41": "#43353e",
+        "#2f6fe0": "#d9380f",
+        "#2454bd": "#a3200a",
+        "#e6f6ff": "#ffe45c",
+        "#8cc8ff": "#ff9a2e",
+        "#2c8a3c": "#2e1a26",
+        "#124d2e": "#160c14",
+        "#4cb848": "#a33a5c",
+        "#1f7a3a": "#5c2140",
+        "#3a3560": "#1a1016",
+        "#7d78a8": "#6b4a4a",
+        "#57517f": "#3d2a2e",
+      },
+      VOLCANIC_ROCK,
+    ),
+    recolorSprites: {
+      puck: keepColor,
+      heading: keepColor,
+      destination: keepColor,
+      label: createColorReplacement({
+        "#26203a": "#1a1016",
+        "#fff8e0": "#ff9a2e",
+      }),
+      house: createColorReplacement(
+        {
+          "#3f7de0": "#ffc83c",
+          "#fff8e0": "#8d8290",
+          "#d9c49a": "#6b6070",
+        },
+        VOLCANIC_ROCK,
+      ),
+    },
+    palette: {
+      ink: "#120a10",
+      paper: "#ffe9c4",
+      road: "#8f7d78",
+      roadEdge: "#1a1016",
+      path: "#5e4e54",
+      town: "#4f3e47",
+      field: "#4a3430",
+      sand: "#1f1418",
+      surf: "#ffe45c",
+      shallows: "#ff8a1f",
+      river: "#ff6a14",
+      border: "#7a5a5a",
+      text: "#ffe9c4",
+      halo: "#1a1016",
+      signText: "#ffe9c4",
+      waterText: "#ffd24a",
+      route: "#8ff5ff",
+      routeEdge: "#0a1430",
+      routeDot: "#2a7fd9",
+      mutedRoute: "#5f7f96",
+    },
+  },
+];
