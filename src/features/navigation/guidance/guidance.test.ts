@@ -210,6 +210,26 @@ describe("progress", () => {
     expect(sessions.at(-1).progressM).toBeCloseTo(1930, -1);
   });
 
+  it("follows a walker who turns back along the route", async () => {
+    // prettier-ignore
+    const positions = samplePath([[0, 0], [0, 300], [0, 100]], 1.5);
+
+    const { sessions } = await replayPositions(createRoute(CORNER, { mode: "walk" }), positions);
+
+    expect(sessions.at(-1).progressM).toBeCloseTo(100, -1.5);
+  });
+
+  it("moves to the return leg when a walker turns early on an out-and-back route", async () => {
+    // prettier-ignore
+    const route = createRoute([[0, 0], [0, 500], [0, 100], [300, 100]], { mode: "walk" });
+    // prettier-ignore
+    const positions = samplePath([[0, 0], [0, 400], [0, 340]], 1.5);
+
+    const { sessions } = await replayPositions(route, positions);
+
+    expect(sessions.at(-1).progressM).toBeCloseTo(660, -1);
+  });
+
   it("starts in the middle of the route when the first fix is there", async () => {
     const { sessions } = await replayPositions(CORNER_ROUTE, [toPosition([0, 700])]);
 

@@ -25,7 +25,11 @@ const OUTLIER_COST = 12;
 const RESTART_COST = 25;
 /** Added per fix to all but the best hypothesis, so that noise alone never replaces it. */
 const HYSTERESIS_COST = 2;
-const REVERSE_COST = 4;
+/** Moving backwards along the route is more likely moving forwards on a part beside it. */
+const MAX_REGRESSION_COST = 8;
+const REGRESSION_SCALE_M = 12;
+const REGRESSION_DECAY = 0.97;
+const MAX_RELATIVE_COST = 2 * RESTART_COST;
 const SKIP_COST_WEIGHT = 3;
 const SKIP_SCALE_M = 30;
 
@@ -54,6 +58,7 @@ function createHypothesis(
     offsetVariance: getMeasurementVariance(fix),
     covariance: 0,
     speedVariance: MODE_PROFILES[mode].initialSpeedDeviationMps ** 2,
+    regressionM: 0,
     cost: cost + getLateralCost(projection, fix),
     explainsFix: true,
   };
@@ -70,6 +75,7 @@ function predictHypothesis(hypothesis: Hypothesis, elapsedS: number, mode: Trave
       elapsedS * (2 * covariance + elapsedS * (speedVariance + addedSpeedVariance / 3)),
     covariance: covariance + elapsedS * (speedVariance + addedSpeedVariance / 2),
     speedVariance: speedVariance + addedSpeedVariance,
+    regressionM: Math.max(0, hypothesis.regressionM) * REGRESSION_DECAY - speedMps * elapsedS,
     cost: cost > 0 ? cost + HYSTERESIS_COST : 0,
     explainsFix: false,
   };
@@ -82,7 +88,7 @@ function updateHypothesis(predicted: Hypothesis, projection: LineProjection, fix
   const speedGain = predicted.covariance / innovationVariance;
   const speedMps = predicted.speedMps + speedGain * innovationM;
   const speedVariance = predicted.speedVariance - speedGain * predicted.covariance;
-  const isReversing = speedMps < 0 && speedMps ** 2 > 2 * speedVariance;
+  const regressionM = Math.max(0, predicted.regressionM - offsetGain * innovationM);
 
   return {
     offsetM: predicted.offsetM + offsetGain * innovationM,
@@ -90,11 +96,12 @@ function updateHypothesis(predicted: Hypothesis, projection: LineProjection, fix
     offsetVariance: (1 - offsetGain) * predicted.offsetVariance,
     covariance: (1 - offsetGain) * predicted.covariance,
     speedVariance,
+    regressionM,
     cost:
       predicted.cost +
       getLateralCost(projection, fix) +
       Math.max(innovationM ** 2 / innovationVariance, getSkipCost(innovationM)) +
-      (isReversing ? REVERSE_COST : 0),
+      Math.min(MAX_REGRESSION_COST, (regressionM / REGRESSION_SCALE_M) ** 2),
     explainsFix: true,
   };
 }
@@ -105,6 +112,7 @@ function pruneHypotheses(candidates: Hypothesis[]): Hypothesis[] {
   const bestCost = candidates[0].cost;
   const hypotheses: Hypothesis[] = [];
   for (const candidate of candidates) {
+    if (candidate.cost - bestCost > MAX_RELATIVE_COST) break;
     const isDuplicate = hypotheses.some(
       ({ offsetM }) => Math.abs(offsetM - candidate.offsetM) < MERGE_DISTANCE_M,
     );

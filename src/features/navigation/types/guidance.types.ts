@@ -25,6 +25,8 @@ export interface Hypothesis {
   offsetVariance: number;
   covariance: number;
   speedVariance: number;
+  /** How far it has recently moved backwards, net of its forward movement. */
+  regressionM: number;
   /** Chi-squared cost relative to the best hypothesis. */
   cost: number;
   /** False when this hypothesis treats the latest fix as an outlier. */
