@@ -100,6 +100,33 @@ describe("fitBounds", () => {
   });
 });
 
+describe("setCoveredHeight", () => {
+  it("moves the same camera above the sheet", () => {
+    const { camera, binding, attachView, getLastMove } = setUpCamera();
+    attachView();
+    binding.handleCameraIdle(createViewport());
+    camera.setCoveredHeight(600);
+    expect(getLastMove()).toMatchObject({ center: MONACO, zoom: 14, padding: { bottom: 600 } });
+  });
+
+  it("reduces a later move's top padding to the room that is left", () => {
+    const { camera, attachView, getLastMove } = setUpCamera();
+    attachView();
+    camera.setCoveredHeight(600);
+    camera.moveCamera({ padding: { top: 400 } });
+    expect(getLastMove().padding).toMatchObject({ top: 152, bottom: 600 });
+  });
+
+  it("restores the requested padding when the sheet closes", () => {
+    const { camera, attachView, getLastMove } = setUpCamera();
+    attachView();
+    camera.moveCamera({ padding: { bottom: 200 } });
+    camera.setCoveredHeight(600);
+    camera.setCoveredHeight(0);
+    expect(getLastMove().padding.bottom).toBe(200);
+  });
+});
+
 describe("pitch", () => {
   it("is part of a move in a 3D skin", () => {
     const { camera, attachView, getLastMove } = setUpCamera();

@@ -10,6 +10,7 @@ import { createStore, type ReadableStore } from "@/src/utils/store";
 import { NO_PADDING } from "../constants/camera";
 import type { CameraOptions, FitBoundsOptions, MapSize } from "../types/map.types";
 import {
+  addCoveredHeight,
   getCameraForBounds,
   getPitchForZoom,
   isSameCamera,
@@ -19,6 +20,7 @@ import {
 const DEFAULT_DURATION_MS = 600;
 const DEFAULT_FIT_MAX_ZOOM = 17;
 const TILT_DURATION_MS = 450;
+const SHEET_DURATION_MS = 300;
 const VIEWPORT_THROTTLE_MS = 500;
 const WORLD_BOUNDS: Bounds = [-180, -85, 180, 85];
 
@@ -31,6 +33,8 @@ export interface CameraController {
   moveCamera: (options: CameraOptions) => void;
   /** Shows all of `bounds` inside the padding, north up. */
   fitBounds: (bounds: Bounds, options?: FitBoundsOptions) => void;
+  /** Keeps the center above a sheet that covers the bottom `height` points, in every later move. */
+  setCoveredHeight: (height: number) => void;
 }
 
 export interface CameraEnvironment {
@@ -59,7 +63,8 @@ export function createCameraController(initialCamera: MapCamera): {
   let getPendingOptions: ((size: MapSize) => CameraOptions) | null = null;
   /** The last requested move, until it ends or a gesture overrides it. Supplies omitted values. */
   let target: CameraMove | null = null;
-  let padding = NO_PADDING;
+  let requestedPadding = NO_PADDING;
+  let coveredHeight = 0;
   let throttleTimer: ReturnType<typeof setTimeout> | undefined;
 
   function requestMove(getOptions: (size: MapSize) => CameraOptions) {
@@ -70,13 +75,13 @@ export function createCameraController(initialCamera: MapCamera): {
     const options = getOptions(environment.size);
     const base = target ?? liveViewport.getState();
     const zoom = options.zoom ?? base.zoom;
-    padding = { ...NO_PADDING, ...options.padding };
+    requestedPadding = { ...NO_PADDING, ...options.padding };
     target = {
       center: options.center ?? base.center,
       zoom,
       bearing: options.bearing ?? base.bearing,
       pitch: getPitch(zoom),
-      padding,
+      padding: addCoveredHeight(requestedPadding, coveredHeight, environment.size),
       durationMs: environment.isMotionReduced ? 0 : (options.durationMs ?? DEFAULT_DURATION_MS),
       easing: options.easing ?? "ease",
     };
@@ -91,7 +96,7 @@ export function createCameraController(initialCamera: MapCamera): {
   function updatePitch() {
     const { zoom, pitch } = target ?? liveViewport.getState();
     if (!environment || Math.abs(getPitch(zoom) - pitch) <= PITCH_TOLERANCE_DEGREES) return;
-    requestMove(() => ({ padding, durationMs: TILT_DURATION_MS }));
+    requestMove(() => ({ padding: requestedPadding, durationMs: TILT_DURATION_MS }));
   }
 
   function publishViewport() {
@@ -105,6 +110,11 @@ export function createCameraController(initialCamera: MapCamera): {
       viewport,
       liveViewport,
       moveCamera: (options) => requestMove(() => options),
+      setCoveredHeight(height) {
+        if (height === coveredHeight) return;
+        coveredHeight = height;
+        if (environment) requestMove(() => ({ padding: requestedPadding, durationMs: SHEET_DURATION_MS }));
+      },
       fitBounds(bounds, { maxZoom = DEFAULT_FIT_MAX_ZOOM, ...options } = {}) {
         requestMove((size) => ({
           ...options,

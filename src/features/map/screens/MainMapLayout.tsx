@@ -1,5 +1,5 @@
-import { usePathname } from "expo-router";
-import { type ReactNode, useCallback, useEffect } from "react";
+import { usePathname, useSegments } from "expo-router";
+import { type ReactNode, useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useSkinPicker } from "@/src/features/skins/hooks/useSkinPicker";
@@ -15,14 +15,29 @@ interface Props {
   children: ReactNode;
 }
 
+/** Calls `listener` when the Map tab shows another route, but not for a screen pushed over it. */
+function useMapRouteChange(listener: () => void) {
+  const pathname = usePathname();
+  const isMapRoute = useSegments().some((segment) => segment === "(map)");
+  const lastPathnameRef = useRef(pathname);
+
+  useEffect(() => {
+    if (!isMapRoute || pathname === lastPathnameRef.current) return;
+    lastPathnameRef.current = pathname;
+    listener();
+  }, [isMapRoute, pathname, listener]);
+}
+
 /** Keeps one map mounted under every route of the Map tab, and the Skin Picker above them. */
 export function MainMapLayout({ children }: Props) {
   const map = useMainMap();
-  const pathname = usePathname();
   const { isOpen: isPickerOpen, setIsOpen: setIsPickerOpen } = useSkinPicker();
   const closePicker = useCallback(() => setIsPickerOpen(false), [setIsPickerOpen]);
 
-  useEffect(() => closePicker, [pathname, closePicker]);
+  useMapRouteChange(closePicker);
+  useEffect(() => {
+    if (!isPickerOpen) map.setCoveredHeight(0);
+  }, [map, isPickerOpen]);
 
   return (
     <View style={styles.layout}>
@@ -32,6 +47,7 @@ export function MainMapLayout({ children }: Props) {
       {isPickerOpen && (
         <SkinPickerSheet
           accessory={<MapAttribution style={styles.attribution} />}
+          onHeightChange={map.setCoveredHeight}
           onClose={closePicker}
         />
       )}

@@ -49,6 +49,17 @@ export function getCameraForBounds(
   };
 }
 
+/** Extends the bottom padding to `coveredHeight`, and gives up top padding if no room is left. */
+export function addCoveredHeight(
+  padding: MapPadding,
+  coveredHeight: number,
+  size: MapSize,
+): MapPadding {
+  if (coveredHeight <= padding.bottom) return padding;
+  const maxTop = Math.max(0, size.height - coveredHeight - MIN_FIT_SIZE);
+  return { ...padding, top: Math.min(padding.top, maxTop), bottom: coveredHeight };
+}
+
 /** Returns the pitch of a 3D skin: 0 up to zoom 15, then rising to 60 degrees with an ease-out. */
 export function getPitchForZoom(zoom: number): number {
   const progress = (zoom - TILT_START_ZOOM) / (TILT_END_ZOOM - TILT_START_ZOOM);

@@ -11,11 +11,12 @@ export const RING_INSET = 5;
 
 interface Props {
   isSelected: boolean;
+  isLocked?: boolean;
   children: ReactNode;
 }
 
-/** The rounded clip of a picker card, with a ring and a check mark when it is selected. */
-export function ThumbnailFrame({ isSelected, children }: Props) {
+/** The rounded clip of a picker card, with a ring and a check mark or a lock. */
+export function ThumbnailFrame({ isSelected, isLocked = false, children }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
 
@@ -24,8 +25,13 @@ export function ThumbnailFrame({ isSelected, children }: Props) {
       <View style={styles.content}>
         {children}
         {isSelected && (
-          <View style={styles.badge}>
+          <View style={[styles.badge, styles.selectedBadge]}>
             <Icon name="mdi:check-bold" size={15} color={colors.onAccent} />
+          </View>
+        )}
+        {isLocked && (
+          <View style={styles.badge}>
+            <Icon name="lock-closed" size={13} color={colors.accent} />
           </View>
         )}
       </View>
@@ -51,6 +57,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADII.pill,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.navy,
   },
+  selectedBadge: { backgroundColor: colors.accent },
 }));

@@ -1,12 +1,10 @@
-import { useSetting } from "@/src/hooks/useSetting";
+import { useStore } from "@/src/hooks/useStore";
+import { useServices } from "@/src/services/ServicesContext";
 
-import type { BundledLook, BundledSkin } from "../types/skin.types";
-import { BUNDLED_SKINS } from "../utils/bundledSkins";
+import { getSkinLibrary } from "../catalog/skinLibrary";
+import type { ActiveLook } from "../catalog/skinLibrary.types";
 
-/** Returns the chosen skin and look. An unknown id falls back to the default. */
-export function useActiveLook(): { skin: BundledSkin; look: BundledLook } {
-  const skinId = useSetting("activeSkinId");
-  const lookId = useSetting("activeLookId");
-  const skin = BUNDLED_SKINS.find(({ id }) => id === skinId) ?? BUNDLED_SKINS[0];
-  return { skin, look: skin.looks.find(({ id }) => id === lookId) ?? skin.looks[0] };
+/** Returns the skin and the look to draw, which is never a locked one. */
+export function useActiveLook(): ActiveLook {
+  return useStore(getSkinLibrary(useServices()).activeLook);
 }

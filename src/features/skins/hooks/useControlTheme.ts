@@ -1,30 +1,17 @@
 import { useMemo } from "react";
 import type { ViewStyle } from "react-native";
 
-import { FONT_FAMILIES } from "@/src/constant/theme";
-
 import { useActiveLook } from "./useActiveLook";
-import { useLookFonts } from "./useLookFonts";
-import type { BundledLook, ControlFont, ControlTheme } from "../types/skin.types";
-
-const FALLBACK_FONT: ControlFont = { family: FONT_FAMILIES.bold, sizeScale: 1 };
-
-/** Returns `look`'s control theme. Both fonts are the app's own until the look's have loaded. */
-export function useLookControlTheme(look: BundledLook): ControlTheme {
-  const areFontsLoaded = useLookFonts(look);
-
-  return useMemo(
-    () =>
-      areFontsLoaded
-        ? look.controls
-        : { ...look.controls, displayFont: FALLBACK_FONT, bodyFont: FALLBACK_FONT },
-    [areFontsLoaded, look],
-  );
-}
+import { useLookFont } from "./useLookFont";
+import type { ControlTheme } from "../types/skin.types";
 
 /** Returns the colors and fonts of the controls that float over the map. */
 export function useControlTheme(): ControlTheme {
-  return useLookControlTheme(useActiveLook().look);
+  const { look } = useActiveLook();
+  const displayFont = useLookFont(look, "displayFont");
+  const bodyFont = useLookFont(look, "bodyFont");
+
+  return useMemo(() => ({ ...look.controls, displayFont, bodyFont }), [look, displayFont, bodyFont]);
 }
 
 /** Returns the fill, border and shadow that every floating control shares. */

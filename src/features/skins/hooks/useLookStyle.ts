@@ -3,15 +3,11 @@ import { useMemo } from "react";
 
 import { useServices } from "@/src/services/ServicesContext";
 
-import type { BundledLook } from "../types/skin.types";
-import { resolveStyleUrls } from "../utils/resolveStyleUrls";
+import { getLookStyle } from "../catalog/getLookStyle";
+import type { InstalledLook } from "../catalog/skinLibrary.types";
 
 /** Returns `look`'s style with absolute URLs. The object changes only when the look does. */
-export function useLookStyle(look: BundledLook): StyleSpecification {
-  const { mapTilesUrl, skinAssetsUrl } = useServices();
-
-  return useMemo(
-    () => resolveStyleUrls(look.loadStyle(), { mapDataUrl: mapTilesUrl, skinAssetsUrl }),
-    [look, mapTilesUrl, skinAssetsUrl],
-  );
+export function useLookStyle(look: InstalledLook): StyleSpecification {
+  const services = useServices();
+  return useMemo(() => getLookStyle(services, look), [services, look]);
 }

@@ -1,53 +1,88 @@
-import { type ReactNode, useEffect } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback, useEffect } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
 
 import { Sheet } from "@/src/components/common/Sheet";
 import { SheetHeader } from "@/src/components/common/SheetHeader";
-import { showErrorToast } from "@/src/components/common/toast";
+import { showErrorToast, showToast } from "@/src/components/common/toast";
+import { useEntitlement } from "@/src/hooks/useEntitlement";
+import { useStore } from "@/src/hooks/useStore";
 import { useServices } from "@/src/services/ServicesContext";
 
+import { getSkinLibrary } from "../catalog/skinLibrary";
+import type { SkinEntry } from "../catalog/skinLibrary.types";
+import { LookRow } from "../components/LookRow";
 import { SkinCard } from "../components/SkinCard";
 import { RING_INSET } from "../components/ThumbnailFrame";
 import { SKIN_STRINGS } from "../constants/strings";
-import { useActiveLook } from "../hooks/useActiveLook";
-import type { Skin } from "../types/skin.types";
-import { BUNDLED_SKINS } from "../utils/bundledSkins";
+import type { Look } from "../types/skin.types";
 
 interface Props {
   /** Floats over the map above the sheet. */
   accessory: ReactNode;
+  onHeightChange: (height: number) => void;
+  /** Must be memoized. */
   onClose: () => void;
 }
 
-export function SkinPickerSheet({ accessory, onClose }: Props) {
-  const { settings } = useServices();
-  const { skin: activeSkin } = useActiveLook();
+function showSaveError() {
+  showErrorToast(SKIN_STRINGS.saveFailed);
+}
+
+export function SkinPickerSheet({ accessory, onHeightChange, onClose }: Props) {
+  const services = useServices();
+  const library = getSkinLibrary(services);
+  const entries = useStore(library.entries);
+  const activeLook = useStore(library.activeLook);
+  const isOnline = useStore(services.deviceStatus.isOnline);
+  const { pro } = useEntitlement();
 
   useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+    if (isOnline) void library.refreshCatalog();
+  }, [library, isOnline]);
 
-  function selectSkin(skin: Skin) {
-    if (skin.id === activeSkin.id) return;
-    settings
-      .updateSettings({ activeSkinId: skin.id, activeLookId: skin.looks[0].id })
-      .catch(() => showErrorToast(SKIN_STRINGS.saveFailed));
+  // The sheet stays open under Paywall, which must keep the back button for itself.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  async function selectSkin({ id, name }: SkinEntry) {
+    const outcome = await library.selectSkin(id);
+    if (outcome === "ready") return;
+    showToast({
+      message: SKIN_STRINGS.formatDownloadFailed(name),
+      detail: SKIN_STRINGS.downloadFailureDetails[outcome],
+      icon: "alert-circle",
+    });
+  }
+
+  function selectLook(look: Look) {
+    library.selectLook(look).catch(showSaveError);
+    if (!look.isFree && !pro) router.navigate("/paywall");
   }
 
   return (
-    <Sheet accessory={accessory} onClose={onClose} testID="skin-picker">
+    <Sheet
+      accessory={accessory}
+      footer={<LookRow activeLook={activeLook} isPro={pro} onSelect={selectLook} />}
+      onHeightChange={onHeightChange}
+      onClose={onClose}
+      testID="skin-picker"
+    >
       <SheetHeader title={SKIN_STRINGS.pickerTitle} onClose={onClose} />
       <View role="radiogroup" aria-label={SKIN_STRINGS.pickerTitle} style={styles.grid}>
-        {BUNDLED_SKINS.map((skin) => (
-          <View key={skin.id} style={styles.cell}>
+        {entries.map((entry) => (
+          <View key={entry.id} style={styles.cell}>
             <SkinCard
-              skin={skin}
-              isSelected={skin.id === activeSkin.id}
-              onPress={() => selectSkin(skin)}
+              entry={entry}
+              isSelected={entry.id === activeLook.skin.id}
+              onPress={() => selectSkin(entry).catch(showSaveError)}
             />
           </View>
         ))}
@@ -57,6 +92,6 @@ export function SkinPickerSheet({ accessory, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -RING_INSET },
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -RING_INSET, marginTop: -RING_INSET },
   cell: { width: "25%" },
 });
