@@ -16,7 +16,16 @@ interface SkinSources {
 function createInstalledEntry(skin: InstalledSkin, assetState: AssetState): SkinEntry {
   const { controls, loadThumbnail } = skin.looks[0];
   const { id, name } = skin;
-  return { id, name, assetState, installedSkin: skin, controls, loadThumbnail, downloadBytes: 0, progress: 0 };
+  return {
+    id,
+    name,
+    assetState,
+    installedSkin: skin,
+    controls,
+    loadThumbnail,
+    downloadBytes: 0,
+    progress: 0,
+  };
 }
 
 function createCatalogEntry(skin: CatalogSkin, mapDataUrl: string): SkinEntry {

@@ -58,12 +58,20 @@ export function createSkinLibrary(dependencies: Dependencies): SkinLibrary {
   const activeLook = createStore(getActiveLook());
 
   function findInstalledSkin(skinId: string): InstalledSkin | undefined {
-    return [...bundledSkins, ...installer.downloadedSkins.getState()].find(({ id }) => id === skinId);
+    return [...bundledSkins, ...installer.downloadedSkins.getState()].find(
+      ({ id }) => id === skinId,
+    );
   }
 
   function getEntries(): SkinEntry[] {
     const downloadedSkins = installer.downloadedSkins.getState();
-    return createSkinEntries({ bundledSkins, downloadedSkins, catalogSkins, downloads, mapDataUrl });
+    return createSkinEntries({
+      bundledSkins,
+      downloadedSkins,
+      catalogSkins,
+      downloads,
+      mapDataUrl,
+    });
   }
 
   function getActiveLook(): ActiveLook {
@@ -141,7 +149,8 @@ export function createSkinLibrary(dependencies: Dependencies): SkinLibrary {
     lastSelectedSkinId = skinId;
     const outcome = findInstalledSkin(skinId) ? "ready" : await downloadLatestVersion(skinId);
     const skin = findInstalledSkin(skinId);
-    const isNewChoice = lastSelectedSkinId === skinId && settings.getState().activeSkinId !== skinId;
+    const isNewChoice =
+      lastSelectedSkinId === skinId && settings.getState().activeSkinId !== skinId;
     if (skin && isNewChoice) await selectLook(skin.looks[0]);
     return outcome;
   }

@@ -10,5 +10,9 @@ export function getLookStyle(
   { mapTilesUrl, skinAssetsUrl }: Pick<Services, "mapTilesUrl" | "skinAssetsUrl">,
   { loadStyle, downloadedSkinUrl }: InstalledLook,
 ): StyleSpecification {
-  return resolveStyleUrls(loadStyle(), { mapDataUrl: mapTilesUrl, skinAssetsUrl, downloadedSkinUrl });
+  return resolveStyleUrls(loadStyle(), {
+    mapDataUrl: mapTilesUrl,
+    skinAssetsUrl,
+    downloadedSkinUrl,
+  });
 }

@@ -14,7 +14,9 @@ import { resolveStyleUrls, URL_PLACEHOLDERS } from "../utils/resolveStyleUrls";
 const styleSchema = z.looseObject({
   version: z.literal(8),
   sources: z.looseObject(
-    Object.fromEntries(OVERLAY_IDS.map((id) => [id, z.looseObject({ type: z.literal("geojson") })])),
+    Object.fromEntries(
+      OVERLAY_IDS.map((id) => [id, z.looseObject({ type: z.literal("geojson") })]),
+    ),
   ),
   layers: z.array(z.looseObject({ id: z.string(), type: z.string() })),
 });

@@ -38,14 +38,19 @@ export function DownloadStatus({ entry: { assetState, name, progress, downloadBy
           color={colors.accent}
         />
       )}
-      <AppText variant="caption" weight="bold" color="onNavy" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText
+        variant="caption"
+        weight="bold"
+        color="onNavy"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {caption}
       </AppText>
       {assetState === "downloading" && (
         <View style={styles.progress}>
           <ProgressBar
             progress={progress}
-            color={colors.accent}
+            color="accent"
             accessibilityLabel={SKIN_STRINGS.formatProgressLabel(name)}
           />
         </View>

@@ -11,7 +11,10 @@ export function useControlTheme(): ControlTheme {
   const displayFont = useLookFont(look, "displayFont");
   const bodyFont = useLookFont(look, "bodyFont");
 
-  return useMemo(() => ({ ...look.controls, displayFont, bodyFont }), [look, displayFont, bodyFont]);
+  return useMemo(
+    () => ({ ...look.controls, displayFont, bodyFont }),
+    [look, displayFont, bodyFont],
+  );
 }
 
 /** Returns the fill, border and shadow that every floating control shares. */

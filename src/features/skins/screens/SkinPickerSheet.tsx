@@ -92,6 +92,11 @@ export function SkinPickerSheet({ accessory, onHeightChange, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -RING_INSET, marginTop: -RING_INSET },
+  grid: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    marginHorizontal: -RING_INSET,
+    marginTop: -RING_INSET,
+  },
   cell: { width: "25%" },
 });
