@@ -27,8 +27,14 @@ export function StoreSection({ environment: { services, billingStore } }: Sectio
     <PanelSection
       title="Store"
       actions={[
-        { label: "Grant lifetime", onPress: () => billingStore.grantPlan("lifetime").then(restorePurchases) },
-        { label: "Grant yearly", onPress: () => billingStore.grantPlan("yearly").then(restorePurchases) },
+        {
+          label: "Grant lifetime",
+          onPress: () => billingStore.grantPlan("lifetime").then(restorePurchases),
+        },
+        {
+          label: "Grant yearly",
+          onPress: () => billingStore.grantPlan("yearly").then(restorePurchases),
+        },
         { label: "Buy on another phone", onPress: () => billingStore.grantPlan("lifetime") },
         { label: "Expire plan", onPress: () => billingStore.expirePlan().then(restorePurchases) },
       ]}

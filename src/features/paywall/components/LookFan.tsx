@@ -37,7 +37,10 @@ export function LookFan() {
           { scale: 1 - distance * 0.09 },
         ];
         return (
-          <View key={look.id} style={[styles.card, { width, height, transform, zIndex: 2 - distance }]}>
+          <View
+            key={look.id}
+            style={[styles.card, { width, height, transform, zIndex: 2 - distance }]}
+          >
             <Image source={look.loadThumbnail()} style={styles.thumbnail} />
           </View>
         );

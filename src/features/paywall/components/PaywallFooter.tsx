@@ -43,7 +43,9 @@ function MainButton({ paywall, onClose }: Props) {
 
   if (entitlement.pro) return <Button label={PAYWALL_STRINGS.done} onPress={onClose} />;
   if (products.status === "failed") {
-    return <Button label={COMMON_STRINGS.retry} icon="mdi:refresh" onPress={paywall.reloadProducts} />;
+    return (
+      <Button label={COMMON_STRINGS.retry} icon="mdi:refresh" onPress={paywall.reloadProducts} />
+    );
   }
   return (
     <Button

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { IconTile } from "@/src/components/common/IconTile";

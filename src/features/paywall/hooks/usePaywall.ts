@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from "react";
 
-import { type AsyncResult, useAsyncResult } from "@/src/hooks/useAsyncResult";
+import { useAsyncResult } from "@/src/hooks/useAsyncResult";
 import { useEntitlement } from "@/src/hooks/useEntitlement";
 import {
   getEntitlementController,
@@ -8,22 +8,11 @@ import {
 } from "@/src/services/purchases/entitlementController";
 import { PurchaseError } from "@/src/services/purchases/purchaseError";
 import { useServices } from "@/src/services/ServicesContext";
-import type { Entitlement, Product, Purchases } from "@/src/services/types/purchases.types";
+import type { Product, Purchases } from "@/src/services/types/purchases.types";
 
 type Action = "buy" | "restore";
 
-export interface Paywall {
-  entitlement: Entitlement;
-  products: AsyncResult<Product[]>;
-  selectedProduct: Product | undefined;
-  runningAction: Action | null;
-  /** How the last action ended, while that still describes the entitlement. */
-  outcome: PurchaseOutcome | null;
-  reloadProducts: () => void;
-  selectProduct: (productId: string) => void;
-  buySelectedProduct: () => void;
-  restorePurchases: () => void;
-}
+export type Paywall = ReturnType<typeof usePaywall>;
 
 /** Returns the lifetime plan first. A store can answer with no products while it is misconfigured. */
 async function loadProducts(purchases: Purchases): Promise<Product[]> {
@@ -32,7 +21,7 @@ async function loadProducts(purchases: Purchases): Promise<Product[]> {
   return [...products].sort((first, second) => first.plan.localeCompare(second.plan));
 }
 
-export function usePaywall(): Paywall {
+export function usePaywall() {
   const services = useServices();
   const controller = getEntitlementController(services);
   const entitlement = useEntitlement();
@@ -65,6 +54,7 @@ export function usePaywall(): Paywall {
     products,
     selectedProduct,
     runningAction,
+    /** How the last action ended, while that still describes the entitlement. */
     outcome: result?.pro === entitlement.pro ? result.outcome : null,
     reloadProducts() {
       setResult(null);
