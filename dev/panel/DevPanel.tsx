@@ -12,8 +12,9 @@ import { DeviceSection } from "./DeviceSection";
 import { MovementSection } from "./MovementSection";
 import { SpeechSection } from "./SpeechSection";
 import type { DevEnvironment } from "../createDevEnvironment";
+import { StoreSection } from "./StoreSection";
 
-const SECTIONS = [MovementSection, DeviceSection, SpeechSection];
+const SECTIONS = [MovementSection, DeviceSection, StoreSection, SpeechSection];
 
 interface Props {
   environment: DevEnvironment;

@@ -2,6 +2,7 @@ import { useFonts } from "expo-font";
 import { useCallback } from "react";
 
 import { APP_FONTS } from "@/src/constant/fonts";
+import { getSkinLibrary } from "@/src/features/skins/catalog/skinLibrary";
 import { useAsyncResult } from "@/src/hooks/useAsyncResult";
 import { useServices } from "@/src/services/ServicesContext";
 
@@ -10,14 +11,19 @@ interface Startup {
   retry: () => void;
 }
 
-/** Loads what every screen needs: the fonts, the settings and the database. */
+/** Loads what every screen needs: the fonts, the settings, the database and the active look. */
 export function useStartup(): Startup {
-  const { settings, database } = useServices();
+  const services = useServices();
   const [areFontsLoaded, fontError] = useFonts(APP_FONTS);
   const [storage, retry] = useAsyncResult(
     useCallback(
-      () => Promise.all([settings.waitUntilLoaded(), database.waitUntilOpen()]),
-      [settings, database],
+      () =>
+        Promise.all([
+          services.settings.waitUntilLoaded(),
+          services.database.waitUntilOpen(),
+          getSkinLibrary(services).waitUntilLoaded(),
+        ]),
+      [services],
     ),
   );
 
