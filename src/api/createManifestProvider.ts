@@ -1,10 +1,7 @@
-import type { AxiosInstance } from "axios";
-
 import type { Database } from "@/src/database/database.types";
 import type { Clock, DeviceStatus } from "@/src/services/types/device.types";
 
 import type { Manifest } from "./formats/manifest";
-import { fetchManifest } from "./mapData.api";
 import { MapDataError } from "./mapDataError";
 import { loadManifests, saveHostedManifest } from "./storage/buildTable";
 
@@ -14,7 +11,7 @@ const RETRY_INTERVAL_MS = 30_000;
 const REFRESH_GRACE_MS = 1_500;
 
 interface ManifestProviderOptions {
-  client: AxiosInstance;
+  fetchManifest: () => Promise<Manifest>;
   database: Database;
   deviceStatus: Pick<DeviceStatus, "isOnline">;
   clock: Clock;
@@ -23,19 +20,21 @@ interface ManifestProviderOptions {
 export interface ManifestProvider {
   /** Resolves with at least one manifest, most recently hosted first. */
   getManifests: () => Promise<Manifest[]>;
+  /** Asks the host now, and resolves with its manifest. */
+  refreshManifest: () => Promise<Manifest>;
   /** Makes the next `getManifests` ask the host again, if `buildId` is the hosted build. */
   invalidateBuild: (buildId: string) => void;
 }
 
 export function createManifestProvider(options: ManifestProviderOptions): ManifestProvider {
-  const { client, database, deviceStatus, clock } = options;
+  const { fetchManifest, database, deviceStatus, clock } = options;
   let manifests: Manifest[] | undefined;
   let nextRefreshAt = -Infinity;
   let pendingRefresh: { result: Promise<Manifest[]>; graceEnd: Promise<void> } | undefined;
 
   async function fetchAndStoreManifest(): Promise<Manifest[]> {
     try {
-      const hosted = await fetchManifest(client);
+      const hosted = await fetchManifest();
       // A full disk must not keep the app from working online.
       await saveHostedManifest(database, hosted).catch(() => undefined);
       const stored = await loadManifests(database);
@@ -73,6 +72,8 @@ export function createManifestProvider(options: ManifestProviderOptions): Manife
       if (isOnline && clock.getTime() >= nextRefreshAt) await startRefresh().graceEnd;
       return manifests;
     },
+
+    refreshManifest: async () => (await startRefresh().result)[0],
 
     invalidateBuild(buildId) {
       if (manifests?.[0]?.buildId === buildId) nextRefreshAt = -Infinity;

@@ -9,5 +9,6 @@ export function createHttpClient(mapDataUrl: string): AxiosInstance {
     allowAbsoluteUrls: false,
     timeout: REQUEST_TIMEOUT_MS,
     responseType: "arraybuffer",
+    transitional: { clarifyTimeoutError: true },
   });
 }

@@ -1,12 +1,13 @@
 import { LRUCache } from "lru-cache";
 
 import type { DataTileId, MapDataBuild } from "@/src/services/types/mapData.types";
+import type { BuildIndex } from "@/src/services/types/offline.types";
 
 import type { MapDataFile } from "./formats/fileDigest";
 import { decodeIndexShard, findTileDigest, getShardKey } from "./formats/indexShard";
 import type { IndexShard } from "./formats/indexShard";
 import type { Manifest } from "./formats/manifest";
-import { getDataTilePath, getIndexShardPath } from "./formats/paths";
+import { getDataTilePath, getIndexShardPath, type IndexedLayer } from "./formats/paths";
 
 const MAX_DECODED_SHARD_COUNT = 24;
 
@@ -14,7 +15,10 @@ const MAX_DECODED_SHARD_COUNT = 24;
 export type ReadVerifiedFile = (file: MapDataFile, signal?: AbortSignal) => Promise<Uint8Array>;
 
 /** Resolves tile ids to files through the index of `manifest`. */
-export function openBuild(manifest: Manifest, readFile: ReadVerifiedFile): MapDataBuild {
+export function openBuild(
+  manifest: Manifest,
+  readFile: ReadVerifiedFile,
+): MapDataBuild & BuildIndex {
   const { buildId, bounds } = manifest;
 
   // Concurrent readers share a shard's request, so no reader's signal may abort it.
@@ -24,20 +28,26 @@ export function openBuild(manifest: Manifest, readFile: ReadVerifiedFile): MapDa
     fetchMethod: async (_path, _stale, { context }) => decodeIndexShard(await readFile(context)),
   });
 
-  async function findTileFile(tile: DataTileId): Promise<MapDataFile | null> {
-    const shardKey = getShardKey(tile);
-    const shardDigest = manifest.index[tile.layer][shardKey];
-    if (!shardDigest) return null;
+  function getShardFile(layer: IndexedLayer, shardKey: string): MapDataFile | null {
+    const digest = manifest.index[layer][shardKey];
+    return digest ? { ...digest, path: getIndexShardPath(buildId, layer, shardKey) } : null;
+  }
 
-    const path = getIndexShardPath(buildId, tile.layer, shardKey);
-    const shard = await shards.forceFetch(path, { context: { ...shardDigest, path } });
-    const tileDigest = findTileDigest(shard, tile);
+  function readShard(file: MapDataFile): Promise<IndexShard> {
+    return shards.forceFetch(file.path, { context: file });
+  }
+
+  async function findTileFile(tile: DataTileId): Promise<MapDataFile | null> {
+    const shardFile = getShardFile(tile.layer, getShardKey(tile));
+    const tileDigest = shardFile && findTileDigest(await readShard(shardFile), tile);
     return tileDigest && { ...tileDigest, path: getDataTilePath(buildId, tile) };
   }
 
   return {
     buildId,
     bounds,
+    getShardFile,
+    readShard,
     async readTile(tile, signal) {
       const file = await findTileFile(tile);
       return file && readFile(file, signal);

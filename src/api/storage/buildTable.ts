@@ -20,8 +20,9 @@ export async function loadManifests(database: Database): Promise<Manifest[]> {
 export function saveHostedManifest(database: Database, manifest: Manifest): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await transaction.executeStatement(
-      `DELETE FROM map_data_builds WHERE NOT EXISTS
-         (SELECT 1 FROM map_data_files WHERE build_id = map_data_builds.build_id)`,
+      `DELETE FROM map_data_builds
+       WHERE NOT EXISTS (SELECT 1 FROM map_data_files WHERE build_id = map_data_builds.build_id)
+         AND build_id NOT IN (SELECT build_id FROM map_data_pin_sets)`,
     );
     await transaction.executeStatement(
       `INSERT OR REPLACE INTO map_data_builds (build_id, sequence_number, manifest_json)

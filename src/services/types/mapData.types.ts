@@ -23,7 +23,8 @@ export interface MapDataBuild {
 export interface MapDataSource {
   /**
    * Resolves with the readable builds, preferred first: the hosted build, then older builds that
-   * are stored on the device. Rejects with `MapDataError` when there is none.
+   * are stored on the device. Offline, the builds of downloaded regions lead.
+   * Rejects with `MapDataError` when there is none.
    */
   getBuilds: () => Promise<MapDataBuild[]>;
 }
