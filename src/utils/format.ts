@@ -99,10 +99,11 @@ export function getBytesQuantity(byteCount: number): Quantity {
     value /= 1000;
     unitIndex += 1;
   }
-  const hasFraction = unitIndex >= BYTE_UNITS.indexOf("GB");
+  const unit = BYTE_UNITS[unitIndex];
+  const hasFraction = unit === "MB" ? value < 9.95 : unit !== "kB";
   return {
     value: hasFraction ? formatMagnitude(value) : formatNumber(value),
-    unit: BYTE_UNITS[unitIndex],
+    unit,
   };
 }
 
