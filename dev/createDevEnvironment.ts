@@ -15,6 +15,7 @@ import {
   createSimulatedLocation,
   type SimulatedLocation,
 } from "./location/createSimulatedLocation";
+import { createSimulatedStorage, type SimulatedStorage } from "./offline/createSimulatedStorage";
 import { persistSimulatedLocation } from "./persistSimulatedLocation";
 import type { PlatformAdapters } from "./platformAdapters.types";
 
@@ -25,14 +26,15 @@ export interface DevEnvironment {
   clock: AdjustableClock;
   location: SimulatedLocation;
   network: SimulatedNetwork;
+  storage: SimulatedStorage;
   spokenTexts: ReadableStore<string[]>;
 }
 
 /* eslint-disable @typescript-eslint/no-require-imports -- each module throws on the other platform */
-function createPlatformAdapters(mapDataUrl: string): PlatformAdapters {
+function createPlatformAdapters(mapDataUrl: string, isOnline: () => boolean): PlatformAdapters {
   if (Platform.OS === "web") {
     const browser: typeof import("./browser/createBrowserAdapters") = require("./browser/createBrowserAdapters");
-    return browser.createBrowserAdapters(mapDataUrl);
+    return browser.createBrowserAdapters(mapDataUrl, isOnline);
   }
   const native: typeof import("@/src/services/native/createNativeAdapters") = require("@/src/services/native/createNativeAdapters");
   return native.createNativeAdapters(mapDataUrl);
@@ -40,11 +42,12 @@ function createPlatformAdapters(mapDataUrl: string): PlatformAdapters {
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 export function createDevEnvironment(options: DevOptions): DevEnvironment {
-  const adapters = createPlatformAdapters(options.mapDataUrl);
+  const adapters = createPlatformAdapters(options.mapDataUrl, () => network.isOnline.getState());
   const clock = createAdjustableClock();
   const spokenTexts = createStore<string[]>([]);
-  const network = createSimulatedNetwork(adapters.deviceStatus.isOnline);
+  const network: SimulatedNetwork = createSimulatedNetwork(adapters.deviceStatus.isOnline);
   network.isFlightMode.setState(options.startsOffline);
+  const storage = createSimulatedStorage(adapters.deviceStorage);
   const location = persistSimulatedLocation(
     createSimulatedLocation({ clock, emitsIdleFixes: true }),
     adapters.keyValueStorage,
@@ -61,6 +64,7 @@ export function createDevEnvironment(options: DevOptions): DevEnvironment {
     billingStore,
     clock,
     deviceStatus: { ...adapters.deviceStatus, isOnline: network.isOnline },
+    deviceStorage: storage,
     location: options.usesRealLocation && adapters.location ? adapters.location : location,
     speech: {
       ...adapters.speech,
@@ -76,5 +80,5 @@ export function createDevEnvironment(options: DevOptions): DevEnvironment {
     ...(options.usesFakes && { router: fakeRouter, placeSearch: fakePlaceSearch }),
   };
 
-  return { services, billingStore, clock, location, network, spokenTexts };
+  return { services, billingStore, clock, location, network, storage, spokenTexts };
 }

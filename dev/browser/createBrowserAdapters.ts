@@ -6,18 +6,22 @@ import { openSqliteConnection } from "@/src/services/native/openSqliteConnection
 import { createNativeSpeech } from "@/src/services/native/speech";
 
 import { BrowserMapView } from "./BrowserMapView";
+import { createBrowserPacks } from "./createBrowserPacks";
 import { createBrowserSkinFileStorage } from "./createBrowserSkinFileStorage";
 import type { PlatformAdapters } from "../platformAdapters.types";
 
 /** Uses the phone's adapter wherever its library has a web build, and a stand-in elsewhere. */
-export function createBrowserAdapters(mapDataUrl: string): PlatformAdapters {
+export function createBrowserAdapters(
+  mapDataUrl: string,
+  isOnline: () => boolean,
+): PlatformAdapters {
   return {
     deviceStatus: createDeviceStatus(),
     keyValueStorage: AsyncStorage,
     defaultUnits: getDefaultUnits(),
     openConnection: openSqliteConnection,
     mapDataUrl,
-    mapTilesUrl: mapDataUrl,
+    ...createBrowserPacks({ mapDataUrl, keyValueStorage: AsyncStorage, isOnline }),
     skinAssetsUrl: `${window.location.origin}/skins`,
     skinFiles: createBrowserSkinFileStorage(),
     MapView: BrowserMapView,

@@ -11,10 +11,11 @@ import { ServicesContext } from "@/src/services/ServicesContext";
 import { DeviceSection } from "./DeviceSection";
 import { MovementSection } from "./MovementSection";
 import { SpeechSection } from "./SpeechSection";
+import { StorageSection } from "./StorageSection";
 import type { DevEnvironment } from "../createDevEnvironment";
 import { StoreSection } from "./StoreSection";
 
-const SECTIONS = [MovementSection, DeviceSection, StoreSection, SpeechSection];
+const SECTIONS = [MovementSection, DeviceSection, StorageSection, StoreSection, SpeechSection];
 
 interface Props {
   environment: DevEnvironment;

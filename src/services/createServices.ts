@@ -12,7 +12,14 @@ import type { Services } from "./types/services.types";
 import type { Units } from "./types/settings.types";
 
 type OnDeviceServiceName =
-  "settings" | "database" | "mapData" | "router" | "placeSearch" | "placeDetails" | "purchases";
+  | "settings"
+  | "database"
+  | "mapData"
+  | "mapDataHost"
+  | "router"
+  | "placeSearch"
+  | "placeDetails"
+  | "purchases";
 
 /** The services that depend on the platform, and the inputs of those that do not. */
 export interface Adapters extends Omit<Services, OnDeviceServiceName> {
@@ -37,6 +44,7 @@ export function createServices({
     settings: createSettingsStore(keyValueStorage, createDefaultSettings(defaultUnits)),
     database,
     mapData,
+    mapDataHost: mapData,
     router: createRouter({ mapData, clock }),
     placeSearch: createPlaceSearch({ mapData }),
     placeDetails: createPlaceDetails({ mapData }),

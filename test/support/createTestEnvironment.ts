@@ -8,6 +8,7 @@ import {
   type SimulatedPermission,
 } from "@/dev/location/createSimulatedLocation";
 import { openNodeConnection } from "@/dev/node/openNodeConnection";
+import { createSimulatedStorage } from "@/dev/offline/createSimulatedStorage";
 import { createDatabase } from "@/src/database/createDatabase";
 import { createDefaultSettings, createSettingsStore } from "@/src/services/createSettingsStore";
 import { createPurchases } from "@/src/services/purchases/createPurchases";
@@ -17,6 +18,7 @@ import { createStore } from "@/src/utils/store";
 
 import { createMemorySkinFileStorage } from "./createMemorySkinFileStorage";
 import { createMemoryStorage } from "./createMemoryStorage";
+import { createOfflineStubs } from "./offlineStubs";
 
 const MAP_DATA_URL = "https://map-data.example";
 
@@ -43,6 +45,7 @@ export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
   const services: Services = {
     clock,
     deviceStatus,
+    deviceStorage: createSimulatedStorage(),
     keyValueStorage,
     settings: createSettingsStore(keyValueStorage, {
       ...createDefaultSettings("metric"),
@@ -53,6 +56,7 @@ export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
     database: createDatabase(openNodeConnection),
     mapDataUrl: MAP_DATA_URL,
     mapData: { getBuilds: async () => [] },
+    ...createOfflineStubs(),
     mapTilesUrl: MAP_DATA_URL,
     skinAssetsUrl: "asset://skins",
     skinFiles: createMemorySkinFileStorage(),

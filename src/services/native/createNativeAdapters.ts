@@ -1,7 +1,10 @@
+import { OfflineManager } from "@maplibre/maplibre-react-native";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createDeviceStatus } from "./createDeviceStatus";
+import { createOfflinePacks } from "./createOfflinePacks";
 import { createSkinFileStorage } from "./createSkinFileStorage";
+import { nativeDeviceStorage } from "./deviceStorage";
 import { getDefaultUnits } from "./getDefaultUnits";
 import { createNativeLocationProvider } from "./locationProvider";
 import { NativeMapView } from "./map/NativeMapView";
@@ -16,11 +19,13 @@ export function createNativeAdapters(mapDataUrl: string): Adapters {
   return {
     clock: { getTime: Date.now },
     deviceStatus: createDeviceStatus(),
+    deviceStorage: nativeDeviceStorage,
     keyValueStorage: AsyncStorage,
     defaultUnits: getDefaultUnits(),
     openConnection: openSqliteConnection,
     mapDataUrl,
     mapTilesUrl: registerMapDataAlias(mapDataUrl),
+    offlinePacks: createOfflinePacks(OfflineManager),
     skinAssetsUrl: "asset://skins",
     skinFiles: createSkinFileStorage(),
     MapView: NativeMapView,

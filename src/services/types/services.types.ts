@@ -4,6 +4,7 @@ import type { Clock, DeviceStatus, KeyValueStorage } from "./device.types";
 import type { LocationProvider } from "./location.types";
 import type { MapDataSource } from "./mapData.types";
 import type { MapViewComponent } from "./mapView.types";
+import type { DeviceStorage, MapDataHost, OfflinePacks } from "./offline.types";
 import type { PlaceDetails, PlaceSearch } from "./place.types";
 import type { Purchases } from "./purchases.types";
 import type { Router } from "./router.types";
@@ -15,6 +16,7 @@ import type { Speech } from "./speech.types";
 export interface Services {
   clock: Clock;
   deviceStatus: DeviceStatus;
+  deviceStorage: DeviceStorage;
   keyValueStorage: KeyValueStorage;
   settings: SettingsStore;
   database: Database;
@@ -22,6 +24,8 @@ export interface Services {
   /** Base URL of the map data directory, without a trailing slash. */
   mapDataUrl: string;
   mapData: MapDataSource;
+  mapDataHost: MapDataHost;
+  offlinePacks: OfflinePacks;
   /** Base URL that styles use for display tiles; the map resolves it to `mapDataUrl`. */
   mapTilesUrl: string;
   /** Base URL of the bundled sprites and glyphs, without a trailing slash. */
