@@ -22,8 +22,8 @@ const LOOSE_TEXT_SCORE = 0.6;
 /** A tile is always read when its distance is at most this share of its own width. */
 const NEAR_TILE_PRIORITY = 0.25;
 /** Farther tiles are read up to this total, and beyond it only while nothing matches well. */
-const MIN_TRAVERSAL_BYTES = 2 * 1024 * 1024;
-const GOOD_TEXT_SCORE = 0.8;
+const MIN_TRAVERSAL_BYTES = 4 * 1024 * 1024;
+const GOOD_TEXT_SCORE = 0.9;
 
 export interface NameCandidate extends Candidate {
   match: TextMatch;

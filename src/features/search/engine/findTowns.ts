@@ -2,7 +2,7 @@ import type { LatLon } from "@/src/types/geo.types";
 import { getDistanceM } from "@/src/utils/geo/spherical";
 
 import { getProximity } from "./findByName";
-import { getTownTerm, TERM_ROLES, TOWN_RADII_M } from "./format/indexTerms";
+import { getTownTerm, TERM_ROLES, TOWN_RADII_M, TOWN_TERM_MARKER } from "./format/indexTerms";
 import type { PlaceTile } from "./format/placeTile";
 import type { PyramidReader } from "./PyramidReader";
 import { findTermMatches } from "./query/findTermMatches";
@@ -30,7 +30,7 @@ interface TownMatch {
 
 /** Among towns of one name, prefers the exact spelling, then the important and the near. */
 function findBestTown(
-  tiles: Iterable<PlaceTile>,
+  tiles: readonly PlaceTile[],
   nameWords: string[],
   center: LatLon,
 ): TownMatch | null {
@@ -62,11 +62,14 @@ export async function findTowns(
   words: readonly string[],
   center: LatLon,
 ): Promise<TownReading[]> {
+  const tiles = [...reader.visitedTiles].filter((tile) =>
+    tile.dictionary.findPrefix(TOWN_TERM_MARKER),
+  );
   const matches: (TownMatch & { remainingWords: string[] })[] = [];
   for (const { start, end } of getWordSpans(words.length)) {
     if (end - start === words.length) continue;
     await reader.yieldIfNeeded();
-    const match = findBestTown(reader.visitedTiles, words.slice(start, end), center);
+    const match = findBestTown(tiles, words.slice(start, end), center);
     const remainingWords = [...words.slice(0, start), ...words.slice(end)];
     if (match) matches.push({ ...match, remainingWords });
   }

@@ -95,11 +95,14 @@ export class TermDictionary {
 
   /** Returns the first index in [start, end] whose character at `depth` is at least `charCode`. */
   private findLowerBound(start: number, end: number, depth: number, charCode: number): number {
+    const { chars, offsets } = this;
     let low = start;
     let high = end;
     while (low < high) {
       const middle = (low + high) >>> 1;
-      if (this.getCharCode(middle, depth) < charCode) low = middle + 1;
+      // `getCharCode`, inlined: this loop is most of a search's time, and Hermes has no JIT.
+      const charIndex = offsets[middle] + depth;
+      if (charIndex >= offsets[middle + 1] || chars[charIndex] < charCode) low = middle + 1;
       else high = middle;
     }
     return low;
@@ -113,10 +116,11 @@ export class TermDictionary {
     textIndex: number,
   ): TermRange | null {
     let { start, end } = range;
-    for (let offset = 0; textIndex + offset < text.length && start < end; offset++) {
+    for (let offset = 0; textIndex + offset < text.length; offset++) {
       const charCode = text.charCodeAt(textIndex + offset);
       start = this.findLowerBound(start, end, depth + offset, charCode);
-      end = this.findLowerBound(start, end, depth + offset, charCode + 1);
+      if (start === end || this.getCharCode(start, depth + offset) !== charCode) return null;
+      end = this.findLowerBound(start + 1, end, depth + offset, charCode + 1);
     }
     return start < end ? { start, end } : null;
   }

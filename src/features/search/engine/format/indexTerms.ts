@@ -28,6 +28,8 @@ export interface IndexEntry {
   rolesByTerm: Map<string, TermRole>;
 }
 
+export const TOWN_TERM_MARKER = "$";
+
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue", å: "aa", ø: "oe" };
 
 export function getCategoryTerm(categoryId: string): string {
@@ -35,7 +37,7 @@ export function getCategoryTerm(categoryId: string): string {
 }
 
 export function getTownTerm(nameWords: readonly string[]): string {
-  return `$${nameWords.join("")}`;
+  return TOWN_TERM_MARKER + nameWords.join("");
 }
 
 /** Returns other spellings of the words in `name`: "montecarlo", "mcdonalds", "muenchen". */

@@ -2,6 +2,8 @@ import { findTermMatches, type TermLookup, type TermMatch } from "./findTermMatc
 import type { QueryWord } from "./parseQuery";
 import type { TermDictionary } from "../format/TermDictionary";
 
+export const MAX_UNMATCHED_WORD_COUNT = 1;
+
 const MIN_COMPOUND_LENGTH = 6;
 const MIN_COMPOUND_PART_LENGTH = 2;
 const COMPOUND_PART_QUALITY = 0.85;
@@ -40,11 +42,12 @@ function splitCompound(dictionary: TermDictionary, text: string): WordMatches[] 
 /**
  * Returns the matching terms of each word. A word is no prefix of a term that another word spells
  * out: in "valley v", the "v" must find "view". A word without matches may become two words.
+ * Returns null when too many words match nothing.
  */
 export function findWordMatches(
   dictionary: TermDictionary,
   words: readonly QueryWord[],
-): WordMatches[] {
+): WordMatches[] | null {
   const spelledTermIndexes = new Set(words.map(({ text }) => dictionary.findTerm(text)));
   // A lookup that spans several words runs once.
   const matchesByLookup = new Map<TermLookup, TermMatch[]>();
@@ -59,9 +62,13 @@ export function findWordMatches(
     return matches;
   }
 
-  return words.flatMap(({ text, lookups }) => {
+  const wordMatches: WordMatches[] = [];
+  let unmatchedCount = 0;
+  for (const { text, lookups } of words) {
     const matches = lookups.flatMap(findMatches);
     const parts = matches.length === 0 ? splitCompound(dictionary, text) : null;
-    return parts ?? [createWordMatches(text, matches)];
-  });
+    if (matches.length === 0 && !parts && ++unmatchedCount > MAX_UNMATCHED_WORD_COUNT) return null;
+    wordMatches.push(...(parts ?? [createWordMatches(text, matches)]));
+  }
+  return wordMatches;
 }

@@ -1,4 +1,4 @@
-import { findWordMatches, type WordMatches } from "./findWordMatches";
+import { findWordMatches, MAX_UNMATCHED_WORD_COUNT, type WordMatches } from "./findWordMatches";
 import type { QueryWord } from "./parseQuery";
 import { TERM_ROLES } from "../format/indexTerms";
 import type { PlaceTile } from "../format/placeTile";
@@ -31,6 +31,10 @@ export interface TextMatch {
   startsName: boolean;
   /** Every query word matched, in any role. */
   hasAllWords: boolean;
+}
+
+function sumWeights(words: readonly WordMatches[]): number {
+  return words.reduce((sum, word) => sum + word.weight, 0);
 }
 
 /** Sums, for each entry of a tile, the best match of each query word. */
@@ -101,13 +105,14 @@ export function matchEntries(
   onMatch: (entryIndex: number, match: TextMatch) => void,
 ): void {
   const words = findWordMatches(tile.dictionary, queryWords);
-  const minWordCount = Math.max(1, words.length - 1);
-  if (words.filter(({ matches }) => matches.length > 0).length < minWordCount) return;
+  if (!words) return;
+  const minWordCount = words.length - MAX_UNMATCHED_WORD_COUNT;
+  const queryWeight = sumWeights(words);
+  const minWeight = queryWeight * (1 - MAX_UNMATCHED_SHARE);
+  if (sumWeights(words.filter(({ matches }) => matches.length > 0)) < minWeight) return;
 
   const totals = new EntryTotals(tile);
   words.forEach((word, index) => totals.addWord(word, index === 0));
-  const queryWeight = words.reduce((sum, word) => sum + word.weight, 0);
-  const minWeight = queryWeight * (1 - MAX_UNMATCHED_SHARE);
 
   for (const entryIndex of totals.entryIndexes) {
     if (totals.wordCounts[entryIndex] < minWordCount) continue;
