@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { BackHandler, Platform } from "react-native";
 
 import { fakePlaceSearch } from "@/dev/fakes/fakePlaceSearch";
 import { MONACO_LANDMARKS } from "@/dev/fakes/monacoLandmarks";
@@ -129,6 +130,20 @@ describe("Search", () => {
 
     const pins = getMainMap(services).overlays.results.getState().features;
     expect(pins).toHaveLength(screen.getAllByTestId("place-row").length);
+  });
+
+  const testOnAndroid = Platform.OS === "android" ? test : test.skip;
+
+  testOnAndroid("the back button returns from the map to the list", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await openSearch();
+    await typeText("casino");
+    await press("Show on map");
+
+    const [, onBackPress] = addListener.mock.calls.at(-1);
+    act(() => void onBackPress());
+
+    expect(screen.getByDisplayValue("casino")).toBeVisible();
   });
 });
 

@@ -25,7 +25,7 @@ export interface KnowledgeBaseOptions extends MediaWikiOptions {
 }
 
 /** Returns null for an entity that has neither a description nor a thumbnail. */
-export type EntryReader = (kbId: string) => KnowledgeBaseEntry | null;
+type EntryReader = (kbId: string) => KnowledgeBaseEntry | null;
 
 type CachedThumbnail = Omit<Thumbnail, "bytes"> & { base64: string };
 

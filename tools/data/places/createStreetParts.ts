@@ -17,14 +17,14 @@ const CONNECTION_ZOOM = 18;
 const MAX_SEGMENT_LENGTH_M = 80;
 const SIMPLIFICATION_TOLERANCE_M = 4;
 
-export interface StreetLine {
+interface StreetLine {
   wayId: number;
   names: string[];
   line: Coordinate[];
 }
 
 /** The parts of one street share their `id`, so that search lists only the nearest of them. */
-export interface StreetPart {
+interface StreetPart {
   id: string;
   names: string[];
   /** A point on the street. */

@@ -1,7 +1,7 @@
 import type { LatLon, TileId } from "@/src/types/geo.types";
 import { getTileAt, getTileKey } from "@/src/utils/geo/tiles";
 
-export interface TileGroup<Item> {
+interface TileGroup<Item> {
   tile: TileId;
   items: Item[];
 }

@@ -1,6 +1,6 @@
 import type MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 
-export type CategoryIconName = keyof typeof MaterialCommunityIcons.glyphMap;
+type CategoryIconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 /** Categories of one group share a tint. */
 export type CategoryGroup =
@@ -15,7 +15,7 @@ export type CategoryGroup =
   | "service"
   | "location";
 
-export interface Category {
+interface Category {
   label: string;
   icon: CategoryIconName;
   group: CategoryGroup;
@@ -142,7 +142,7 @@ export function getCategory(id: string): Category {
   return isCategoryId(id) ? CATEGORIES[id] : CATEGORIES.place;
 }
 
-export interface CategoryChip {
+interface CategoryChip {
   id: string;
   /** Also the chip's search text: `PlaceSearch` resolves it to a category query. */
   label: string;

@@ -11,6 +11,7 @@ import { MapSheetAccessory } from "@/src/features/place/components/MapSheetAcces
 import { MapTopBar } from "@/src/features/place/components/MapTopBar";
 import { useSheetPadding } from "@/src/features/place/hooks/useSheetPadding";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
+import { useAndroidBackButton } from "@/src/hooks/useAndroidBackButton";
 import type { Place } from "@/src/services/types/place.types";
 import { getLineBounds } from "@/src/utils/geo/bounds";
 import { getDistanceM, toCoordinate } from "@/src/utils/geo/spherical";
@@ -42,6 +43,7 @@ export function ResultsMap({ places, queryText, onSelectPlace, onShowList }: Pro
     [places],
   );
 
+  useAndroidBackButton(onShowList);
   useMapOverlay("results", pins);
   useMapEvent("overlayPress", ({ feature }) => {
     const place = places.find(({ id }) => id === feature.properties?.placeId);

@@ -17,7 +17,7 @@ const MAX_TRAVERSAL_BYTES = 12 * 1024 * 1024;
 /** A small or unreachable tile still costs a request, so it counts as this size. */
 const MIN_TILE_COST_BYTES = 96 * 1024;
 
-export interface Traversal {
+interface Traversal {
   center: LatLon;
   /** Tiles are read in ascending order of this value. `distanceM` is 0 for a tile at `center`. */
   getPriority: (distanceM: number, zoom: number) => number;

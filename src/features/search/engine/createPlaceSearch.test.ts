@@ -126,6 +126,13 @@ describe("searchPlaces", () => {
     expect(results).toMatchObject({ isLimited: true, places: [SAVED_PLACE] });
   });
 
+  it("finds a saved pin by its address", async () => {
+    const savedPlaces = [{ ...SAVED_PLACE, name: "Dropped pin", address: "Near 5 Mill Lane" }];
+    const placeSearch = createSearchOver(await createTwoLevelBuild());
+    const { places } = await placeSearch.searchPlaces({ ...query, text: "mill lane", savedPlaces });
+    expect(places).toEqual(savedPlaces);
+  });
+
   it("lists a saved place that the tiles also hold once", async () => {
     const indexedPlace = createIndexedPlace("Linden Café");
     const savedPlace = { ...indexedPlace.place, savedAt: 5 };

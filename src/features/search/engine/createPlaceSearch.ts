@@ -1,4 +1,5 @@
 import { DROPPED_PIN_CATEGORY_ID } from "@/src/features/place/constants/categories";
+import { createUnindexedPlace, formatCoordinates } from "@/src/features/place/utils/resolvePlace";
 import type { MapDataBuild, MapDataSource } from "@/src/services/types/mapData.types";
 import type {
   Place,
@@ -18,28 +19,22 @@ import { isCategoryText, searchText, type RankedPlaces } from "./searchText";
 import { parseCoordinates } from "./text/parseCoordinates";
 
 const MAX_TEXT_LENGTH = 100;
-const COORDINATE_DECIMAL_COUNT = 5;
 
 interface PlaceSearchDependencies {
   mapData: MapDataSource;
   getWorldCities?: () => PlaceTile;
 }
 
-function createPin({ lat, lon }: LatLon): Place {
-  const [latText, lonText] = [lat, lon].map((value) => value.toFixed(COORDINATE_DECIMAL_COUNT));
-  return {
-    id: `pin/${latText},${lonText}`,
-    name: `${latText}, ${lonText}`,
-    category: DROPPED_PIN_CATEGORY_ID,
-    lat,
-    lon,
-    address: "",
-  };
+function createPin(position: LatLon): Place {
+  return { ...createUnindexedPlace(position), name: formatCoordinates(position) };
 }
 
 function createSavedPlacesTile(savedPlaces: readonly Place[]): PlaceTile {
   const indexedPlaces = savedPlaces.map((place) => {
-    return { place, names: [place.name], street: place.address, importance: 1 };
+    // Dropped pins all have the same name, so users know them by their address.
+    const names =
+      place.category === DROPPED_PIN_CATEGORY_ID ? [place.name, place.address] : [place.name];
+    return { place, names, street: place.address, importance: 1 };
   });
   return new PlaceTile(encodePlaceTile(indexedPlaces));
 }

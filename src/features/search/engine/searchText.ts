@@ -22,6 +22,8 @@ const TOWN_CATEGORY_RADIUS_M = 20_000;
 /** Ranks "Point" in the town of Sliema below a place whose name starts with "Sliema Point". */
 const TOWN_SCORE_FACTOR = 0.72;
 const MAX_NAMESAKE_COUNT = 3;
+/** Above bus stops and plain buildings, which repeat the name of the landmark next to them. */
+const MIN_NOTABLE_IMPORTANCE = 0.19;
 const EXACT_TEXT_SCORE = 0.99;
 
 export type RankedPlaces = Omit<PlaceResults, "isLimited">;
@@ -48,7 +50,8 @@ function createCategoryOrNameSelector(categoryIds: string[], words: string[]): E
   return (tile, onEntry) => {
     selectMembers(tile, onEntry);
     matchEntries(tile, queryWords, (entryIndex, { isInName, isWholeName }) => {
-      if (isLandmarkWord ? isInName : isWholeName) onEntry(entryIndex);
+      const isNotable = tile.getImportance(entryIndex) >= MIN_NOTABLE_IMPORTANCE;
+      if (isWholeName || (isLandmarkWord && isInName && isNotable)) onEntry(entryIndex);
     });
   };
 }

@@ -1,5 +1,5 @@
 /** The terms at indexes [start, end). */
-export interface TermRange {
+interface TermRange {
   start: number;
   end: number;
 }

@@ -22,7 +22,7 @@ export const TOWN_RADII_M: Readonly<Record<string, number | undefined>> = {
 };
 
 /** One searchable name of a place. */
-export interface IndexEntry {
+interface IndexEntry {
   /** The number of characters in the name's words. */
   nameLength: number;
   rolesByTerm: Map<string, TermRole>;

@@ -17,7 +17,7 @@ const CATEGORY_PHRASES = [...CATEGORY_IDS_BY_PHRASE.keys()].sort();
 const CATEGORY_PHRASE_DICTIONARY = TermDictionary.fromSortedTerms(CATEGORY_PHRASES);
 
 /** Consecutive words of a query, at indexes [start, end). */
-export interface WordSpan {
+interface WordSpan {
   start: number;
   end: number;
 }
