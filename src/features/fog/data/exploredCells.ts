@@ -1,0 +1,37 @@
+import { memoizePerServices } from "@/src/services/memoizePerServices";
+import type { Services } from "@/src/services/types/services.types";
+import type { Unsubscribe } from "@/src/utils/store";
+
+import type { GridCell } from "./cellGrid";
+import { type GridWindow, selectExploredGrid } from "./exploredChunksTable";
+
+/** The level-0 cells that were added, or "all" after a reset, a restore or an import. */
+export type ExploredChange = readonly GridCell[] | "all";
+
+export interface ExploredCells {
+  /**
+   * Returns one byte per cell of `window`, row-major from its south-west corner. A byte is 1 when
+   * any geohash cell within that cell is explored.
+   */
+  readGrid: (window: GridWindow) => Promise<Uint8Array>;
+  subscribe: (listener: (change: ExploredChange) => void) => Unsubscribe;
+  /** A writer calls it after its transaction has committed. */
+  publishChange: (change: ExploredChange) => void;
+}
+
+function createExploredCells({ database }: Pick<Services, "database">): ExploredCells {
+  const listeners = new Set<(change: ExploredChange) => void>();
+
+  return {
+    readGrid: (window) => selectExploredGrid(database, window),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    publishChange(change) {
+      for (const listener of [...listeners]) listener(change);
+    },
+  };
+}
+
+export const getExploredCells = memoizePerServices(createExploredCells);
