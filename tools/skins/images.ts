@@ -2,7 +2,7 @@ import path from "node:path";
 
 import { runCommand } from "@/tools/shared/runCommand";
 
-import { PROJECT_DIRECTORY, SAMPLE_TILES_PATH, THUMBNAIL_DIRECTORY } from "./paths";
+import { getThumbnailPath, PROJECT_DIRECTORY, SAMPLE_TILES_PATH } from "./paths";
 import { createPuck, ONBOARDING_OVERLAYS } from "./render/sampleScenes";
 import {
   findLooks,
@@ -39,7 +39,7 @@ async function writeThumbnail(renderer: Renderer, skinLook: SkinLook): Promise<v
     overlays: { puck: createPuck(THUMBNAIL_PUCK, 0) },
     hasText: false,
   });
-  const outputPath = path.join(THUMBNAIL_DIRECTORY, `${skinLook.look.metadata.id}.jpg`);
+  const outputPath = getThumbnailPath(skinLook.look.metadata.id);
   const html = `<img src="${source}" width="${THUMBNAIL_SIZE}" style="display:block">`;
   await renderer.writeImage(html, outputPath, THUMBNAIL_PIXEL_RATIO);
 }

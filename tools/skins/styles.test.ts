@@ -4,6 +4,7 @@ import path from "node:path";
 import { validateStyleMin } from "@maplibre/maplibre-gl-style-spec";
 import { wcagContrast } from "culori";
 
+import { getCatalogDirectoryPath } from "@/src/features/skins/catalog/skinCatalogSchema";
 import { OVERLAY_IDS } from "@/src/features/skins/types/overlay.types";
 import { PLACE_LAYER_IDS } from "@/src/features/skins/utils/placeLayers";
 import { resolveStyleUrls } from "@/src/features/skins/utils/resolveStyleUrls";
@@ -12,23 +13,52 @@ import { findNativeViolations, listSpriteNames } from "@/test/support/styleInspe
 import { decodeGlyphRange } from "./build/glyphFormat";
 import { resolveLooks } from "./build/resolveLooks";
 import { BUNDLED_DEFINITIONS } from "./definitions";
-import { OUTPUT_DIRECTORY, THUMBNAIL_DIRECTORY } from "./paths";
+import { CATALOG_DEFINITIONS } from "./definitions/catalog";
+import {
+  CATALOG_OUTPUT_DIRECTORY,
+  getThumbnailPath,
+  OUTPUT_DIRECTORY,
+  THUMBNAIL_DIRECTORY,
+} from "./paths";
 
 // These tests read the output of `npm run skins:build`, which is what the app ships.
 
 const MAX_LAYER_COUNT = 88;
 const MAX_TOTAL_BYTES = 25_000_000;
-const BASE_URLS = { mapDataUrl: "https://maps.example", skinAssetsUrl: OUTPUT_DIRECTORY };
 
 function readJson(filePath) {
   return JSON.parse(readFileSync(filePath, "utf8"));
 }
 
-const looks = BUNDLED_DEFINITIONS.flatMap((skin) =>
-  resolveLooks(skin).map(({ metadata, design }) => {
-    const stylePath = path.join(OUTPUT_DIRECTORY, skin.id, `styles/${metadata.id}.json`);
-    return { ...metadata, skin, design, style: resolveStyleUrls(readJson(stylePath), BASE_URLS) };
-  }),
+/** Returns the looks of `skin`, with styles whose asset URLs are file paths. */
+function readLooks(skin, directory) {
+  const baseUrls = {
+    mapDataUrl: "https://maps.example",
+    skinAssetsUrl: OUTPUT_DIRECTORY,
+    downloadedSkinUrl: directory,
+  };
+  return resolveLooks(skin).map(({ metadata, design }) => {
+    const style = readJson(path.join(directory, `styles/${metadata.id}.json`));
+    return { ...metadata, skin, design, style: resolveStyleUrls(style, baseUrls) };
+  });
+}
+
+const looks = [
+  ...BUNDLED_DEFINITIONS.flatMap((skin) => readLooks(skin, path.join(OUTPUT_DIRECTORY, skin.id))),
+  ...CATALOG_DEFINITIONS.flatMap((skin) =>
+    readLooks(skin, path.join(CATALOG_OUTPUT_DIRECTORY, getCatalogDirectoryPath(skin))),
+  ),
+];
+
+test.each([...BUNDLED_DEFINITIONS, ...CATALOG_DEFINITIONS])(
+  "$id has a free look and two paid ones",
+  (skin) => {
+    expect(looks.filter((look) => look.skin === skin).map((look) => look.isFree)).toEqual([
+      true,
+      false,
+      false,
+    ]);
+  },
 );
 
 describe.each(looks)("$id", ({ id, skin, design, controls, style }) => {
@@ -92,26 +122,26 @@ describe.each(looks)("$id", ({ id, skin, design, controls, style }) => {
   });
 
   test("has a thumbnail", () => {
-    expect(existsSync(path.join(THUMBNAIL_DIRECTORY, `${id}.jpg`))).toBe(true);
+    expect(existsSync(getThumbnailPath(id))).toBe(true);
   });
 });
 
-const stackNames = new Set(
+const rangePathTemplates = new Set(
   looks.flatMap(({ style }) =>
     style.layers
       .filter((layer) => layer.layout?.["text-field"])
-      .map((layer) => String(layer.layout["text-font"])),
+      .map((layer) => style.glyphs.replace("{fontstack}", layer.layout["text-font"])),
   ),
 );
 
-describe.each([...stackNames])("glyph stack %s", (stackName) => {
+const glyphStacks = [...rangePathTemplates].map((template) => ({
+  name: path.basename(path.dirname(template)),
+  template,
+}));
+
+describe.each(glyphStacks)("glyph stack $name", ({ template }) => {
   const getRangePath = (rangeIndex) =>
-    path.join(
-      OUTPUT_DIRECTORY,
-      "glyphs",
-      stackName,
-      `${rangeIndex * 256}-${rangeIndex * 256 + 255}.pbf`,
-    );
+    template.replace("{range}", `${rangeIndex * 256}-${rangeIndex * 256 + 255}`);
 
   test("has all 256 ranges", () => {
     const rangePaths = Array.from({ length: 256 }, (_, rangeIndex) => getRangePath(rangeIndex));

@@ -11,7 +11,7 @@ const createDirectory = setUpTemporaryDirectories();
 async function runBuild(directory, input, fileName = "output.txt") {
   const createFiles = jest.fn(async () => ({ [fileName]: input }));
   const output = new CachedOutput(directory);
-  await output.writeCachedFiles([input], createFiles);
+  await output.writeCachedFiles(".", [input], createFiles);
   output.finishBuild();
   return createFiles.mock.calls.length > 0;
 }
@@ -35,7 +35,7 @@ test("repeats a step whose output was deleted", async () => {
 test("repeats a step whose output an interrupted build overwrote", async () => {
   const directory = createDirectory();
   await runBuild(directory, "first");
-  new CachedOutput(directory).writeFiles({ "output.txt": "second" });
+  new CachedOutput(directory).writeFiles(".", { "output.txt": "second" });
 
   await runBuild(directory, "first");
 

@@ -14,7 +14,7 @@ import { createOverlayLayers } from "../layers/overlays";
 import type { SkinDefinition } from "../skin.types";
 import { WORLD_TILE_MAX_ZOOM, WORLD_TILE_PATH_TEMPLATE } from "../world/worldTiles";
 
-const { mapDataUrl, skinAssetsUrl } = URL_PLACEHOLDERS;
+const { mapDataUrl, skinAssetsUrl, downloadedSkinUrl } = URL_PLACEHOLDERS;
 
 const EMPTY_SOURCE: SourceSpecification = {
   type: "geojson",
@@ -36,14 +36,18 @@ const SOURCES: StyleSpecification["sources"] = {
   ...Object.fromEntries(OVERLAY_IDS.map((overlayId) => [overlayId, EMPTY_SOURCE])),
 };
 
-export function createStyle(skin: SkinDefinition, look: ResolvedLook): StyleSpecification {
+function createStyle(
+  skin: SkinDefinition,
+  look: ResolvedLook,
+  baseUrls: { sprite: string; glyphs: string },
+): StyleSpecification {
   const { baseLayers, labels, overlays } = look.design;
   const fonts = { display: skin.fonts.display.face.name, body: skin.fonts.body.face.name };
   return {
     version: 8,
     name: look.metadata.id,
-    sprite: `${skinAssetsUrl}/${skin.id}/${getLookPaths(look.metadata).spriteBase}`,
-    glyphs: `${skinAssetsUrl}/${GLYPH_PATH_TEMPLATE}`,
+    sprite: `${baseUrls.sprite}/${getLookPaths(look.metadata).spriteBase}`,
+    glyphs: `${baseUrls.glyphs}/${GLYPH_PATH_TEMPLATE}`,
     light: skin.light,
     sources: SOURCES,
     layers: [
@@ -52,4 +56,14 @@ export function createStyle(skin: SkinDefinition, look: ResolvedLook): StyleSpec
       ...createOverlayLayers(overlays, { ...labels.street, fontName: fonts.body }),
     ],
   };
+}
+
+/** Bundled skins share one glyph directory. */
+export function createBundledStyle(skin: SkinDefinition, look: ResolvedLook): StyleSpecification {
+  return createStyle(skin, look, { sprite: `${skinAssetsUrl}/${skin.id}`, glyphs: skinAssetsUrl });
+}
+
+/** A catalog skin brings its own glyphs, so it works with app releases that predate its fonts. */
+export function createCatalogStyle(skin: SkinDefinition, look: ResolvedLook): StyleSpecification {
+  return createStyle(skin, look, { sprite: downloadedSkinUrl, glyphs: downloadedSkinUrl });
 }

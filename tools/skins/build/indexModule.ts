@@ -1,31 +1,24 @@
 import path from "node:path";
 
-import type { Skin } from "@/src/features/skins/types/skin.types";
-
-import { OUTPUT_DIRECTORY, THUMBNAIL_DIRECTORY } from "../paths";
+import { getThumbnailPath, OUTPUT_DIRECTORY } from "../paths";
 import type { SkinDefinition } from "../skin.types";
 import { getControlFontPath, getLookPaths } from "./lookPaths";
-import { type ResolvedLook, resolveLooks } from "./resolveLooks";
-
-export function getSkinMetadata(skin: SkinDefinition): Omit<Skin, "looks"> {
-  const { id, name, styleVersion, light } = skin;
-  return { id, name, styleVersion, supports3D: light !== undefined };
-}
+import { getSkinMetadata, listFontFamilies, type ResolvedLook, resolveLooks } from "./resolveLooks";
 
 function printLook({ metadata, overlaySvg }: ResolvedLook): string {
   const { id, skinId, controls } = metadata;
   const paths = getLookPaths(metadata);
-  const fonts = [...new Set([controls.displayFont.family, controls.bodyFont.family])].map(
+  const fonts = listFontFamilies(controls).map(
     (family) => `${family}: require("./${getControlFontPath(family)}")`,
   );
-  const thumbnailDirectory = path.relative(OUTPUT_DIRECTORY, THUMBNAIL_DIRECTORY);
+  const thumbnailPath = path.relative(OUTPUT_DIRECTORY, getThumbnailPath(id));
   return `
       {
         ...${JSON.stringify(metadata)},
         loadStyle: () => require("./${skinId}/${paths.style}"),
         loadFonts: () => ({ ${fonts.join(", ")} }),
         loadOverlayImage: () => ${overlaySvg ? `require("./${skinId}/${paths.overlay}")` : "null"},
-        loadThumbnail: () => require("${thumbnailDirectory}/${id}.jpg"),
+        loadThumbnail: () => require("${thumbnailPath}"),
       },`;
 }
 

@@ -6,6 +6,8 @@ export function getLookPaths({ id }: Look) {
     style: `styles/${id}.json`,
     /** MapLibre appends the pixel ratio and the extension. */
     spriteBase: `sprites/${id}`,
+    /** Only in the catalog; Metro bundles the other thumbnails from where they are committed. */
+    thumbnail: `thumbnails/${id}.jpg`,
     overlay: `overlays/${id}.png`,
   };
 }

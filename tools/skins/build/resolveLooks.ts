@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import type { ControlFont, ControlTheme, Look } from "@/src/features/skins/types/skin.types";
+import type { ControlFont, ControlTheme, Look, Skin } from "@/src/features/skins/types/skin.types";
 
 import { createSharedSprites } from "../art/sharedSprites";
 import { keepColor, recolorSvg, transformHexColor } from "../colors";
@@ -72,6 +72,15 @@ function resolveControls({ fonts }: SkinDefinition, { controls }: LookDefinition
     displayFont: toControlFont(fonts.display),
     bodyFont: toControlFont(fonts.body),
   };
+}
+
+export function getSkinMetadata(skin: SkinDefinition): Omit<Skin, "looks"> {
+  const { id, name, styleVersion, light } = skin;
+  return { id, name, styleVersion, supports3D: light !== undefined };
+}
+
+export function listFontFamilies({ displayFont, bodyFont }: ControlTheme): string[] {
+  return [...new Set([displayFont.family, bodyFont.family])];
 }
 
 export function resolveLooks(skin: SkinDefinition): ResolvedLook[] {

@@ -1,7 +1,9 @@
+import { constants } from "node:zlib";
+
 import { renderAsync } from "@resvg/resvg-js";
+import { PNG } from "pngjs";
 import potpack from "potpack";
 
-import { createSvg } from "../art/svg";
 import type { SpriteSources } from "../skin.types";
 import type { OutputFiles } from "./CachedOutput";
 
@@ -9,16 +11,33 @@ const PIXEL_RATIOS = [1, 2];
 const SPRITE_PADDING = 1;
 const STRETCH_INSET_PATTERN = /data-stretch-inset="([\d.]+)"/;
 
-export async function renderSvg(svg: string, pixelRatio: number) {
+async function renderSvg(svg: string, pixelRatio: number): Promise<PNG> {
   const image = await renderAsync(svg, {
     fitTo: { mode: "zoom", value: pixelRatio },
     font: { loadSystemFonts: false },
   });
-  return { width: image.width, height: image.height, png: image.asPng() };
+  // `image.pixels` has premultiplied alpha, and a PNG file must not.
+  return PNG.sync.read(image.asPng());
 }
 
-/** Returns the sprite index fields that keep a border of `inset` pixels from stretching. */
-function describeStretch(width: number, height: number, inset: number) {
+/** The artwork repeats a few exact colors, which deflate best without a row filter. */
+function encodePng(image: PNG): Buffer {
+  return PNG.sync.write(image, {
+    filterType: 0,
+    deflateLevel: 6,
+    deflateStrategy: constants.Z_DEFAULT_STRATEGY,
+  });
+}
+
+export async function renderPng(svg: string, pixelRatio: number): Promise<Buffer> {
+  return encodePng(await renderSvg(svg, pixelRatio));
+}
+
+/** Returns the sprite index fields that keep the border of a `data-stretch-inset` SVG unscaled. */
+function describeStretch(svg: string, { width, height }: PNG, pixelRatio: number) {
+  const match = STRETCH_INSET_PATTERN.exec(svg);
+  if (!match) return {};
+  const inset = Number(match[1]) * pixelRatio;
   return {
     stretchX: [[inset, width - inset]],
     stretchY: [[inset, height - inset]],
@@ -31,24 +50,20 @@ async function createAtlas(sources: SpriteSources, pixelRatio: number) {
     Object.entries(sources).map(async ([name, svg]) => {
       const image = await renderSvg(svg, pixelRatio);
       const [w, h] = [image.width + SPRITE_PADDING, image.height + SPRITE_PADDING];
-      return { name, svg, ...image, w, h, x: 0, y: 0 };
+      return { name, svg, image, w, h, x: 0, y: 0 };
     }),
   );
+  // Sets `x` and `y` of each sprite.
   const atlasSize = potpack(sprites);
 
-  const imageElements = sprites.map(({ x, y, width, height, png }) => {
-    const bounds = `x="${x}" y="${y}" width="${width}" height="${height}"`;
-    const href = `data:image/png;base64,${png.toString("base64")}`;
-    return `<image ${bounds} image-rendering="optimizeSpeed" href="${href}"/>`;
-  });
-  const { png } = await renderSvg(createSvg(atlasSize.w, atlasSize.h, imageElements.join("")), 1);
-
-  const indexEntries = sprites.map(({ name, svg, x, y, width, height }) => {
-    const inset = STRETCH_INSET_PATTERN.exec(svg)?.[1];
-    const stretch = inset && describeStretch(width, height, Number(inset) * pixelRatio);
-    return [name, { x, y, width, height, pixelRatio, ...(stretch || {}) }];
-  });
-  return { png, index: JSON.stringify(Object.fromEntries(indexEntries)) };
+  const atlas = new PNG({ width: atlasSize.w, height: atlasSize.h });
+  const index: Record<string, object> = {};
+  for (const { name, svg, image, x, y } of sprites) {
+    const { width, height } = image;
+    PNG.bitblt(image, atlas, 0, 0, width, height, x, y);
+    index[name] = { x, y, width, height, pixelRatio, ...describeStretch(svg, image, pixelRatio) };
+  }
+  return { png: encodePng(atlas), index: JSON.stringify(index) };
 }
 
 /** Returns the atlas image and index for each pixel ratio, named as MapLibre requests them. */

@@ -13,7 +13,7 @@ import { getTileKey } from "@/src/utils/geo/tiles";
 import { readMbtiles } from "@/tools/data/readMbtiles";
 
 import type { FileContent } from "../build/CachedOutput";
-import { OUTPUT_DIRECTORY } from "../paths";
+import { RENDER_OUTPUT_DIRECTORY } from "../paths";
 
 const MAPLIBRE_DIRECTORY = path.join(
   path.dirname(require.resolve("maplibre-gl/package.json")),
@@ -34,7 +34,7 @@ function readMapData(tilesPath: string): Promise<Map<string, FileContent>> {
 export async function startRenderServer(tilesPath: string) {
   const mapData = await readMapData(tilesPath);
   const serveMapLibre = sirv(MAPLIBRE_DIRECTORY, { maxAge: 3600 });
-  const serveSkinAssets = sirv(OUTPUT_DIRECTORY, { dev: true });
+  const serveSkinAssets = sirv(RENDER_OUTPUT_DIRECTORY, { dev: true });
 
   const server = createServer((request, response) => {
     const [, mount, ...segments] = (request.url ?? "/").split("/");

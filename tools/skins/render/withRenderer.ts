@@ -6,10 +6,11 @@ import { resolveStyleUrls } from "@/src/features/skins/utils/resolveStyleUrls";
 import { getChromiumLaunchOptions } from "@/tools/shared/chromium";
 
 import { buildSkins } from "../build/buildSkins";
-import { createStyle } from "../build/createStyle";
+import { createBundledStyle } from "../build/createStyle";
 import { type ResolvedLook, resolveLooks } from "../build/resolveLooks";
 import { BUNDLED_DEFINITIONS } from "../definitions";
-import { OUTPUT_DIRECTORY } from "../paths";
+import { CATALOG_DEFINITIONS } from "../definitions/catalog";
+import { RENDER_OUTPUT_DIRECTORY } from "../paths";
 import type { SkinDefinition } from "../skin.types";
 import { startRenderServer } from "./startRenderServer";
 
@@ -42,10 +43,11 @@ export interface Renderer {
   writeImage: (html: string, outputPath: string, pixelRatio: number) => Promise<void>;
 }
 
+const ALL_DEFINITIONS = [...BUNDLED_DEFINITIONS, ...CATALOG_DEFINITIONS];
 const JPEG_QUALITY = 82;
 
 export function listLooks(): SkinLook[] {
-  return BUNDLED_DEFINITIONS.flatMap((skin) => resolveLooks(skin).map((look) => ({ skin, look })));
+  return ALL_DEFINITIONS.flatMap((skin) => resolveLooks(skin).map((look) => ({ skin, look })));
 }
 
 /** Returns the looks that `ids` name. A skin id stands for all of that skin's looks. */
@@ -64,7 +66,7 @@ export async function withRenderer(
   tilesPath: string,
   render: (renderer: Renderer) => Promise<void>,
 ): Promise<void> {
-  await buildSkins(BUNDLED_DEFINITIONS, OUTPUT_DIRECTORY);
+  await buildSkins(ALL_DEFINITIONS, RENDER_OUTPUT_DIRECTORY);
   const server = await startRenderServer(tilesPath);
   const browser = await chromium.launch(getChromiumLaunchOptions()).catch((error: unknown) => {
     server.close();
@@ -75,7 +77,7 @@ export async function withRenderer(
     await mapPage.goto(server.url);
     await render({
       drawMap({ skin, look }, { overlays = {}, hasText = true, ...view }) {
-        const style = resolveStyleUrls(createStyle(skin, look), server.baseUrls);
+        const style = resolveStyleUrls(createBundledStyle(skin, look), server.baseUrls);
         for (const [overlayId, data] of Object.entries(overlays)) {
           style.sources[overlayId] = { type: "geojson", data };
         }
