@@ -10,6 +10,7 @@ import { createFakeBillingStore, type FakeBillingStore } from "./fakes/createFak
 import { createSimulatedNetwork, type SimulatedNetwork } from "./fakes/createSimulatedNetwork";
 import { fakePlaceDetails } from "./fakes/fakePlaceDetails";
 import { fakePlaceSearch } from "./fakes/fakePlaceSearch";
+import { fakeReverseGeocoder } from "./fakes/fakeReverseGeocoder";
 import { fakeRouter } from "./fakes/fakeRouter";
 import {
   createSimulatedLocation,
@@ -77,7 +78,11 @@ export function createDevEnvironment(options: DevOptions): DevEnvironment {
   const services: Services = {
     ...onDeviceServices,
     placeDetails: fakePlaceDetails,
-    ...(options.usesFakes && { router: fakeRouter, placeSearch: fakePlaceSearch }),
+    ...(options.usesFakes && {
+      router: fakeRouter,
+      placeSearch: fakePlaceSearch,
+      reverseGeocoder: fakeReverseGeocoder,
+    }),
   };
 
   return { services, billingStore, clock, location, network, storage, spokenTexts };

@@ -5,6 +5,7 @@ import { getDefaultUnits } from "@/src/services/native/getDefaultUnits";
 import { openSqliteConnection } from "@/src/services/native/openSqliteConnection";
 import { createNativeSpeech } from "@/src/services/native/speech";
 
+import { browserFileExchange } from "./browserFileExchange";
 import { BrowserMapView } from "./BrowserMapView";
 import { createBrowserPacks } from "./createBrowserPacks";
 import { createBrowserSkinFileStorage } from "./createBrowserSkinFileStorage";
@@ -19,6 +20,7 @@ export function createBrowserAdapters(
     deviceStatus: createDeviceStatus(),
     keyValueStorage: AsyncStorage,
     defaultUnits: getDefaultUnits(),
+    fileExchange: browserFileExchange,
     openConnection: openSqliteConnection,
     mapDataUrl,
     ...createBrowserPacks({ mapDataUrl, keyValueStorage: AsyncStorage, isOnline }),

@@ -5,6 +5,7 @@ import { createRouter } from "@/src/features/routing/engine/createRouter";
 import { createPlaceDetails } from "@/src/features/search/engine/createPlaceDetails";
 import { createPlaceSearch } from "@/src/features/search/engine/createPlaceSearch";
 
+import { boundaryGeocoder } from "./boundaryGeocoder";
 import { createDefaultSettings, createSettingsStore } from "./createSettingsStore";
 import { createPurchases } from "./purchases/createPurchases";
 import type { BillingStore } from "./types/purchases.types";
@@ -19,6 +20,7 @@ type OnDeviceServiceName =
   | "router"
   | "placeSearch"
   | "placeDetails"
+  | "reverseGeocoder"
   | "purchases";
 
 /** The services that depend on the platform, and the inputs of those that do not. */
@@ -47,6 +49,7 @@ export function createServices({
     mapDataHost: mapData,
     router: createRouter({ mapData, clock }),
     placeSearch: createPlaceSearch({ mapData }),
+    reverseGeocoder: boundaryGeocoder,
     placeDetails: createPlaceDetails({ mapData }),
     purchases: createPurchases({ billingStore, keyValueStorage, clock }),
   };

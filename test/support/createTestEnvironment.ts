@@ -2,11 +2,13 @@ import { createAdjustableClock } from "@/dev/fakes/createAdjustableClock";
 import { createFakeBillingStore } from "@/dev/fakes/createFakeBillingStore";
 import { fakePlaceDetails } from "@/dev/fakes/fakePlaceDetails";
 import { fakePlaceSearch } from "@/dev/fakes/fakePlaceSearch";
+import { fakeReverseGeocoder } from "@/dev/fakes/fakeReverseGeocoder";
 import { fakeRouter } from "@/dev/fakes/fakeRouter";
 import {
   createSimulatedLocation,
   type SimulatedPermission,
 } from "@/dev/location/createSimulatedLocation";
+import { createMemoryFileExchange } from "@/dev/node/createMemoryFileExchange";
 import { openNodeConnection } from "@/dev/node/openNodeConnection";
 import { createSimulatedStorage } from "@/dev/offline/createSimulatedStorage";
 import { createDatabase } from "@/src/database/createDatabase";
@@ -35,6 +37,7 @@ export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
   const deviceStatus = { isOnline: createStore(true), isForeground: createStore(true) };
   const keyValueStorage = options.services?.keyValueStorage ?? createMemoryStorage();
   const location = createSimulatedLocation({ clock, permission: options.permission ?? "granted" });
+  const fileExchange = createMemoryFileExchange();
   const speech = { speak: jest.fn(), stop: jest.fn() };
   const billingStore = createFakeBillingStore({
     keyValueStorage,
@@ -54,6 +57,7 @@ export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
       ...options.settings,
     }),
     database: createDatabase(openNodeConnection),
+    fileExchange,
     mapDataUrl: MAP_DATA_URL,
     mapData: { getBuilds: async () => [] },
     ...createOfflineStubs(),
@@ -64,11 +68,12 @@ export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
     location,
     speech,
     router: fakeRouter,
+    reverseGeocoder: fakeReverseGeocoder,
     placeSearch: fakePlaceSearch,
     placeDetails: fakePlaceDetails,
     purchases: createPurchases({ billingStore, keyValueStorage, clock }),
     ...options.services,
   };
 
-  return { services, billingStore, clock, deviceStatus, location, speech };
+  return { services, billingStore, clock, deviceStatus, fileExchange, location, speech };
 }

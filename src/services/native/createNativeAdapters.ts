@@ -5,6 +5,7 @@ import { createDeviceStatus } from "./createDeviceStatus";
 import { createOfflinePacks } from "./createOfflinePacks";
 import { createSkinFileStorage } from "./createSkinFileStorage";
 import { nativeDeviceStorage } from "./deviceStorage";
+import { nativeFileExchange } from "./fileExchange";
 import { getDefaultUnits } from "./getDefaultUnits";
 import { createNativeLocationProvider } from "./locationProvider";
 import { NativeMapView } from "./map/NativeMapView";
@@ -22,6 +23,7 @@ export function createNativeAdapters(mapDataUrl: string): Adapters {
     deviceStorage: nativeDeviceStorage,
     keyValueStorage: AsyncStorage,
     defaultUnits: getDefaultUnits(),
+    fileExchange: nativeFileExchange,
     openConnection: openSqliteConnection,
     mapDataUrl,
     mapTilesUrl: registerMapDataAlias(mapDataUrl),

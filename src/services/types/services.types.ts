@@ -1,12 +1,14 @@
 import type { Database } from "@/src/database/database.types";
 
 import type { Clock, DeviceStatus, KeyValueStorage } from "./device.types";
+import type { FileExchange } from "./fileExchange.types";
 import type { LocationProvider } from "./location.types";
 import type { MapDataSource } from "./mapData.types";
 import type { MapViewComponent } from "./mapView.types";
 import type { DeviceStorage, MapDataHost, OfflinePacks } from "./offline.types";
 import type { PlaceDetails, PlaceSearch } from "./place.types";
 import type { Purchases } from "./purchases.types";
+import type { ReverseGeocoder } from "./reverseGeocoder.types";
 import type { Router } from "./router.types";
 import type { SettingsStore } from "./settings.types";
 import type { SkinFileStorage } from "./skinFiles.types";
@@ -20,6 +22,7 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   settings: SettingsStore;
   database: Database;
+  fileExchange: FileExchange;
 
   /** Base URL of the map data directory, without a trailing slash. */
   mapDataUrl: string;
@@ -38,5 +41,6 @@ export interface Services {
   router: Router;
   placeSearch: PlaceSearch;
   placeDetails: PlaceDetails;
+  reverseGeocoder: ReverseGeocoder;
   purchases: Purchases;
 }
