@@ -132,19 +132,19 @@ describe("Search", () => {
     expect(pins).toHaveLength(screen.getAllByTestId("place-row").length);
   });
 
-  const testOnAndroid = Platform.OS === "android" ? test : test.skip;
+  if (Platform.OS === "android") {
+    test("the back button returns from the map to the list", async () => {
+      const addListener = jest.spyOn(BackHandler, "addEventListener");
+      await openSearch();
+      await typeText("casino");
+      await press("Show on map");
 
-  testOnAndroid("the back button returns from the map to the list", async () => {
-    const addListener = jest.spyOn(BackHandler, "addEventListener");
-    await openSearch();
-    await typeText("casino");
-    await press("Show on map");
+      const [, onBackPress] = addListener.mock.calls.at(-1);
+      act(() => void onBackPress());
 
-    const [, onBackPress] = addListener.mock.calls.at(-1);
-    act(() => void onBackPress());
-
-    expect(screen.getByDisplayValue("casino")).toBeVisible();
-  });
+      expect(screen.getByDisplayValue("casino")).toBeVisible();
+    });
+  }
 });
 
 describe("Place Sheet", () => {

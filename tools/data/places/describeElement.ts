@@ -22,8 +22,8 @@ const OTHER_NAME_KEYS = [
   "iata",
 ];
 const TRANSLATED_NAME_KEY = /^(name|alt_name|brand):[a-z]{2,3}([-_][A-Za-z]+)?$/;
-/** The values of these keys describe a place: "pizza", "florist", "fountain". */
-const DESCRIPTOR_KEYS = ["cuisine", "shop", "craft", "sport", "amenity", "historic", "building"];
+/** The values of these keys describe a place: "pizza", "florist", "ruins". */
+const DESCRIPTOR_KEYS = ["cuisine", "shop", "craft", "sport", "historic", "building"];
 const MEANINGLESS_VALUES = new Set(["yes", "no"]);
 
 const GROUPS_LISTED_UNNAMED = new Set<CategoryGroup>(["food", "money", "health", "lodging"]);
@@ -104,8 +104,10 @@ function isInfrastructure(tags: OsmTags): boolean {
   return isRailwayLine || isPowerLine || !!(tags.route || tags.traffic_sign || tags.boundary);
 }
 
-function getDescriptors(tags: OsmTags, isUnnamed: boolean): string[] {
-  const keys = isUnnamed ? [...DESCRIPTOR_KEYS, "operator"] : DESCRIPTOR_KEYS;
+function getDescriptors(tags: OsmTags, categoryId: CategoryId, isUnnamed: boolean): string[] {
+  const keys = [...DESCRIPTOR_KEYS];
+  if (categoryId === "place" || categoryId === "building") keys.push("amenity");
+  if (isUnnamed) keys.push("operator");
   return keys
     .flatMap((key) => splitTagValues(tags[key]))
     .filter((value) => !MEANINGLESS_VALUES.has(value));
@@ -133,7 +135,7 @@ export function describePlace(tags: OsmTags): PlaceDescription | null {
     },
     names,
     extraCategoryIds: otherCategoryIds.filter((id) => CATEGORIES[id].group !== "location"),
-    descriptors: getDescriptors(tags, isUnnamed),
+    descriptors: getDescriptors(tags, categoryId, isUnnamed),
     importance: isUnnamed ? UNNAMED_IMPORTANCE : getImportance(categoryId, tags),
   };
 }

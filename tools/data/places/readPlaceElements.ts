@@ -136,7 +136,8 @@ export async function readPlaceElements(
     if (memberWays.has(id)) memberWays.set(id, refs);
     if (isStreet(tags)) {
       requireNodes(refs);
-      const hasFrontage = tags.tunnel !== "yes" && !HIGHWAYS_WITHOUT_FRONTAGE.has(tags.highway);
+      const hasFrontage =
+        (tags.tunnel ?? "no") === "no" && !HIGHWAYS_WITHOUT_FRONTAGE.has(tags.highway);
       streetWays.push({ id, names: getNames(tags), nodeIds: refs, hasFrontage });
     } else {
       addElement(way, () => ({ nodeIds: sampleNodeIds(refs), isLine: refs[0] !== refs.at(-1) }));

@@ -18,16 +18,25 @@ const DUPLICATE_RADII_M: Readonly<Record<string, number | undefined>> = {
   metroStation: 500,
   trainStation: 500,
   street: 700,
+  airport: 3_000,
   area: 8_000,
   water: 10_000,
 };
+const LARGE_AREA_DUPLICATE_RADIUS_M = 30_000;
 const UNNAMED_DUPLICATE_RADIUS_M = 15;
 const MIN_GENERIC_DUPLICATE_RADIUS_M = 200;
 const MAX_GENERIC_DUPLICATE_RADIUS_M = 1_000;
 /** A park or a railway can interrupt a street for a long way. */
 const SAME_TOWN_STREET_RADIUS_M = 8_000;
 
-const AREA_CATEGORIES = new Set(["city", "town", "village", "neighborhood", "region", "island"]);
+const LARGE_AREA_CATEGORIES = new Set(["region", "island"]);
+const AREA_CATEGORIES = new Set([
+  "city",
+  "town",
+  "village",
+  "neighborhood",
+  ...LARGE_AREA_CATEGORIES,
+]);
 /** These say little, so a place of the same name next to one is the same place. */
 const GENERIC_CATEGORIES = new Set(["building", "place", "attraction"]);
 
@@ -59,6 +68,8 @@ function getDuplicateRadiusM(a: Place, b: Place): number {
     return Math.min(radiusM, MAX_GENERIC_DUPLICATE_RADIUS_M);
   }
   if (getKind(a) !== getKind(b)) return -1;
+  if (LARGE_AREA_CATEGORIES.has(a.category) && LARGE_AREA_CATEGORIES.has(b.category))
+    return LARGE_AREA_DUPLICATE_RADIUS_M;
   if (a.name === getCategory(a.category).label) return UNNAMED_DUPLICATE_RADIUS_M;
   if (getKind(a) === "street" && a.address === b.address) return SAME_TOWN_STREET_RADIUS_M;
   return getKindRadiusM(a);

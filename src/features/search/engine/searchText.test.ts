@@ -91,6 +91,11 @@ describe("abbreviations", () => {
     ["Тверская улица", "ул Тверская"],
   ])("finds %s by %s", expectToFind);
 
+  it("does not read a direction letter as the start of any word", async () => {
+    const places = [createIndexedPlace("Weglein School", { street: "East Pratt Street" })];
+    expect(await searchNames(places, "W Pratt St")).toEqual([]);
+  });
+
   it("lists the nearer of two matching streets first", async () => {
     const places = [
       createIndexedPlace("Boulevard Albert Camus", { category: "street", eastM: 30_000 }),
@@ -279,6 +284,10 @@ describe("categories", () => {
   it("includes the places that are named after a landmark's category", async () => {
     const street = createIndexedPlace("Castle Lane", { category: "street" });
     expect(await searchNames([...places, street], "castle")).toEqual(["Castle Lane", "Old Fort"]);
+  });
+
+  it("does not read one category as a misspelling of another", async () => {
+    expect(await searchNames(places, "metro")).toEqual([]);
   });
 
   it("searches names when the category has no places", async () => {

@@ -7,6 +7,9 @@ import { CATEGORY_IDS_BY_PHRASE } from "../text/categoryPhrases";
 const MAX_PHRASE_WORD_COUNT = 3;
 const MIN_CATEGORY_PREFIX_LENGTH = 3;
 const MIN_CATEGORY_TYPO_LENGTH = 5;
+const MIN_SHORTENED_WORD_LENGTH = 3;
+const LAST_PREFIX_QUALITY = 0.95;
+const EARLIER_PREFIX_QUALITY = 0.8;
 const EQUIVALENT_WORD_QUALITY = 0.97;
 const JOINED_WORDS_QUALITY = 0.97;
 
@@ -51,7 +54,8 @@ function createExactLookup(text: string, quality: number, wordCount: number): Te
 function createTextLookup(text: string, wordCount: number, isLast: boolean): TermLookup {
   const isNumber = /^\d/.test(text);
   // The last word is usually still being typed; an earlier one is seldom shortened.
-  const prefixQuality = isLast ? 0.95 : isNumber ? 0 : 0.8;
+  const canBeShortened = !isNumber && text.length >= MIN_SHORTENED_WORD_LENGTH;
+  const prefixQuality = isLast ? LAST_PREFIX_QUALITY : canBeShortened ? EARLIER_PREFIX_QUALITY : 0;
   const quality = wordCount === 1 ? 1 : JOINED_WORDS_QUALITY;
   return { text, quality, wordCount, prefixQuality, allowsTypo: !isNumber && wordCount === 1 };
 }
@@ -61,7 +65,8 @@ function createCategoryLookups(textLookup: TermLookup): TermLookup[] {
   const phraseMatches = findTermMatches(CATEGORY_PHRASE_DICTIONARY, {
     ...textLookup,
     prefixQuality: length >= MIN_CATEGORY_PREFIX_LENGTH ? textLookup.prefixQuality : 0,
-    allowsTypo: length >= MIN_CATEGORY_TYPO_LENGTH,
+    // "metro" is no misspelling of "petrol".
+    allowsTypo: length >= MIN_CATEGORY_TYPO_LENGTH && !CATEGORY_IDS_BY_PHRASE.has(textLookup.text),
   });
 
   const qualitiesByCategory = new Map<string, number>();
