@@ -39,6 +39,11 @@ export const fakeRouter: Router = {
     const distanceM = steps.reduce((sum, step) => sum + step.distanceM, 0);
     const durationS = distanceM / SPEEDS_M_PER_S[mode];
     const id = `fake/${mode}/${geometry.join()}`;
-    return [{ id, request, geometry, distanceM, durationS, steps, fetchedAt: Date.now() }];
+    const streetNames = steps
+      .slice(0, -1)
+      .map(({ pointIndex, streetName }) => ({ pointIndex, name: streetName }));
+    return [
+      { id, request, geometry, distanceM, durationS, steps, streetNames, fetchedAt: Date.now() },
+    ];
   },
 };

@@ -237,6 +237,7 @@ describe("Route Preview", () => {
           pointIndex: 1,
         },
       ],
+      streetNames: [{ pointIndex: 0, name: `Street ${index}` }],
       fetchedAt: 0,
     }));
   }

@@ -51,6 +51,12 @@ export interface Step {
   arrivalSide?: Side;
 }
 
+/** From `pointIndex` of `Route.geometry` on, the street has this name; empty when it has none. */
+export interface StreetName {
+  pointIndex: number;
+  name: string;
+}
+
 export interface Route {
   id: string;
   request: RouteRequest;
@@ -60,6 +66,8 @@ export interface Route {
   durationS: number;
   /** Starts with "depart" and ends with "arrive". */
   steps: Step[];
+  /** Every change of name along the route, with or without a step. Starts at `pointIndex` 0. */
+  streetNames: StreetName[];
   /** Epoch milliseconds. */
   fetchedAt: number;
 }

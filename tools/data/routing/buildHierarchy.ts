@@ -6,18 +6,15 @@ import {
   LOCAL_LEVEL,
 } from "@/src/features/routing/engine/format/hierarchy";
 import type { RoadClass } from "@/src/features/routing/engine/format/roadType";
-import { createCostModel, FORBIDDEN } from "@/src/features/routing/engine/graph/costModel";
+import { createCostModel } from "@/src/features/routing/engine/graph/costModel";
 import { MODE_PROFILES } from "@/src/features/routing/engine/graph/modeProfiles";
 import { NONE, type RoadNetwork } from "@/src/features/routing/engine/graph/RoadNetwork";
-import {
-  QUEUED,
-  SearchLabels,
-  SETTLED,
-  UNSEEN,
-} from "@/src/features/routing/engine/search/SearchLabels";
+import { LABEL_STATES, SearchLabels } from "@/src/features/routing/engine/search/SearchLabels";
 import type { TravelMode } from "@/src/services/types/router.types";
 
 import { selectHubs, type HubNeighbors } from "./selectHubs";
+
+const { SETTLED, UNSEEN } = LABEL_STATES;
 
 /** Each hub is connected to this many nearest hubs, as well as to all of its neighbors. */
 const NEAREST_HUB_COUNT = 16;
@@ -44,22 +41,18 @@ function promoteHubPaths(
   const { getArcCost, getTurnCost } = createCostModel(network, mode);
   const edgeLevels = network.edgeLevels[mode];
   const labels = new SearchLabels(network);
-  const { states, costs, parents } = labels;
+  const { states, costs, labeledArcs } = labels;
   const queue = new FlatQueue<number>();
-  const labeledArcs: number[] = [];
 
   function relaxArcs(node: number, parent: number): void {
-    for (let arc = nodeFirstArcs[node]; arc !== NONE; arc = arcNexts[arc]) {
+    for (let arc = nodeFirstArcs[node]; arc >= 0; arc = arcNexts[arc]) {
       if (edgeLevels[arc >> 1] < level || states[arc] === SETTLED) continue;
       const arcCost = getArcCost(arc);
-      const turnCost = parent === NONE ? 0 : getTurnCost(node, parent ^ 1, arc);
-      if (arcCost === FORBIDDEN || turnCost === FORBIDDEN) continue;
-      const cost = (parent === NONE ? 0 : costs[parent]) + turnCost + arcCost;
-      if (states[arc] === UNSEEN) labeledArcs.push(arc);
-      else if (cost >= costs[arc]) continue;
-      states[arc] = QUEUED;
-      costs[arc] = cost;
-      parents[arc] = parent;
+      const turnCost = parent < 0 ? 0 : getTurnCost(node, parent ^ 1, arc);
+      if (arcCost < 0 || turnCost < 0) continue;
+      const cost = (parent < 0 ? 0 : costs[parent]) + turnCost + arcCost;
+      if (states[arc] !== UNSEEN && cost >= costs[arc]) continue;
+      labels.setLabel(arc, cost, parent);
       queue.push(arc, cost);
     }
   }
@@ -83,8 +76,7 @@ function promoteHubPaths(
       relaxArcs(head, arc);
     }
     queue.clear();
-    for (const arc of labeledArcs) states[arc] = UNSEEN;
-    labeledArcs.length = 0;
+    labels.clear();
   }
 }
 

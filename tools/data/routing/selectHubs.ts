@@ -11,18 +11,21 @@ import { groupIndices } from "./groupIndices";
 /** For each hub node, the hubs whose Voronoi cells touch its own. */
 export type HubNeighbors = Map<number, Set<number>>;
 
-/** Returns the edges of `level` or above, those of open and important roads first. */
+/** True for a road that costs a penalty to enter, such as a private road or a driver's track. */
+function isPenalized(network: RoadNetwork, mode: TravelMode, edge: number): boolean {
+  const penalties = network.roadTypes.entryPenalties[mode];
+  const hasPenalty = [2 * edge, 2 * edge + 1].some((arc) => penalties[network.arcTypes[arc]] > 0);
+  return hasPenalty && network.getRoadType(2 * edge).roadClass !== "ferry";
+}
+
+/** Returns the edges of `level` or above, those of important roads first. */
 function sortEdgesByImportance(network: RoadNetwork, mode: TravelMode, level: number): Int32Array {
-  const { indices } = groupIndices(network.edgeCount, ROAD_CLASSES.length + 1, (edge) => {
+  const lastRank = ROAD_CLASSES.length;
+  const { indices } = groupIndices(network.edgeCount, lastRank + 1, (edge) => {
     if (network.edgeLevels[mode][edge] < level) return [];
-    const traversal =
-      network.getTraversal(2 * edge, mode) ?? network.getTraversal(2 * edge + 1, mode);
-    const isOpen =
-      traversal?.access === "open" &&
-      (network.nodeFlags[network.arcTails[2 * edge]] & NODE_FLAGS.hasTurnRules) === 0;
-    return [
-      isOpen ? ROAD_CLASSES.indexOf(network.getRoadType(2 * edge).roadClass) : ROAD_CLASSES.length,
-    ];
+    const hasTurnRules = network.nodeFlags[network.arcTails[2 * edge]] & NODE_FLAGS.hasTurnRules;
+    if (hasTurnRules || isPenalized(network, mode, edge)) return [lastRank];
+    return [ROAD_CLASSES.indexOf(network.getRoadType(2 * edge).roadClass)];
   });
   return indices;
 }
@@ -58,18 +61,27 @@ export function selectHubs(
     }
   }
 
+  // Reaching a penalized hub takes a wide search, and its own search finds the same connection.
+  const penalizedHubs = new Set<number>();
+  function addNeighbor(hub: number, neighbor: number): void {
+    if (hub !== neighbor && (penalizedHubs.has(hub) || !penalizedHubs.has(neighbor))) {
+      neighbors.get(hub)?.add(neighbor);
+    }
+  }
+
   const edges = sortEdgesByImportance(network, mode, level);
   for (const edge of edges) {
     for (const node of [arcTails[2 * edge], arcTails[2 * edge + 1]]) {
-      if (nearestHubs[node] === NONE) addHub(node);
+      if (nearestHubs[node] !== NONE) continue;
+      addHub(node);
+      if (isPenalized(network, mode, edge)) penalizedHubs.add(node);
     }
   }
   for (const edge of edges) {
     const fromHub = nearestHubs[arcTails[2 * edge]];
     const toHub = nearestHubs[arcTails[2 * edge + 1]];
-    if (fromHub === toHub) continue;
-    neighbors.get(fromHub)?.add(toHub);
-    neighbors.get(toHub)?.add(fromHub);
+    addNeighbor(fromHub, toHub);
+    addNeighbor(toHub, fromHub);
   }
   return neighbors;
 }

@@ -12,7 +12,7 @@ import { findPaths, type SearchContext } from "./search/findPaths";
 import type { Path } from "./search/search.types";
 import { getTilesAround, snapToRoad } from "./search/snapToRoad";
 
-export type RouteContent = Pick<Route, "geometry" | "distanceM" | "durationS" | "steps">;
+export type RouteContent = Omit<Route, "id" | "request" | "fetchedAt">;
 
 /** The second attempt searches local roads farther from both ends. */
 const RADIUS_FACTORS = [1, 4];
@@ -80,6 +80,9 @@ export class BuildRouter {
         distanceM: steps.reduce((sum, step) => sum + step.distanceM, 0),
         durationS: steps.reduce((sum, step) => sum + step.durationS, 0),
         steps,
+        streetNames: legs
+          .filter(({ name }, index) => name !== legs[index - 1]?.name)
+          .map(({ pointIndex, name }) => ({ pointIndex, name })),
       });
     }
     return routes;

@@ -6,44 +6,39 @@ import {
 import type { Route } from "@/src/services/types/router.types";
 import type { LatLon } from "@/src/types/geo.types";
 import { formatDuration } from "@/src/utils/format";
-import { getDistanceM, interpolatePosition, toLatLon } from "@/src/utils/geo/spherical";
+import { getPositionAt, measureLine } from "@/src/utils/geo/measuredLine";
+import { getDistanceM } from "@/src/utils/geo/spherical";
 
 const SAMPLE_COUNT = 60;
-/** The pin and the puck are drawn over labels, so an end needs more clearance than a line. */
-const END_CLEARANCE_FACTOR = 4;
+/** The pin and the puck are drawn over labels, and cover about this share of a small map. */
+const END_CLEARANCE_RATIO = 0.4;
 
 /** Returns `SAMPLE_COUNT` evenly spaced positions along `route`, without its two ends. */
 function sampleRoute({ geometry }: Route): LatLon[] {
-  const points = geometry.map(toLatLon);
-  const segmentLengthsM = points.slice(1).map((point, index) => getDistanceM(points[index], point));
-  const lengthM = segmentLengthsM.reduce((sum, segmentLengthM) => sum + segmentLengthM, 0);
-  let segmentIndex = 0;
-  let segmentStartM = 0;
-
+  const line = measureLine(geometry);
   return Array.from({ length: SAMPLE_COUNT }, (_, sampleIndex) => {
-    const offsetM = (lengthM * (sampleIndex + 0.5)) / SAMPLE_COUNT;
-    while (segmentStartM + segmentLengthsM[segmentIndex] < offsetM) {
-      segmentStartM += segmentLengthsM[segmentIndex++];
-    }
-    const fraction = (offsetM - segmentStartM) / (segmentLengthsM[segmentIndex] || 1);
-    return interpolatePosition(points[segmentIndex], points[segmentIndex + 1], fraction);
+    return getPositionAt(line, (line.lengthM * (sampleIndex + 0.5)) / SAMPLE_COUNT);
   });
 }
 
-/** Returns, for each route, its position farthest from its own ends and from the other routes. */
+/** Returns, for each route, its position that is clear of both ends and farthest from the others. */
 function getLabelPositions(routes: readonly Route[]): LatLon[] {
   const samplesByRoute = routes.map(sampleRoute);
+  const ends = [samplesByRoute[0][0], samplesByRoute[0][SAMPLE_COUNT - 1]];
+  const getClearanceM = (position: LatLon, obstacles: LatLon[]) => {
+    return Math.min(...obstacles.map((obstacle) => getDistanceM(position, obstacle)));
+  };
+  const viewSizeM = Math.max(
+    ...samplesByRoute.flat().map((sample) => getDistanceM(sample, ends[0])),
+  );
 
   return samplesByRoute.map((samples) => {
-    const ends = [samples[0], samples[SAMPLE_COUNT - 1]];
     const otherSamples = samplesByRoute.filter((other) => other !== samples).flat();
-    const clearancesM = samples.map((sample) =>
-      Math.min(
-        ...ends.map((end) => getDistanceM(sample, end) / END_CLEARANCE_FACTOR),
-        ...otherSamples.map((other) => getDistanceM(sample, other)),
-      ),
-    );
-    return samples[clearancesM.indexOf(Math.max(...clearancesM))];
+    const scores = samples.map((sample) => {
+      const endRatio = getClearanceM(sample, ends) / (END_CLEARANCE_RATIO * viewSizeM || 1);
+      return getClearanceM(sample, [...ends, ...otherSamples]) * Math.min(1, endRatio) ** 3;
+    });
+    return samples[scores.indexOf(Math.max(...scores))];
   });
 }
 

@@ -1,7 +1,9 @@
 import { getRouteComparisons, getViaStreets } from "./routeSummary";
 
 function createRouteWithStreets(...streets) {
-  return { steps: streets.map(([streetName, distanceM]) => ({ streetName, distanceM })) };
+  const geometry = [[0, 0]];
+  for (const [, distanceM] of streets) geometry.push([0, geometry.at(-1)[1] + distanceM / 111_000]);
+  return { geometry, streetNames: streets.map(([name], pointIndex) => ({ name, pointIndex })) };
 }
 
 function getLabels(...durationsS) {

@@ -1,5 +1,6 @@
 import type { Route } from "@/src/services/types/router.types";
 import { formatDuration } from "@/src/utils/format";
+import { measureLine } from "@/src/utils/geo/measuredLine";
 
 import { ROUTE_PREVIEW_STRINGS } from "../constants/strings";
 
@@ -9,11 +10,15 @@ export interface RouteComparison {
 }
 
 /** Returns the distance that `route` travels on each named street, in meters. */
-function getStreetDistances(route: Route): Map<string, number> {
+function getStreetDistances({ geometry, streetNames }: Route): Map<string, number> {
   const distances = new Map<string, number>();
-  for (const { streetName, distanceM } of route.steps) {
-    if (streetName) distances.set(streetName, (distances.get(streetName) ?? 0) + distanceM);
-  }
+  const { vertexOffsetsM } = measureLine(geometry);
+  streetNames.forEach(({ name, pointIndex }, index) => {
+    if (name === "") return;
+    const endIndex = streetNames[index + 1]?.pointIndex ?? geometry.length - 1;
+    const distanceM = vertexOffsetsM[endIndex] - vertexOffsetsM[pointIndex];
+    distances.set(name, (distances.get(name) ?? 0) + distanceM);
+  });
   return distances;
 }
 

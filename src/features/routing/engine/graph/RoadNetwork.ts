@@ -5,7 +5,10 @@ import { RoadTypeTable } from "./RoadTypeTable";
 import { mapTravelModes, type RoadType, type Traversal } from "../format/roadType";
 import { BEARING_STEP_COUNT, LENGTH_UNITS_PER_METER, UNITS_PER_DEGREE } from "../format/units";
 
-/** In place of a node or an arc: there is none, or its tile is not loaded. */
+/**
+ * In place of a node or an arc: there is none, or its tile is not loaded. Hot loops test the sign
+ * instead, because a bundler turns each use of an import into a property lookup.
+ */
 export const NONE = -1;
 
 /** Two arc indices below this limit fit in one exact double. */

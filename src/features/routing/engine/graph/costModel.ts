@@ -12,7 +12,7 @@ import {
 import { mapTravelModes } from "../format/roadType";
 import { BEARING_STEP_COUNT } from "../format/units";
 
-/** In place of a cost: the move is not allowed. */
+/** In place of a cost: the move is not allowed. Every real cost is 0 or more. */
 export const FORBIDDEN = -1;
 
 /**

@@ -64,6 +64,17 @@ describe("without a choice", () => {
     expect(await findTurns("a", "c")).toEqual([]);
   });
 
+  it("lists a change of name in streetNames", async () => {
+    const { findRoute } = await loadAsciiMap({
+      drawing: "a--b--c",
+      ways: { ab: { name: "High Street" }, bc: { name: "Mill Lane" } },
+    });
+    expect((await findRoute("a", "c")).streetNames).toEqual([
+      { pointIndex: 0, name: "High Street" },
+      { pointIndex: 1, name: "Mill Lane" },
+    ]);
+  });
+
   it("gives no step where a main road bends at a driveway", async () => {
     const { findTurns } = await loadAsciiMap({
       drawing: `

@@ -11,6 +11,10 @@ export interface JunctionContext {
   mode: TravelMode;
 }
 
+function getTurnAngle(graph: TileGraph, entryArc: number, exitArc: number): number {
+  return wrapDegrees(graph.getBearingDegrees(exitArc) - graph.getBearingDegrees(entryArc) - 180);
+}
+
 /** Describes the junction at the start of `legs[legIndex]`. */
 export function describeJunction(
   { graph, costModel, mode }: JunctionContext,
@@ -21,27 +25,28 @@ export function describeJunction(
   const exit = legs[legIndex];
   const entryArc = entry.arc ^ 1;
   const node = graph.arcTails[entryArc];
-  const arrivalBearing = graph.getBearingDegrees(entryArc) + 180;
-  const getAngle = (arc: number) => wrapDegrees(graph.getBearingDegrees(arc) - arrivalBearing);
-  const otherArcs = graph.getArcsFrom(node).filter((arc) => arc !== entryArc && arc !== exit.arc);
 
   const branches: Branch[] = [];
-  for (const arc of otherArcs) {
+  let hasOtherRoads = false;
+  for (let arc = graph.nodeFirstArcs[node]; arc >= 0; arc = graph.arcNexts[arc]) {
+    if (arc === entryArc || arc === exit.arc) continue;
     const traversal = graph.getTraversal(arc, mode);
+    hasOtherRoads ||= (traversal ?? graph.getTraversal(arc ^ 1, mode)) !== null;
     if (traversal && costModel.getTurnCost(node, entryArc, arc) !== FORBIDDEN) {
-      const isPrivate = traversal.access === "private";
-      branches.push({ angle: getAngle(arc), roadType: graph.getRoadType(arc), isPrivate });
+      branches.push({
+        angle: getTurnAngle(graph, entryArc, arc),
+        roadType: graph.getRoadType(arc),
+        isPrivate: traversal.access === "private",
+      });
     }
   }
   return {
     legIndex,
     entry,
     exit,
-    angle: getAngle(exit.arc),
+    angle: getTurnAngle(graph, entryArc, exit.arc),
     branches,
-    hasOtherRoads: otherArcs.some((arc) => {
-      return graph.getTraversal(arc, mode) ?? graph.getTraversal(arc ^ 1, mode);
-    }),
+    hasOtherRoads,
     nodeFlags: graph.nodeFlags[node],
   };
 }

@@ -4,10 +4,12 @@ import type { TravelMode } from "@/src/services/types/router.types";
 
 import type { Anchor, Path } from "./search.types";
 import { SearchArea } from "./SearchArea";
-import { QUEUED, SearchLabels, SETTLED, UNSEEN } from "./SearchLabels";
-import { createCostModel, FORBIDDEN, type CostModel } from "../graph/costModel";
+import { LABEL_STATES, SearchLabels } from "./SearchLabels";
+import { createCostModel, type CostModel } from "../graph/costModel";
 import { MODE_PROFILES } from "../graph/modeProfiles";
 import { NONE, type RoadNetwork } from "../graph/RoadNetwork";
+
+const { SETTLED, UNSEEN } = LABEL_STATES;
 
 /** The memory of a search. One search at a time may use it. */
 export interface SearchWorkspace {
@@ -52,8 +54,6 @@ export class BidirectionalSearch {
   settledCount = 0;
   /** Set when `advance` has stopped at an arc whose head is in a tile that is not loaded. */
   pendingArc = NONE;
-  /** Every traveled arc that both trees have labeled. */
-  readonly meetingArcs = new Set<number>();
   /** Arcs whose heads cannot be loaded; the search goes around them. */
   readonly unreachableArcs = new Set<number>();
   readonly network: RoadNetwork;
@@ -86,8 +86,8 @@ export class BidirectionalSearch {
       queue: new FlatQueue(),
     };
 
-    forward.states.fill(UNSEEN);
-    backward.states.fill(UNSEEN);
+    forward.clear();
+    backward.clear();
     area.reset(
       origins[0].coordinate,
       destinations[0].coordinate,
@@ -137,6 +137,17 @@ export class BidirectionalSearch {
     return false;
   }
 
+  /** True when both trees have labeled `arc`, so that a path leads through it. */
+  isMeetingArc(arc: number): boolean {
+    const { forward, backward } = this.workspace;
+    if (forward.states[arc] === UNSEEN || backward.states[arc ^ 1] === UNSEEN) return false;
+    const hasBothEnds = forward.parents[arc] < 0 && backward.parents[arc ^ 1] < 0;
+    const { origins, destinations } = this.query;
+    return (
+      !hasBothEnds || getAnchorOn(origins, arc).fraction <= getAnchorOn(destinations, arc).fraction
+    );
+  }
+
   /** Returns the cost of the best known path through a meeting arc. */
   getCostVia(arc: number): number {
     const { forward, backward } = this.workspace;
@@ -166,16 +177,16 @@ export class BidirectionalSearch {
     const node = arcTails[reverseLabel];
     const minLevel = this.workspace.area.minLevels[node];
 
-    for (let arc = nodeFirstArcs[node]; arc !== NONE; arc = arcNexts[arc]) {
+    for (let arc = nodeFirstArcs[node]; arc >= 0; arc = arcNexts[arc]) {
       if (edgeLevels[arc >> 1] < minLevel || states[arc] === SETTLED) continue;
       const arcCost = getArcCost(arc ^ reversal);
-      if (arcCost === FORBIDDEN) continue;
+      if (arcCost < 0) continue;
       const turnCost = reversal
         ? getTurnCost(node, arc, reverseLabel)
         : getTurnCost(node, reverseLabel, arc);
-      if (turnCost === FORBIDDEN) continue;
+      if (turnCost < 0) continue;
 
-      if (arcTails[arc ^ 1] === NONE) {
+      if (arcTails[arc ^ 1] < 0) {
         if (this.unreachableArcs.has(arc)) continue;
         this.pendingArc = arc;
         return false;
@@ -190,9 +201,7 @@ export class BidirectionalSearch {
 
   private setLabel(direction: Direction, label: number, cost: number, parent: number): void {
     const { labels, oppositeLabels } = direction;
-    labels.states[label] = QUEUED;
-    labels.costs[label] = cost;
-    labels.parents[label] = parent;
+    labels.setLabel(label, cost, parent);
     this.enqueue(direction, label);
     if (oppositeLabels.states[label ^ 1] !== UNSEEN) this.recordMeeting(label ^ direction.reversal);
   }
@@ -206,18 +215,8 @@ export class BidirectionalSearch {
   }
 
   private recordMeeting(arc: number): void {
-    const { forward, backward } = this.workspace;
-    const { origins, destinations } = this.query;
-    const hasBothEnds = forward.parents[arc] === NONE && backward.parents[arc ^ 1] === NONE;
-    if (
-      hasBothEnds &&
-      getAnchorOn(destinations, arc).fraction < getAnchorOn(origins, arc).fraction
-    ) {
-      return;
-    }
-    this.meetingArcs.add(arc);
     const cost = this.getCostVia(arc);
-    if (cost < this.bestCost) {
+    if (cost < this.bestCost && this.isMeetingArc(arc)) {
       this.bestCost = cost;
       this.bestArc = arc;
     }

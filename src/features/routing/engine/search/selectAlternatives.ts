@@ -11,6 +11,7 @@ const MAX_SHARED_RATIO = 0.7;
 const MIN_PLATEAU_RATIO = 0.1;
 const MAX_LENGTH_RATIO = 1.5;
 const MAX_CANDIDATE_COUNT = 24;
+const ARCS_PER_CHECKPOINT = 1_024;
 
 /** A run of arcs that the forward and the backward tree share, so it is a shortest path itself. */
 interface Plateau {
@@ -27,27 +28,38 @@ export function getCostMargin(search: BidirectionalSearch, bestPath: Path): numb
   return MAX_STRETCH * Math.min(roadCost, bestPath.cost);
 }
 
-async function findPlateaus(search: BidirectionalSearch, maxCost: number, task: QueryTask) {
-  const { meetingArcs, network } = search;
+/** Returns the arc after the meeting arc `arc` on its plateau; `NONE` at the plateau's end. */
+function getNextPlateauArc(search: BidirectionalSearch, arc: number): number {
   const { forward, backward } = search.workspace;
-  const getNextArc = (arc: number) => {
-    const label = backward.parents[arc ^ 1];
-    const isShared = label !== NONE && meetingArcs.has(label ^ 1);
-    return isShared && forward.parents[label ^ 1] === arc ? label ^ 1 : NONE;
-  };
+  const nextLabel = backward.parents[arc ^ 1];
+  const nextArc = nextLabel ^ 1;
+  return nextLabel >= 0 && forward.parents[nextArc] === arc && search.isMeetingArc(nextArc)
+    ? nextArc
+    : NONE;
+}
 
+/** Returns the plateau that starts with the meeting arc `firstArc`; null when it starts earlier. */
+function measurePlateau(search: BidirectionalSearch, firstArc: number): Plateau | null {
+  const previousArc = search.workspace.forward.parents[firstArc];
+  const hasPrevious = previousArc >= 0 && search.isMeetingArc(previousArc);
+  if (hasPrevious && getNextPlateauArc(search, previousArc) === firstArc) return null;
+
+  let lengthM = 0;
+  for (let arc = firstArc; arc >= 0; arc = getNextPlateauArc(search, arc)) {
+    lengthM += search.network.getLengthM(arc);
+  }
+  return { firstArc, lengthM, pathCost: search.getCostVia(firstArc) };
+}
+
+async function findPlateaus(search: BidirectionalSearch, maxCost: number, task: QueryTask) {
+  const { labeledArcs } = search.workspace.forward;
   const plateaus: Plateau[] = [];
-  for (const firstArc of meetingArcs) {
-    const pathCost = search.getCostVia(firstArc);
-    if (pathCost > maxCost) continue;
-    const previousArc = forward.parents[firstArc];
-    if (meetingArcs.has(previousArc) && getNextArc(previousArc) === firstArc) continue;
-
-    let lengthM = 0;
-    for (let arc = firstArc; arc !== NONE; arc = getNextArc(arc))
-      lengthM += network.getLengthM(arc);
-    plateaus.push({ firstArc, lengthM, pathCost });
-    if (task.isYieldDue()) await task.checkpoint();
+  for (let index = 0; index < labeledArcs.length; index++) {
+    if (index % ARCS_PER_CHECKPOINT === 0) await task.checkpoint();
+    const arc = labeledArcs[index];
+    if (!search.isMeetingArc(arc) || search.getCostVia(arc) > maxCost) continue;
+    const plateau = measurePlateau(search, arc);
+    if (plateau) plateaus.push(plateau);
   }
   return plateaus;
 }

@@ -2,13 +2,11 @@ import { RouteError } from "@/src/services/routeError";
 import type { RouteRequest, TravelMode } from "@/src/services/types/router.types";
 import type { LatLon, TileId } from "@/src/types/geo.types";
 import { containsPosition, getBoundsAround } from "@/src/utils/geo/bounds";
+import { measureLine } from "@/src/utils/geo/measuredLine";
 import {
   getBearingDegrees,
-  getDistanceM,
   interpolatePosition,
-  METERS_PER_DEGREE,
   projectOntoSegment,
-  RADIANS_PER_DEGREE,
   toCoordinate,
   toLatLon,
   wrapDegrees,
@@ -16,11 +14,10 @@ import {
 import { getTileAt, getTileKey, getTilesInBounds } from "@/src/utils/geo/tiles";
 
 import { FRAGMENT_LEVEL, MAX_EDGE_LENGTH_M, TILE_ZOOMS } from "../format/hierarchy";
-import { UNITS_PER_DEGREE } from "../format/units";
-import { NONE } from "../graph/RoadNetwork";
 import type { TileGraph } from "../graph/TileGraph";
 import type { TileLoader } from "../graph/TileLoader";
 import type { QueryTask } from "../QueryTask";
+import { findNearbyEdges } from "./findNearbyEdges";
 import type { Anchor } from "./search.types";
 
 type SnapPosition = RouteRequest["origin"];
@@ -44,32 +41,6 @@ interface Candidate {
 export function getTilesAround(position: LatLon, radiusM: number): TileId[] {
   const bounds = getBoundsAround(position, radiusM + MAX_EDGE_LENGTH_M);
   return TILE_ZOOMS.flatMap((zoom) => getTilesInBounds(bounds, zoom));
-}
-
-/** Returns the edges of a tile that are long enough to pass within `radiusM` of `position`. */
-function findEdgesInReach(graph: TileGraph, id: TileId, position: LatLon, radiusM: number) {
-  const { firstNode = 0, nodeCount = 0 } = graph.getNodeRange(id) ?? {};
-  const { nodeLats, nodeLons, nodeFirstArcs, arcNexts } = graph;
-  const metersPerUnit = METERS_PER_DEGREE / UNITS_PER_DEGREE;
-  const lonScale = Math.cos(position.lat * RADIANS_PER_DEGREE) * METERS_PER_DEGREE;
-  const reachM = radiusM + MAX_EDGE_LENGTH_M / 2;
-  const lat = position.lat * UNITS_PER_DEGREE;
-  const minLat = Math.floor(lat - reachM / metersPerUnit);
-  const maxLat = Math.ceil(lat + reachM / metersPerUnit);
-
-  const edges: number[] = [];
-  for (let node = firstNode; node < firstNode + nodeCount; node++) {
-    if (nodeLats[node] < minLat || nodeLats[node] > maxLat) continue;
-    const eastM = wrapDegrees(nodeLons[node] / UNITS_PER_DEGREE - position.lon) * lonScale;
-    const northM = (nodeLats[node] - lat) * metersPerUnit;
-    const distanceM = Math.sqrt(eastM * eastM + northM * northM);
-    if (distanceM > reachM) continue;
-    for (let arc = nodeFirstArcs[node]; arc !== NONE; arc = arcNexts[arc]) {
-      const isInReach = distanceM <= radiusM + graph.getLengthM(arc) / 2;
-      if (isInReach && graph.getHead(arc) !== NONE) edges.push(arc >> 1);
-    }
-  }
-  return edges;
 }
 
 function getHeadingPenaltyM(
@@ -104,18 +75,16 @@ function projectOntoArc(
   return best;
 }
 
-function measureLengthM(points: LatLon[]): number {
-  return points.slice(1).reduce((sum, point, index) => sum + getDistanceM(points[index], point), 0);
-}
-
 function createAnchor({ arc, points, segmentIndex, segmentFraction }: Candidate): Anchor {
   const point = interpolatePosition(
     points[segmentIndex],
     points[segmentIndex + 1],
     segmentFraction,
   );
-  const offsetM = measureLengthM([...points.slice(0, segmentIndex + 1), point]);
-  const fraction = offsetM === 0 ? 0 : Math.min(1, offsetM / measureLengthM(points));
+  const { vertexOffsetsM, lengthM } = measureLine(points.map(toCoordinate));
+  const [startM, endM] = [vertexOffsetsM[segmentIndex], vertexOffsetsM[segmentIndex + 1]];
+  const fraction =
+    lengthM === 0 ? 0 : Math.min(1, (startM + (endM - startM) * segmentFraction) / lengthM);
   return { arc, fraction, coordinate: toCoordinate(point), segmentIndex };
 }
 
@@ -148,11 +117,7 @@ export async function snapToRoad(
       throw new RouteError("noConnection", `routing tile ${getTileKey(ownTile)} is unreachable`);
     }
 
-    const edges = new Set<number>();
-    for (const id of tiles) {
-      for (const edge of findEdgesInReach(graph, id, position, radiusM)) edges.add(edge);
-      await task.checkpoint();
-    }
+    const edges = await findNearbyEdges(graph, tiles, { position, radiusM }, task);
     candidates = [];
     for (const edge of edges) {
       for (const arc of [2 * edge, 2 * edge + 1]) {
