@@ -1,6 +1,6 @@
 import type { Fix } from "@/src/services/types/location.types";
 
-function isValidFix({ lat, lon, accuracyM, ts }: Fix): boolean {
+export function isValidFix({ lat, lon, accuracyM, ts }: Fix): boolean {
   return (
     [lat, lon, accuracyM, ts].every(Number.isFinite) &&
     Math.abs(lat) <= 90 &&

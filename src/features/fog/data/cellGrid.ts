@@ -7,7 +7,7 @@ const GEOHASH_PRECISION = 7;
 
 /** A geohash of precision 7 has 18 bits of longitude and 17 of latitude. */
 export const GRID_COLUMN_COUNT = 2 ** 18;
-const GRID_ROW_COUNT = 2 ** 17;
+export const GRID_ROW_COUNT = 2 ** 17;
 export const CELL_SIZE_DEGREES = 360 / GRID_COLUMN_COUNT;
 /** A cell at level `n` covers 2^n by 2^n geohash cells. */
 export const MAX_LEVEL = 12;

@@ -10,6 +10,26 @@ export interface TrackPoint extends LatLon {
   speedMps: number;
 }
 
+/** A non-empty run of points in time order, with no gap in the signal. */
+export interface TrackSegment {
+  dayKey: DayKey;
+  points: TrackPoint[];
+}
+
+export interface CountryVisit {
+  dayKey: DayKey;
+  countryCode: string;
+  /** Epoch milliseconds. */
+  firstSeen: number;
+}
+
+/** A navigation that ended in an arrival on `dayKey`. */
+export interface CompletedRoute {
+  /** Epoch milliseconds; identifies the navigation. */
+  startedAt: number;
+  dayKey: DayKey;
+}
+
 export interface JourneyDay {
   dayKey: DayKey;
   distanceM: number;
@@ -45,6 +65,11 @@ export interface Achievement {
   earnedAt: number | null;
 }
 
+export interface EarnedAchievement {
+  id: string;
+  earnedAt: number;
+}
+
 export interface JourneyTotals {
   distanceM: number;
   exploredAreaKm2: number;
@@ -71,12 +96,16 @@ export interface Journey {
   unannouncedAchievementIds: ReadableStore<readonly AchievementId[]>;
   markAchievementsAnnounced: (ids: readonly AchievementId[]) => void;
   getOverview: () => Promise<JourneyOverview>;
-  /** Returns the day's segments in time order. */
+  /** Returns the day's segments in time order. A segment may have a single point. */
   getDaySegments: (dayKey: DayKey) => Promise<TrackPoint[][]>;
-  /** Returns the day's segments with about 100 points in total at most, for a thumbnail. */
+  /** Returns the day's segments with about 100 points in total, for a thumbnail. */
   getDayOutline: (dayKey: DayKey) => Promise<Coordinate[][]>;
   /** Returns the area in km² of the cells first seen at or after epoch milliseconds `ts`. */
   getAreaExploredSince: (ts: number) => Promise<number>;
   /** Recomputes streaks, countries and achievements, and keeps the explored cells. */
   deleteDay: (dayKey: DayKey) => Promise<void>;
+  /** Deletes every explored cell, which locks the area achievements again. */
+  resetFog: () => Promise<void>;
+  /** Deletes every day, country, achievement and explored cell. Saved places stay. */
+  eraseAllData: () => Promise<void>;
 }

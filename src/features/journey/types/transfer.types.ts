@@ -9,6 +9,7 @@ export interface TransferOptions {
 
 /** What a restore or an import added. */
 export interface ImportSummary {
+  /** The days that are new or gained something. */
   dayCount: number;
   distanceM: number;
   exploredAreaKm2: number;

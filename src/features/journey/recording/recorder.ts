@@ -1,0 +1,73 @@
+import { getNavigationController } from "@/src/features/navigation/controller/navigationController";
+import type { NavigationEvent } from "@/src/features/navigation/types/navigation.types";
+import { getLocationPipeline } from "@/src/services/location/locationPipeline";
+import type { Fix } from "@/src/services/types/location.types";
+import type { Services } from "@/src/services/types/services.types";
+import type { Unsubscribe } from "@/src/utils/store";
+
+import { recordBatch } from "./recordBatch";
+import {
+  deleteRecorderState,
+  selectRecorderState,
+  upsertRecorderState,
+} from "./recorderStateTable";
+import { getDayKey } from "../data/dayKeys";
+import { getJourneyStore } from "../data/journeyStore";
+
+type RecorderMode = "off" | "foreground" | "background";
+
+/** Records one non-empty batch of the location pipeline, as one transaction. */
+export function recordFixes(services: Services, fixes: readonly Fix[]): Promise<void> {
+  const { fogEnabled, recordJourney } = services.settings.getState();
+  const options = { fogEnabled, recordJourney, reverseGeocoder: services.reverseGeocoder };
+
+  return getJourneyStore(services).runWrite(async (writer) => {
+    const state = await selectRecorderState(writer.transaction);
+    await upsertRecorderState(writer.transaction, await recordBatch(writer, state, fixes, options));
+  });
+}
+
+async function recordArrival(services: Services, { type, session }: NavigationEvent) {
+  if (type !== "arrived" || !services.settings.getState().recordJourney) return;
+  const route = { startedAt: session.startedAt, dayKey: getDayKey(services.clock.getTime()) };
+  await getJourneyStore(services).runWrite((writer) => writer.addCompletedRoute(route));
+}
+
+/** Records fog and journey for the life of the process, while their settings are on. */
+export function startRecorder(services: Services): void {
+  const { database, settings } = services;
+  const pipeline = getLocationPipeline(services);
+  let mode: RecorderMode = "off";
+  let removeConsumer: Unsubscribe | undefined;
+
+  function getRequiredMode(): RecorderMode {
+    const { fogEnabled, recordJourney } = settings.getState();
+    if (!fogEnabled && !recordJourney) return "off";
+    return pipeline.permissions.getState()?.background === "granted" ? "background" : "foreground";
+  }
+
+  function updateConsumer(): void {
+    if (mode === getRequiredMode()) return;
+    mode = getRequiredMode();
+    removeConsumer?.();
+    if (mode === "off") {
+      // A state that survives a failed delete only joins the next fix to the last segment.
+      deleteRecorderState(database).catch(() => undefined);
+      return;
+    }
+    removeConsumer = pipeline.addConsumer({
+      accuracy: "balanced",
+      continuesInBackground: mode === "background",
+      handleFixes: (fixes) => recordFixes(services, fixes),
+    });
+  }
+
+  pipeline.deferUntil(
+    settings.waitUntilLoaded().then(() => {
+      settings.subscribe(updateConsumer);
+      pipeline.permissions.subscribe(updateConsumer);
+      updateConsumer();
+    }),
+  );
+  getNavigationController(services).addEventListener((event) => recordArrival(services, event));
+}
