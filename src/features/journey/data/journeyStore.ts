@@ -11,7 +11,10 @@ export interface JourneyStore extends Pick<
   "revision" | "unannouncedAchievementIds" | "markAchievementsAnnounced"
 > {
   /** Runs `task` and the updates of derived rows as one transaction, then notifies subscribers. */
-  runWrite: <Result>(task: (writer: JourneyWriter) => Promise<Result>) => Promise<Result>;
+  runWrite: <Result>(
+    task: (writer: JourneyWriter) => Promise<Result>,
+    options?: { announcesAchievements: boolean },
+  ) => Promise<Result>;
 }
 
 function createJourneyStore(services: Services): JourneyStore {
@@ -37,12 +40,12 @@ function createJourneyStore(services: Services): JourneyStore {
     revision,
     unannouncedAchievementIds: unannouncedIds,
     markAchievementsAnnounced: removeUnannouncedIds,
-    async runWrite(task) {
+    async runWrite(task, { announcesAchievements } = { announcesAchievements: true }) {
       const { result, change } = await database.runTransaction(async (transaction) => {
         const writer = new JourneyWriter(transaction);
         return { result: await task(writer), change: await writer.finish(clock.getTime()) };
       });
-      if (change) publishChange(change);
+      if (change) publishChange(announcesAchievements ? change : { ...change, awardedIds: [] });
       return result;
     },
   };
