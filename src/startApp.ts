@@ -1,3 +1,4 @@
+import { startRecorder } from "./features/journey/recording/recorder";
 import { getNavigationController } from "./features/navigation/controller/navigationController";
 import { getLocationPipeline } from "./services/location/locationPipeline";
 import type { Services } from "./services/types/services.types";
@@ -9,4 +10,5 @@ import type { Services } from "./services/types/services.types";
 export function startApp(services: Services): void {
   getLocationPipeline(services).deferUntil(services.settings.waitUntilLoaded());
   getNavigationController(services);
+  startRecorder(services);
 }

@@ -9,13 +9,21 @@ import { createThemedStyles, useTheme } from "@/src/hooks/useTheme";
 import { ServicesContext } from "@/src/services/ServicesContext";
 
 import { DeviceSection } from "./DeviceSection";
+import { JourneySection } from "./JourneySection";
 import { MovementSection } from "./MovementSection";
 import { SpeechSection } from "./SpeechSection";
 import { StorageSection } from "./StorageSection";
 import type { DevEnvironment } from "../createDevEnvironment";
 import { StoreSection } from "./StoreSection";
 
-const SECTIONS = [MovementSection, DeviceSection, StorageSection, StoreSection, SpeechSection];
+const SECTIONS = [
+  MovementSection,
+  JourneySection,
+  DeviceSection,
+  StorageSection,
+  StoreSection,
+  SpeechSection,
+];
 
 interface Props {
   environment: DevEnvironment;
