@@ -30,6 +30,13 @@ test("following turn", async ({ page, openApp }) => {
   await captureScreen(page, "navigation-sketch");
 });
 
+test("background location", async ({ page, openApp }) => {
+  await openApp(getPreviewOptions("walk", { hasAskedBackgroundLocation: false }));
+  await pressStart(page);
+  await page.getByRole("button", { name: "Not now" }).waitFor();
+  await captureScreen(page, "navigation-background-location");
+});
+
 test("impaired guidance", async ({ page, openApp }) => {
   await openApp(getPreviewOptions("walk", { voice: false }));
   await page.getByTestId("route-row").first().waitFor();
