@@ -67,13 +67,17 @@ test("acceptance 5: three fixes more than 40 m off the line reroute", async ({ p
   await expect.poll(() => countRenderedFeatures(page, "route")).toBeGreaterThan(0);
 });
 
-test("a drive ends with the trip summary, and Done returns to the map", async ({
+test("a drive resumes offline after a reload, and ends with the trip summary", async ({
   page,
   openApp,
 }) => {
   await openApp(getPreviewOptions("drive"));
   await pressStart(page);
+  // Database calls run in order, so the trip is stored when this one resolves.
+  await page.evaluate(() => wanderglyph.services.database.waitUntilOpen());
 
+  await openApp({ devOptions: { startsOffline: true } });
+  await expect(page.getByTestId("maneuver-banner")).toBeVisible();
   await travelRoute(page, { speedMps: 12 });
 
   await expect(page.getByTestId("arrival-sheet")).toContainText("Drove from Rue Suffren Reymond");
