@@ -48,7 +48,7 @@ export function ArrivalView({
   renderArrivalDetails,
 }: Props) {
   const { endNavigation } = useNavigationController();
-  const { activeTextColor, bannerTextColor } = useControlTheme();
+  const { bannerTextColor } = useControlTheme();
   const screenPadding = useScreenPadding();
   const isCompact = useIsCompact();
   const units = useSetting("units");
@@ -58,7 +58,7 @@ export function ArrivalView({
   const side = route.steps.at(-1)?.arrivalSide;
   const sideText = side ? NAVIGATION_STRINGS.arrivalSide(side) : destination.name;
   const announcement = `${NAVIGATION_STRINGS.arrivedTitle} ${sideText}`;
-  const date = format(session.startedAt, "EEE d MMMM");
+  const date = format(session.startedAt, "EEE\u00A0d\u00A0MMMM");
 
   useAnnouncement(session.id, isVoiceOn ? null : announcement);
 
@@ -69,7 +69,7 @@ export function ArrivalView({
           testID="arrival-banner"
           accessibilityLabel={announcement}
           tileSize={56}
-          icon={<Icon name="mdi:flag-checkered" size={36} color={activeTextColor} />}
+          renderIcon={(color) => <Icon name="mdi:flag-checkered" size={36} color={color} />}
         >
           <SkinnedText
             font="display"

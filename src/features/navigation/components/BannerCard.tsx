@@ -6,7 +6,7 @@ import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
 import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
 
 interface Props {
-  icon: ReactNode;
+  renderIcon: (color: string) => ReactNode;
   tileSize: number;
   accessibilityLabel: string;
   children: ReactNode;
@@ -14,8 +14,13 @@ interface Props {
 }
 
 /** The card at the top of the Navigation screen: an icon tile beside lines of text. */
-export function BannerCard({ icon, tileSize, accessibilityLabel, children, testID }: Props) {
+export function BannerCard({ renderIcon, tileSize, accessibilityLabel, children, testID }: Props) {
   const theme = useControlTheme();
+  // The colors swap in a skin whose banner already has the active color.
+  const [tileColor, iconColor] =
+    theme.activeColor === theme.bannerColor
+      ? [theme.activeTextColor, theme.activeColor]
+      : [theme.activeColor, theme.activeTextColor];
 
   return (
     <SkinnedCard
@@ -26,12 +31,9 @@ export function BannerCard({ icon, tileSize, accessibilityLabel, children, testI
       style={[styles.card, { backgroundColor: theme.bannerColor }]}
     >
       <View
-        style={[
-          styles.tile,
-          { width: tileSize, height: tileSize, backgroundColor: theme.activeColor },
-        ]}
+        style={[styles.tile, { width: tileSize, height: tileSize, backgroundColor: tileColor }]}
       >
-        {icon}
+        {renderIcon(iconColor)}
       </View>
       <View style={styles.text}>{children}</View>
     </SkinnedCard>

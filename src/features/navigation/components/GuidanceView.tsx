@@ -18,6 +18,7 @@ import { GuidanceHeader } from "./GuidanceHeader";
 import { MuteButton } from "./MuteButton";
 import { TRIP_BAR_HEIGHT, TripBar } from "./TripBar";
 import { NAVIGATION_STRINGS } from "../constants/strings";
+import { useIsCompact } from "../hooks/useIsCompact";
 import { useNavigationController } from "../hooks/useNavigationController";
 import { useScreenPadding } from "../hooks/useScreenPadding";
 import type { Trip } from "../types/navigation.types";
@@ -39,6 +40,7 @@ export function GuidanceView({ trip, isFollowing, onFollowingChange }: Props) {
   const navigation = useNavigationController();
   const screenPadding = useScreenPadding();
   const { isOpen: isPickerOpen } = useSkinPicker();
+  const isCompact = useIsCompact();
   const headerHeightRef = useRef(0);
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -73,7 +75,9 @@ export function GuidanceView({ trip, isFollowing, onFollowingChange }: Props) {
         <View style={styles.footer}>
           <View style={styles.controls}>
             <View style={styles.labels}>
-              <View style={styles.street}>{isFollowing && <CurrentStreetPill trip={trip} />}</View>
+              <View style={[styles.street, !isCompact && styles.centeredStreet]}>
+                {isFollowing && <CurrentStreetPill trip={trip} />}
+              </View>
               <MapAttribution />
             </View>
             <View style={styles.buttons}>
@@ -107,6 +111,7 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   labels: { flex: 1, gap: SPACING.xxl, pointerEvents: "none" },
-  street: { alignItems: "center", marginLeft: BUTTON_COLUMN_WIDTH },
+  street: { alignItems: "center" },
+  centeredStreet: { marginLeft: BUTTON_COLUMN_WIDTH },
   buttons: { gap: SPACING.md, marginBottom: SPACING.xs, pointerEvents: "box-none" },
 });

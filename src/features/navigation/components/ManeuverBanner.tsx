@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function ManeuverBanner({ step, distanceM, destinationName }: Props) {
-  const { bannerTextColor, activeTextColor } = useControlTheme();
+  const { bannerTextColor } = useControlTheme();
   const sizes = useIsCompact() ? COMPACT_SIZES : REGULAR_SIZES;
   const distance = getDistanceQuantity(distanceM, useSetting("units"));
   const isNow = distance.value === "0";
@@ -36,7 +36,7 @@ export function ManeuverBanner({ step, distanceM, destinationName }: Props) {
           : NAVIGATION_STRINGS.maneuverLabel(formatQuantity(distance), step.instruction)
       }
       tileSize={sizes.tile}
-      icon={<ManeuverArrow step={step} size={sizes.arrow} color={activeTextColor} />}
+      renderIcon={(color) => <ManeuverArrow step={step} size={sizes.arrow} color={color} />}
     >
       <SkinnedText
         size={sizes.distance}

@@ -35,7 +35,7 @@ export const NAVIGATION_STRINGS = {
   retrying: "Trying again…",
   locationOffTitle: "Location is off",
   preciseLocationOffTitle: "Precise location is off",
-  locationOffMessage: "Turn it on to carry on",
+  locationOffMessage: "Guidance is paused",
   openSettings: "Settings",
 
   confirmEndTitle: "End navigation?",

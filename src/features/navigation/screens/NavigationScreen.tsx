@@ -17,7 +17,6 @@ import type { Trip } from "../types/navigation.types";
 /** The puck sits this far above the bottom padding, which leaves most of the map ahead of it. */
 const PUCK_BOTTOM_OFFSET = 215;
 const BANNER_CLEARANCE = 110;
-const PICKER_HEIGHT_RATIO = 0.5;
 
 function TripView({ trip, ...arrivalSlots }: ArrivalSlots & { trip: Trip }) {
   const arrivedSession = useStoreSelector(useNavigationController().session, (session) =>
@@ -28,13 +27,14 @@ function TripView({ trip, ...arrivalSlots }: ArrivalSlots & { trip: Trip }) {
   const { isOpen: isPickerOpen } = useSkinPicker();
   const [isFollowing, setIsFollowing] = useState(true);
   const [arrivalSheetHeight, setArrivalSheetHeight] = useState(0);
-  const sheetHeight = isPickerOpen ? windowHeight * PICKER_HEIGHT_RATIO : arrivalSheetHeight;
 
   const cameraPadding = useMemo(() => {
     if (!isFollowing) return null;
-    if (sheetHeight > 0) return { top: paddingTop + BANNER_CLEARANCE, bottom: sheetHeight };
+    if (isPickerOpen || arrivalSheetHeight > 0) {
+      return { top: paddingTop + BANNER_CLEARANCE, bottom: arrivalSheetHeight };
+    }
     return { top: Math.max(0, windowHeight - 2 * (paddingBottom + PUCK_BOTTOM_OFFSET)) };
-  }, [isFollowing, sheetHeight, paddingTop, paddingBottom, windowHeight]);
+  }, [isFollowing, isPickerOpen, arrivalSheetHeight, paddingTop, paddingBottom, windowHeight]);
 
   useTripOnMap(trip, cameraPadding);
   useMapEvent("gesture", () => setIsFollowing(false));
