@@ -1,8 +1,11 @@
 import { Tabs } from "expo-router/js-tabs";
 
 import { AppTabBar } from "@/src/components/AppTabBar";
+import { useAchievementToasts } from "@/src/features/journey/hooks/useAchievementToasts";
 
 export default function TabsLayout() {
+  useAchievementToasts();
+
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <AppTabBar {...props} />}>
       <Tabs.Screen name="(map)" />

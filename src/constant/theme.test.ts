@@ -13,6 +13,9 @@ const TEXT_PAIRS = [
   ...Object.values(TONES).map(({ content, fill }) => [content, fill]),
   ["onNavySecondary", "navy"],
   ["accent", "navy"],
+  ...["inkBlue", "inkOrange", "inkPurple", "inkTeal"].map((ink) => [ink, "card"]),
+  ...["badgeBlue", "badgeGreen", "badgeRed"].map((fill) => ["onNavy", fill]),
+  ["onBadgeLocked", "badgeLocked"],
 ];
 
 describe.each([

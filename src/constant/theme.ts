@@ -29,6 +29,20 @@ const LIGHT_COLORS = {
 
   illustrationLight: "#DCE7F7",
   illustrationDark: "#C5D6F0",
+
+  heatmapNone: "#EAEFF6",
+  heatmapLow: "#BCCDE8",
+  heatmapMedium: "#6F93C9",
+  heatmapHigh: "#1A3A6B",
+  inkBlue: "#1A3A6B",
+  inkOrange: "#A8480C",
+  inkPurple: "#5B3FA8",
+  inkTeal: "#0B6670",
+  badgeBlue: "#0B6F9C",
+  badgeGreen: "#17694A",
+  badgeRed: "#B93A14",
+  badgeLocked: "#E9EDF3",
+  onBadgeLocked: "#566174",
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -62,6 +76,20 @@ const DARK_COLORS: Record<ColorName, string> = {
 
   illustrationLight: "#1D3154",
   illustrationDark: "#294372",
+
+  heatmapNone: "#1F3050",
+  heatmapLow: "#35568F",
+  heatmapMedium: "#6F93C9",
+  heatmapHigh: "#D5E3FA",
+  inkBlue: "#9DBDF2",
+  inkOrange: "#FFB27A",
+  inkPurple: "#C3B0FF",
+  inkTeal: "#74D6E0",
+  badgeBlue: "#0D77A6",
+  badgeGreen: "#1C7E59",
+  badgeRed: "#C4421A",
+  badgeLocked: "#24365A",
+  onBadgeLocked: "#A9B7CE",
 };
 
 export interface Theme {

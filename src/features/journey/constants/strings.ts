@@ -1,7 +1,146 @@
+import { formatNumber } from "@/src/utils/format";
+
+function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
 export const JOURNEY_STRINGS = {
   title: "Journey",
-  emptyTitle: "Your journey starts here",
-  emptyMessage:
-    "Head out with the map. Your days, streaks, countries and achievements collect here.",
+  loadFailed: "Your journey could not be loaded",
+  emptyTitle: "Take a short walk",
+  emptyMessage: (distance: string) =>
+    `The fog lifts as you go. Cover ${distance} today to start your first streak.`,
   openMap: "Open the map",
+  seeAll: "See all",
+  seeAllLabel: (section: string) => `See all ${section.toLowerCase()}`,
+
+  explored: "Explored",
+  travelled: "Travelled",
+  countriesUnit: (count: number) => (count === 1 ? "Country" : "Countries"),
+  currentStreak: "Current streak",
+  longestStreak: "Longest streak",
+  daysUnit: (count: number) => (count === 1 ? "day" : "days"),
+  dayCount: (count: number) => formatCount(count, "day"),
+  routeCount: (count: number) => formatCount(count, "route"),
+
+  recordingOffTitle: "Journey recording is off",
+  recordingOffMessage: "New days and streaks are not being saved.",
+  turnOn: "Turn on",
+  locationOffTitle: "Location is off",
+  locationOffMessage: "Your journey needs it to record.",
+  approximateTitle: "Precise location is off",
+
+  calendar: "Streak calendar",
+  calendarLabel: (activeDayCount: number, weekCount: number) =>
+    `Streak calendar: ${formatCount(activeDayCount, "active day")} in the last ${weekCount} weeks`,
+  weekdayInitials: ["M", "", "W", "", "F", "", "S"],
+  less: "Less",
+  more: "More",
+  streakDone: "Today counts towards your streak",
+  streakToKeep: (distance: string) => `${distance} more today keeps your streak going`,
+  streakToStart: (distance: string) => `${distance} more today starts a streak`,
+
+  countries: "Countries",
+  byFirstVisit: "By first visit",
+  visitedCount: (count: number) => `${formatNumber(count)} visited`,
+  firstVisit: (date: string) => `First visit ${date}`,
+  noCountriesTitle: "No countries yet",
+  noCountriesMessage: "Each country you travel in stamps your journey.",
+
+  history: "History",
+  today: "Today",
+  yesterday: "Yesterday",
+  noDaysTitle: "No days yet",
+  noDaysMessage: "Head out with the map, and each day’s track appears here.",
+
+  achievements: "Achievements",
+  earned: "Earned",
+  locked: "Still to earn",
+  fraction: (part: string, whole: string) => `${part} of ${whole}`,
+  earnedOn: (date: string) => `Earned ${date}`,
+  lockedWithProgress: (progress: string) => `Locked, ${progress}`,
+  achievementEarned: "Achievement earned",
+  achievementsEarned: (count: number) => `${count} achievements earned`,
+  addedToJourney: "Added to your Journey",
+  fogLifted: "Fog lifted",
+};
+
+export const DAY_STRINGS = {
+  title: "Day",
+  distance: "Distance",
+  movingTime: "Moving",
+  routes: (count: number) => (count === 1 ? "Route" : "Routes"),
+  previousDay: "Previous day",
+  nextDay: "Next day",
+  noTrack: "No track was recorded on this day",
+  notFoundTitle: "Nothing recorded on this day",
+  notFoundMessage: "It may have been deleted.",
+  openJourney: "Open Journey",
+  exportGpx: "Export GPX",
+  delete: "Delete",
+  deleteDay: "Delete day",
+  deleteTitle: "Delete this day?",
+  deleteMessage: (date: string) =>
+    `The track for ${date} is removed for good. Your streaks, countries and achievements are worked out again. The fog you lifted stays lifted.`,
+  deleted: "Day deleted",
+  deleteFailed: "The day could not be deleted. Try again.",
+};
+
+export const TRANSFER_STRINGS = {
+  section: "Your data",
+  backUp: "Back up",
+  neverBackedUp: "No backup yet. Save one for your next phone.",
+  lastBackup: (date: string) => `Last backup: ${date}`,
+  restore: "Restore a backup",
+  restoreCaption: "Merges with what is on this phone",
+  importGpx: "Import GPX",
+  importGpxCaption: "Past trips lift the fog too",
+  dismiss: "OK",
+
+  progress: {
+    exportBackup: "Preparing your backup…",
+    restoreBackup: "Restoring your backup…",
+    exportDayGpx: "Preparing the GPX file…",
+    importGpx: "Importing your trips…",
+  },
+  failure: {
+    exportBackup: "The backup could not be made",
+    restoreBackup: "The backup could not be restored",
+    exportDayGpx: "The day could not be exported",
+    importGpx: "The file could not be imported",
+  },
+  restored: "Backup restored",
+  imported: "Trips imported",
+  added: (items: string) => `Added ${items}.`,
+  addedTravel: (distance: string) => `${distance} travelled`,
+  addedArea: (area: string) => `${area} explored`,
+  addedSavedPlaces: (count: number) => formatCount(count, "saved place"),
+  nothingNew: "Everything in it was already in your journey.",
+
+  notBackup: "That file is not a Wanderglyph backup.",
+  notGpx: "That file is not a GPX track.",
+  damaged: "The file is damaged or incomplete. Try another copy.",
+  newerVersion: "A newer version of Wanderglyph made it. Update the app, then try again.",
+  tooLarge: (limit: string) => `The file is larger than the ${limit} limit.`,
+  empty: "The file has no track points.",
+  unknownCause: "Check that your phone has free space, then try again.",
+  unchanged: "Nothing was changed.",
+};
+
+/** `caption` is the handwriting on the badge. */
+export const ACHIEVEMENT_STRINGS = {
+  "first-navigation": {
+    title: "First navigation",
+    caption: "First route",
+    goal: "Follow directions all the way to a place",
+  },
+  "countries-1": { title: "First country", caption: "1 country", goal: "Travel in any country" },
+  "countries-5": { title: "Five countries", caption: "5 countries", goal: "Visit 5 countries" },
+  "countries-10": { title: "Ten countries", caption: "10 countries", goal: "Visit 10 countries" },
+  "countries-25": { title: "Globetrotter", caption: "25 countries", goal: "Visit 25 countries" },
+  "streak-7": { title: "Week streak", caption: "7 days", goal: "Keep a streak for 7 days" },
+  "streak-30": { title: "Month streak", caption: "30 days", goal: "Keep a streak for 30 days" },
+  "area-1": { title: "Pathfinder", caption: "1 km²", goal: "Lift the fog from 1 km²" },
+  "area-10": { title: "Fog lifter", caption: "10 km²", goal: "Lift the fog from 10 km²" },
+  "area-100": { title: "Cartographer", caption: "100 km²", goal: "Lift the fog from 100 km²" },
 };

@@ -1,0 +1,1 @@
+export { AchievementsScreen as default } from "@/src/features/journey/screens/AchievementsScreen";

@@ -1,0 +1,1 @@
+export { CountriesScreen as default } from "@/src/features/journey/screens/CountriesScreen";

@@ -1,0 +1,65 @@
+import { useRouter } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/src/components/common/AppText";
+import { Tag } from "@/src/components/common/Tag";
+import { SPACING } from "@/src/constant/theme";
+
+import { AchievementBadge, BADGE_SIZE } from "./AchievementBadge";
+import { AchievementStatus, getAchievementLabel } from "./AchievementStatus";
+import { GridCard } from "./GridCard";
+import { SectionHeader } from "./SectionHeader";
+import { ACHIEVEMENT_STRINGS, JOURNEY_STRINGS } from "../constants/strings";
+import { useGridMetrics } from "../hooks/useGridMetrics";
+import type { Achievement, DayKey } from "../types/journey.types";
+import { formatEarnedCount, selectFeaturedAchievements } from "../utils/achievementDisplay";
+
+const FEATURED_COUNT = 6;
+
+interface Props {
+  achievements: Achievement[];
+  todayKey: DayKey;
+}
+
+export function AchievementsSection({ achievements, todayKey }: Props) {
+  const router = useRouter();
+  const { cellWidth, artworkSize } = useGridMetrics(BADGE_SIZE);
+
+  return (
+    <View>
+      <SectionHeader
+        title={JOURNEY_STRINGS.achievements}
+        badge={<Tag label={formatEarnedCount(achievements)} />}
+        onSeeAll={() => router.navigate("/journey/achievements")}
+      />
+      <GridCard>
+        {selectFeaturedAchievements(achievements, FEATURED_COUNT).map((achievement) => (
+          <View
+            key={achievement.id}
+            accessible
+            aria-label={getAchievementLabel(achievement, todayKey)}
+            style={[styles.cell, { width: cellWidth }]}
+          >
+            <AchievementBadge
+              id={achievement.id}
+              isLocked={achievement.earnedAt === null}
+              size={artworkSize}
+            />
+            <AppText variant="small" weight="bold" align="center" style={styles.title}>
+              {ACHIEVEMENT_STRINGS[achievement.id].title}
+            </AppText>
+            <View style={styles.status}>
+              <AchievementStatus achievement={achievement} todayKey={todayKey} align="center" />
+            </View>
+          </View>
+        ))}
+      </GridCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { alignItems: "center" },
+  title: { marginTop: SPACING.sm },
+  status: { width: "80%", alignItems: "center" },
+});

@@ -1,0 +1,45 @@
+import { useRouter } from "expo-router";
+import { View } from "react-native";
+
+import { CountryStamp, STAMP_SIZE } from "./CountryStamp";
+import { GridCard } from "./GridCard";
+import { SectionHeader } from "./SectionHeader";
+import { JOURNEY_STRINGS } from "../constants/strings";
+import { useGridMetrics } from "../hooks/useGridMetrics";
+import type { VisitedCountry } from "../types/journey.types";
+import { formatFirstVisit } from "../utils/dayLabels";
+
+const MAX_STAMP_COUNT = 6;
+
+interface Props {
+  countries: VisitedCountry[];
+}
+
+/** Shows the most recently added countries, in order of first visit. */
+export function CountriesSection({ countries }: Props) {
+  const router = useRouter();
+  const { cellWidth, artworkSize } = useGridMetrics(STAMP_SIZE);
+  const firstIndex = Math.max(0, countries.length - MAX_STAMP_COUNT);
+
+  return (
+    <View>
+      <SectionHeader
+        title={JOURNEY_STRINGS.countries}
+        onSeeAll={() => router.navigate("/journey/countries")}
+      />
+      <GridCard>
+        {countries.slice(firstIndex).map((country, offset) => (
+          <View
+            key={country.code}
+            accessible
+            role="img"
+            aria-label={`${country.name}. ${formatFirstVisit(country)}`}
+            style={{ width: cellWidth, alignItems: "center" }}
+          >
+            <CountryStamp {...country} index={firstIndex + offset} size={artworkSize} />
+          </View>
+        ))}
+      </GridCard>
+    </View>
+  );
+}

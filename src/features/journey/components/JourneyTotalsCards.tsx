@@ -1,0 +1,104 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/src/components/common/AppText";
+import { Card } from "@/src/components/common/Card";
+import { Icon } from "@/src/components/common/Icon";
+import { QuantityText } from "@/src/components/common/QuantityText";
+import { SummaryCard } from "@/src/components/common/SummaryCard";
+import { type ColorName, RADII, SPACING } from "@/src/constant/theme";
+import { useSetting } from "@/src/hooks/useSetting";
+import { useTheme } from "@/src/hooks/useTheme";
+import type { IconName } from "@/src/types/icon.types";
+import {
+  formatNumber,
+  formatQuantity,
+  getAreaQuantity,
+  getLongDistanceQuantity,
+  type Quantity,
+} from "@/src/utils/format";
+
+import { JOURNEY_STRINGS } from "../constants/strings";
+import type { JourneyTotals } from "../types/journey.types";
+
+interface Props {
+  totals: JourneyTotals;
+  countryCount: number;
+}
+
+export function JourneyTotalsCards({ totals, countryCount }: Props) {
+  const units = useSetting("units");
+
+  return (
+    <>
+      <SummaryCard
+        items={[
+          {
+            label: JOURNEY_STRINGS.explored,
+            quantity: getAreaQuantity(totals.exploredAreaKm2, units),
+          },
+          {
+            label: JOURNEY_STRINGS.travelled,
+            quantity: getLongDistanceQuantity(totals.distanceM, units),
+          },
+        ]}
+      />
+      <View style={styles.tiles}>
+        <StatTile
+          icon="earth"
+          iconColor="inkBlue"
+          label={JOURNEY_STRINGS.countriesUnit(countryCount)}
+          quantity={{ value: formatNumber(countryCount), unit: "" }}
+        />
+        <StatTile
+          icon="flame"
+          iconColor="inkOrange"
+          label={JOURNEY_STRINGS.currentStreak}
+          quantity={getDaysQuantity(totals.currentStreak)}
+        />
+        <StatTile
+          icon="trophy"
+          iconColor="warning"
+          label={JOURNEY_STRINGS.longestStreak}
+          quantity={getDaysQuantity(totals.longestStreak)}
+        />
+      </View>
+    </>
+  );
+}
+
+function getDaysQuantity(dayCount: number): Quantity {
+  return { value: formatNumber(dayCount), unit: JOURNEY_STRINGS.daysUnit(dayCount) };
+}
+
+interface StatTileProps {
+  icon: IconName;
+  iconColor: ColorName;
+  label: string;
+  quantity: Quantity;
+}
+
+function StatTile({ icon, iconColor, label, quantity }: StatTileProps) {
+  const { colors } = useTheme();
+
+  return (
+    <Card
+      accessible
+      aria-label={`${label}: ${formatQuantity(quantity).trim()}`}
+      style={styles.tile}
+    >
+      <View style={styles.value}>
+        <Icon name={icon} size={17} color={colors[iconColor]} />
+        <QuantityText quantity={quantity} color="text" />
+      </View>
+      <AppText variant="caption" weight="medium" color="textSecondary">
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  tile: { flexGrow: 1, padding: SPACING.md, borderRadius: RADII.button },
+  value: { flexDirection: "row", alignItems: "center", gap: 6 },
+});

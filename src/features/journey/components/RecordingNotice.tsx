@@ -1,0 +1,40 @@
+import { Banner } from "@/src/components/common/Banner";
+import { useLocationPermissions, useLocationPipeline } from "@/src/hooks/useLocation";
+import { useSetting } from "@/src/hooks/useSetting";
+import { useUpdateSettings } from "@/src/hooks/useUpdateSettings";
+
+import { JOURNEY_STRINGS } from "../constants/strings";
+
+/** Says why nothing is being recorded, and renders nothing while recording works. */
+export function RecordingNotice() {
+  const permissions = useLocationPermissions();
+  const { requestLocationAccess } = useLocationPipeline();
+  const isRecordingOn = useSetting("recordJourney");
+  const updateSettings = useUpdateSettings();
+
+  if (!isRecordingOn) {
+    return (
+      <Banner
+        icon="pause-circle"
+        title={JOURNEY_STRINGS.recordingOffTitle}
+        message={JOURNEY_STRINGS.recordingOffMessage}
+        action={{
+          label: JOURNEY_STRINGS.turnOn,
+          onPress: () => updateSettings({ recordJourney: true }),
+        }}
+      />
+    );
+  }
+
+  const isGranted = permissions?.foreground === "granted";
+  if (!permissions || (isGranted && permissions.isPrecise)) return null;
+
+  return (
+    <Banner
+      icon="mdi:map-marker-off"
+      title={isGranted ? JOURNEY_STRINGS.approximateTitle : JOURNEY_STRINGS.locationOffTitle}
+      message={JOURNEY_STRINGS.locationOffMessage}
+      action={{ label: JOURNEY_STRINGS.turnOn, onPress: requestLocationAccess }}
+    />
+  );
+}

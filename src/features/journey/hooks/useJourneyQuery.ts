@@ -1,0 +1,66 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useRef, useState } from "react";
+
+import type { AsyncResult } from "@/src/hooks/useAsyncResult";
+import { useServices } from "@/src/services/ServicesContext";
+
+import { getJourney } from "../data/journey";
+import type { Journey } from "../types/journey.types";
+
+/**
+ * Runs the memoized `query` when the screen gains focus and after each change to the journey, and
+ * keeps the previous value meanwhile. Nothing runs while the screen or the app is hidden, so
+ * background recording causes no reads.
+ */
+export function useJourneyQuery<Value>(
+  query: (journey: Journey) => Promise<Value>,
+): [result: AsyncResult<Value>, retry: () => void] {
+  const services = useServices();
+  const [result, setResult] = useState<AsyncResult<Value>>({ status: "loading" });
+  const refreshRef = useRef<() => void>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      const journey = getJourney(services);
+      const { isForeground } = services.deviceStatus;
+      let isFocused = true;
+      let isRunning = false;
+      let isStale = false;
+
+      /** Changes that arrive during a run cause one more run. */
+      async function refreshResult() {
+        isStale = true;
+        if (isRunning) return;
+        isRunning = true;
+        while (isStale && isFocused && isForeground.getState()) {
+          isStale = false;
+          const nextResult: AsyncResult<Value> = await query(journey).then(
+            (value) => ({ status: "ready", value }),
+            (error: unknown) => ({ status: "failed", error }),
+          );
+          if (isFocused) setResult(nextResult);
+        }
+        isRunning = false;
+      }
+
+      const unsubscribers = [journey.revision, isForeground].map((store) =>
+        store.subscribe(refreshResult),
+      );
+      refreshRef.current = refreshResult;
+      void refreshResult();
+
+      return () => {
+        isFocused = false;
+        for (const unsubscribe of unsubscribers) unsubscribe();
+      };
+    }, [query, services]),
+  );
+
+  return [result, useCallback(() => refreshRef.current?.(), [])];
+}
+
+const queryOverview = (journey: Journey) => journey.getOverview();
+
+export function useJourneyOverview() {
+  return useJourneyQuery(queryOverview);
+}

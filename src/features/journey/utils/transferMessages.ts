@@ -1,0 +1,39 @@
+import type { Units } from "@/src/services/types/settings.types";
+import { formatArea, formatBytes, formatDistance } from "@/src/utils/format";
+
+import { JOURNEY_STRINGS, TRANSFER_STRINGS } from "../constants/strings";
+import { TransferError } from "../transfer/transferError";
+import type { ImportSummary, JourneyTransfers } from "../types/transfer.types";
+
+export type TransferKind = keyof JourneyTransfers;
+
+export function describeImport(summary: ImportSummary, units: Units): string {
+  const { dayCount, distanceM, exploredAreaKm2, savedPlaceCount } = summary;
+  const items = [
+    dayCount > 0 && JOURNEY_STRINGS.dayCount(dayCount),
+    distanceM > 0 && TRANSFER_STRINGS.addedTravel(formatDistance(distanceM, units)),
+    exploredAreaKm2 > 0 && TRANSFER_STRINGS.addedArea(formatArea(exploredAreaKm2, units)),
+    savedPlaceCount > 0 && TRANSFER_STRINGS.addedSavedPlaces(savedPlaceCount),
+  ].filter(Boolean);
+
+  return items.length > 0 ? TRANSFER_STRINGS.added(items.join(", ")) : TRANSFER_STRINGS.nothingNew;
+}
+
+function describeCause(kind: TransferKind, error: unknown): string {
+  if (!(error instanceof TransferError)) return TRANSFER_STRINGS.unknownCause;
+
+  switch (error.code) {
+    case "wrongType":
+      return kind === "importGpx" ? TRANSFER_STRINGS.notGpx : TRANSFER_STRINGS.notBackup;
+    case "tooLarge":
+      return TRANSFER_STRINGS.tooLarge(formatBytes(error.maxByteCount ?? 0));
+    default:
+      return TRANSFER_STRINGS[error.code];
+  }
+}
+
+export function describeFailure(kind: TransferKind, error: unknown): string {
+  const cause = describeCause(kind, error);
+  const isImport = kind === "importGpx" || kind === "restoreBackup";
+  return isImport ? `${cause} ${TRANSFER_STRINGS.unchanged}` : cause;
+}
