@@ -50,7 +50,12 @@ export function AppTabBar({ state, navigation }: BottomTabBarProps) {
 
 function getThemeAppearance({ colors, shadows }: Theme): TabBarAppearance {
   return {
-    surfaceStyle: { backgroundColor: colors.card, boxShadow: shadows.tabBar },
+    surfaceStyle: {
+      backgroundColor: colors.card,
+      borderWidth: 1,
+      borderColor: colors.divider,
+      boxShadow: shadows.tabBar,
+    },
     labelStyle: { fontFamily: FONT_FAMILIES.bold, fontSize: LABEL_FONT_SIZE },
     contentColor: colors.textSecondary,
     indicatorColor: colors.primary,

@@ -35,11 +35,9 @@ export function QuantityText({
       {[quantity].flat().map(({ value, unit }, index) => (
         <Fragment key={unit}>
           {index > 0 ? ` ${value}` : value}
-          {unit !== "" && (
-            <AppText weight="bold" color={unitColor} style={{ fontSize: unitFontSize, lineHeight }}>
-              {` ${unit}`}
-            </AppText>
-          )}
+          <AppText weight="bold" color={unitColor} style={{ fontSize: unitFontSize, lineHeight }}>
+            {` ${unit}`}
+          </AppText>
         </Fragment>
       ))}
     </AppText>

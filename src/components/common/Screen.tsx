@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,6 +7,9 @@ import { useTabBarLayout } from "@/src/hooks/useTabBarLayout";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 
 import { ScreenHeader } from "./ScreenHeader";
+import { TabBarBackdrop } from "./TabBarBackdrop";
+
+const SCROLLED_OFFSET = 4;
 
 interface Props {
   title: string;
@@ -23,14 +26,22 @@ export function Screen({ title, variant, headerAction, isScrollable = true, chil
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();
+  const [isScrolled, setIsScrolled] = useState(false);
   const paddingBottom = (variant === "tab" ? clearance : insets.bottom) + SPACING.lg;
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader title={title} hasBackButton={variant === "detail"} action={headerAction} />
+      <ScreenHeader
+        title={title}
+        hasBackButton={variant === "detail"}
+        isScrolled={isScrolled}
+        action={headerAction}
+      />
       {isScrollable ? (
         <ScrollView
           automaticallyAdjustKeyboardInsets
+          onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
+          scrollEventThrottle={50}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >
@@ -39,6 +50,7 @@ export function Screen({ title, variant, headerAction, isScrollable = true, chil
       ) : (
         children
       )}
+      {variant === "tab" && <TabBarBackdrop height={clearance + SPACING.md} />}
     </View>
   );
 }

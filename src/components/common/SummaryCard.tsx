@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { RADII, SPACING } from "@/src/constant/theme";
 import { createThemedStyles } from "@/src/hooks/useTheme";
@@ -7,6 +7,10 @@ import { formatQuantity, type Quantity } from "@/src/utils/format";
 import { AppText } from "./AppText";
 import { QuantityText } from "./QuantityText";
 
+/** Estimates at the `statistic` size, in points. */
+const AVERAGE_CHARACTER_WIDTH = 17;
+const ITEM_PADDING = SPACING.xl + SPACING.sm;
+
 interface Props {
   /** The first item takes the accent color. */
   items: { label: string; quantity: Quantity }[];
@@ -14,6 +18,11 @@ interface Props {
 
 export function SummaryCard({ items }: Props) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const characterCount = items.map((item) => formatQuantity(item.quantity)).join("").length;
+  const requiredWidth =
+    characterCount * AVERAGE_CHARACTER_WIDTH * fontScale + items.length * ITEM_PADDING;
+  const variant = requiredWidth <= width - 2 * SPACING.screenMargin ? "statistic" : "title";
 
   return (
     <View style={styles.card}>
@@ -29,7 +38,7 @@ export function SummaryCard({ items }: Props) {
             <AppText variant="overline" color="onNavySecondary">
               {label}
             </AppText>
-            <QuantityText quantity={quantity} variant="statistic" color={color} unitColor={color} />
+            <QuantityText quantity={quantity} variant={variant} color={color} unitColor={color} />
           </View>
         );
       })}

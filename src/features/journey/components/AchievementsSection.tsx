@@ -45,7 +45,12 @@ export function AchievementsSection({ achievements, todayKey }: Props) {
               isLocked={achievement.earnedAt === null}
               size={artworkSize}
             />
-            <AppText variant="small" weight="bold" align="center" style={styles.title}>
+            <AppText
+              variant={artworkSize < BADGE_SIZE ? "caption" : "small"}
+              weight="bold"
+              align="center"
+              style={styles.title}
+            >
               {ACHIEVEMENT_STRINGS[achievement.id].title}
             </AppText>
             <View style={styles.status}>

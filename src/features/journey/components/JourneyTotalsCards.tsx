@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
 import { Card } from "@/src/components/common/Card";
@@ -19,6 +19,10 @@ import {
 
 import { JOURNEY_STRINGS } from "../constants/strings";
 import type { JourneyTotals } from "../types/journey.types";
+
+const MIN_TILE_WIDTH = 88;
+/** On a narrower screen the tiles omit their icons, to stay in one row. */
+const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
 
 interface Props {
   totals: JourneyTotals;
@@ -79,15 +83,18 @@ interface StatTileProps {
 
 function StatTile({ icon, iconColor, label, quantity }: StatTileProps) {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <Card
       accessible
       aria-label={`${label}: ${formatQuantity(quantity).trim()}`}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
       <View style={styles.value}>
-        <Icon name={icon} size={17} color={colors[iconColor]} />
+        {width >= MIN_WINDOW_WIDTH_FOR_ICONS && (
+          <Icon name={icon} size={17} color={colors[iconColor]} />
+        )}
         <QuantityText quantity={quantity} color="text" />
       </View>
       <AppText variant="caption" weight="medium" color="textSecondary">
@@ -99,6 +106,6 @@ function StatTile({ icon, iconColor, label, quantity }: StatTileProps) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  tile: { flexGrow: 1, padding: SPACING.md, borderRadius: RADII.button },
+  tile: { flexGrow: 1, padding: SPACING.md, paddingRight: SPACING.xs, borderRadius: RADII.button },
   value: { flexDirection: "row", alignItems: "center", gap: 6 },
 });

@@ -89,7 +89,7 @@ export const DAY_STRINGS = {
 export const TRANSFER_STRINGS = {
   section: "Your data",
   backUp: "Back up",
-  neverBackedUp: "No backup yet. Save one for your next phone.",
+  neverBackedUp: "No backup yet. Keep a copy safe",
   lastBackup: (date: string) => `Last backup: ${date}`,
   restore: "Restore a backup",
   restoreCaption: "Merges with what is on this phone",

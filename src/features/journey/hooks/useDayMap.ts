@@ -17,6 +17,7 @@ import { toCoordinate } from "@/src/utils/geo/spherical";
 import type { TrackPoint } from "../types/journey.types";
 
 const TRACK_MARGIN = 44;
+const PIN_HEIGHT = 56;
 
 /** Returns a map of its own, without fog, that shows `segments` above a sheet of `sheetHeight`. */
 export function useDayMap(segments: TrackPoint[][], sheetHeight: number): MapController {
@@ -39,7 +40,7 @@ export function useDayMap(segments: TrackPoint[][], sheetHeight: number): MapCon
     map.fitBounds(getLineBounds(lines.flat()), {
       durationMs: 0,
       padding: {
-        top: topInset + SIZES.mapButton + TRACK_MARGIN / 2,
+        top: topInset + SIZES.mapButton + PIN_HEIGHT,
         bottom: sheetHeight + TRACK_MARGIN,
         left: TRACK_MARGIN,
         right: TRACK_MARGIN,

@@ -1,11 +1,12 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 
-import type { AsyncResult } from "@/src/hooks/useAsyncResult";
 import { useServices } from "@/src/services/ServicesContext";
 
 import { getJourney } from "../data/journey";
 import type { Journey } from "../types/journey.types";
+
+type QueryResult<Value> = { status: "loading" | "failed" } | { status: "ready"; value: Value };
 
 /**
  * Runs the memoized `query` when the screen gains focus and after each change to the journey, and
@@ -14,9 +15,9 @@ import type { Journey } from "../types/journey.types";
  */
 export function useJourneyQuery<Value>(
   query: (journey: Journey) => Promise<Value>,
-): [result: AsyncResult<Value>, retry: () => void] {
+): [result: QueryResult<Value>, retry: () => void] {
   const services = useServices();
-  const [result, setResult] = useState<AsyncResult<Value>>({ status: "loading" });
+  const [result, setResult] = useState<QueryResult<Value>>({ status: "loading" });
   const refreshRef = useRef<() => void>(null);
 
   useFocusEffect(
@@ -34,9 +35,9 @@ export function useJourneyQuery<Value>(
         isRunning = true;
         while (isStale && isFocused && isForeground.getState()) {
           isStale = false;
-          const nextResult: AsyncResult<Value> = await query(journey).then(
+          const nextResult: QueryResult<Value> = await query(journey).then(
             (value) => ({ status: "ready", value }),
-            (error: unknown) => ({ status: "failed", error }),
+            () => ({ status: "failed" }),
           );
           if (isFocused) setResult(nextResult);
         }
