@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import { useEffect } from "react";
 
 import { showToast } from "@/src/components/common/toast";
@@ -16,9 +17,12 @@ export function useAchievementToasts(): void {
   const ids = useStore(journey.unannouncedAchievementIds);
   const isForeground = useStore(services.deviceStatus.isForeground);
   const isNavigating = useStoreSelector(useNavigationController().session, Boolean);
+  const isJourneyOpen = usePathname() === "/journey";
+  // The first fix earns "countries-1". Alone it waits for Journey, so as not to cover a new user's map.
+  const hasNews = ids.some((id) => id !== "countries-1" || isJourneyOpen);
 
   useEffect(() => {
-    if (ids.length === 0 || !isForeground || isNavigating) return;
+    if (!hasNews || !isForeground || isNavigating) return;
     journey.markAchievementsAnnounced(ids);
     playAchievementHaptic();
     showToast({
@@ -29,5 +33,5 @@ export function useAchievementToasts(): void {
           : JOURNEY_STRINGS.achievementsEarned(ids.length),
       detail: ids.map((id) => ACHIEVEMENT_STRINGS[id].title).join(", "),
     });
-  }, [ids, isForeground, isNavigating, journey]);
+  }, [ids, hasNews, isForeground, isNavigating, journey]);
 }
