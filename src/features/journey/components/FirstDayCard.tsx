@@ -6,8 +6,8 @@ import { EmptyView } from "@/src/components/common/StateViews";
 import { useSetting } from "@/src/hooks/useSetting";
 import { formatDistance } from "@/src/utils/format";
 
-import { STREAK_MIN_DISTANCE_M } from "../constants/streak";
 import { JOURNEY_STRINGS } from "../constants/strings";
+import { STREAK_MIN_DISTANCE_M } from "../data/streaks";
 
 export function FirstDayCard() {
   const router = useRouter();

@@ -9,8 +9,8 @@ import { useTheme } from "@/src/hooks/useTheme";
 import { formatDistance } from "@/src/utils/format";
 
 import { CalendarHeatmap, HEATMAP_COLORS } from "./CalendarHeatmap";
-import { STREAK_MIN_DISTANCE_M } from "../constants/streak";
 import { JOURNEY_STRINGS } from "../constants/strings";
+import { STREAK_MIN_DISTANCE_M } from "../data/streaks";
 import type { JourneyOverview } from "../types/journey.types";
 
 /** Distances round to 5 m, and the hint must never ask for "0 m". */

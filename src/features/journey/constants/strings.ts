@@ -122,7 +122,7 @@ export const TRANSFER_STRINGS = {
   damaged: "The file is damaged or incomplete. Try another copy.",
   newerVersion: "A newer version of Wanderglyph made it. Update the app, then try again.",
   tooLarge: (limit: string) => `The file is larger than the ${limit} limit.`,
-  empty: "The file has no track points.",
+  empty: "The file holds no trips.",
   unknownCause: "Check that your phone has free space, then try again.",
   unchanged: "Nothing was changed.",
 };

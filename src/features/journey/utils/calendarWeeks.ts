@@ -3,7 +3,8 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 
-import { STREAK_MIN_DISTANCE_M } from "../constants/streak";
+import { getDayKey } from "../data/dayKeys";
+import { STREAK_MIN_DISTANCE_M } from "../data/streaks";
 import type { DayKey, JourneyDay } from "../types/journey.types";
 
 export const DAYS_PER_WEEK = 7;
@@ -34,7 +35,7 @@ export function getCalendarWeeks(
   const lastMonday = startOfISOWeek(parseISO(todayKey));
 
   function createCell(date: Date): CalendarCell {
-    const dayKey = format(date, "yyyy-MM-dd");
+    const dayKey = getDayKey(date.getTime());
     const distanceM = distancesByDayKey.get(dayKey) ?? 0;
     return { dayKey, level: LEVEL_MIN_DISTANCES_M.filter((minM) => distanceM >= minM).length };
   }

@@ -18,7 +18,7 @@ test.each([
   ["restoreBackup", "damaged", /damaged/],
   ["restoreBackup", "newerVersion", /Update the app/],
   ["importGpx", "tooLarge", /50 MB limit/],
-  ["importGpx", "empty", /no track points/],
+  ["importGpx", "empty", /no trips/],
 ])("a %s failure with code %s names its cause", (kind, code, expected) => {
   expect(describeFailure(kind, new TransferError(code, "", 50_000_000))).toMatch(expected);
 });
