@@ -26,7 +26,7 @@ export function openMapDataDirectory(directory: string): MapDataSource {
     const manifest = decodeManifest(new TextDecoder().decode(await readBytes(MANIFEST_PATH)));
     return openBuild(manifest, async (file) => {
       const bytes = await readBytes(file.path);
-      verifyFile(file, bytes);
+      await verifyFile(file, bytes);
       return bytes;
     });
   }

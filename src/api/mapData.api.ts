@@ -25,7 +25,7 @@ export async function fetchVerifiedFile(
   options: RequestOptions,
 ): Promise<Uint8Array> {
   const bytes = await fetchBytes(client, file.path, options);
-  verifyFile(file, bytes);
+  await verifyFile(file, bytes);
   return bytes;
 }
 

@@ -1,6 +1,12 @@
 import CRC32 from "crc-32";
 
+import { createTimeSlicer } from "@/src/utils/timeSlicer";
+
 import { MapDataError } from "../mapDataError";
+
+const CHECKSUM_CHUNK_SIZE = 128 * 1024;
+/** Shared, so that concurrent checks together block the UI for one slice only. */
+const slicer = createTimeSlicer(12);
 
 export interface FileDigest {
   size: number;
@@ -17,12 +23,18 @@ export function computeDigest(bytes: Uint8Array): FileDigest {
   return { size: bytes.length, checksum: CRC32.buf(bytes) >>> 0 };
 }
 
-export function matchesDigest(bytes: Uint8Array, expected: FileDigest): boolean {
-  return bytes.length === expected.size && computeDigest(bytes).checksum === expected.checksum;
+export async function matchesDigest(bytes: Uint8Array, expected: FileDigest): Promise<boolean> {
+  if (bytes.length !== expected.size) return false;
+  let checksum = 0;
+  for (let offset = 0; offset < bytes.length; offset += CHECKSUM_CHUNK_SIZE) {
+    if (offset > 0 && slicer.isExpired()) await slicer.yieldToEventLoop();
+    checksum = CRC32.buf(bytes.subarray(offset, offset + CHECKSUM_CHUNK_SIZE), checksum);
+  }
+  return checksum >>> 0 === expected.checksum;
 }
 
-export function verifyFile(file: MapDataFile, bytes: Uint8Array): void {
-  if (matchesDigest(bytes, file)) return;
+export async function verifyFile(file: MapDataFile, bytes: Uint8Array): Promise<void> {
+  if (await matchesDigest(bytes, file)) return;
   const actual = computeDigest(bytes);
   throw new MapDataError(
     "corrupt",

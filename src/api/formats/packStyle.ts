@@ -14,7 +14,7 @@ export const PACK_STYLE = {
   version: 8,
   name: "Wanderglyph offline pack",
   sources: {
-    openmaptiles: {
+    basemap: {
       type: "vector",
       tiles: [`${MAP_DATA_ALIAS_URL}/${DISPLAY_TILE_PATH_TEMPLATE}`],
       minzoom: 0,

@@ -27,7 +27,7 @@ export function createFileCache({ database, clock, maxSize }: FileCacheOptions):
         "SELECT last_used_at, bytes FROM map_data_files WHERE path = ?",
         [file.path],
       );
-      if (!row || !matchesDigest(row.bytes, file)) return null;
+      if (!row || !(await matchesDigest(row.bytes, file))) return null;
 
       const now = clock.getTime();
       if (Math.abs(now - row.last_used_at) >= LAST_USED_RESOLUTION_MS) {

@@ -46,7 +46,7 @@ export async function openPinSet(options: PinSetOptions): Promise<PinSet> {
         "SELECT bytes FROM map_data_files WHERE path = ?",
         [file.path],
       );
-      if (!row || !matchesDigest(row.bytes, file)) return false;
+      if (!row || !(await matchesDigest(row.bytes, file))) return false;
       await transaction.executeStatement(INSERT_PIN, [file.path, pinSetId]);
       return true;
     });

@@ -69,7 +69,7 @@ export async function downloadSkinFiles(
         onProgress(receivedBytes / totalBytes);
       },
     });
-    verifyFile({ path, size: bytes, checksum: crc32 }, await skinFiles.readBytes(localPath));
+    await verifyFile({ path, size: bytes, checksum: crc32 }, await skinFiles.readBytes(localPath));
   }
 
   restartStallTimer();
