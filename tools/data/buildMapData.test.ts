@@ -29,6 +29,7 @@ describe("the sample city", () => {
       "manifest.json",
       "places",
       "routing",
+      "skins",
       "style.json",
       "tiles",
     ]);

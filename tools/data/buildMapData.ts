@@ -1,5 +1,6 @@
 import type { Manifest } from "@/src/api/formats/manifest";
 import type { DataLayer } from "@/src/services/types/mapData.types";
+import { copySkinCatalog } from "@/tools/skins/copySkinCatalog";
 
 import { createMapDataWriter } from "./createMapDataWriter";
 import { exportDisplayTiles } from "./exportDisplayTiles";
@@ -32,6 +33,7 @@ export function buildMapData(options: BuildOptions): Promise<Manifest> {
       reportProgress: (message) => reportProgress(`${layer}: ${message}`),
     });
 
+    await copySkinCatalog(stagingDirectory);
     if (tilesPath !== undefined) {
       await exportDisplayTiles({
         tilesPath,

@@ -43,7 +43,7 @@ test("creates a missing directory", async () => {
 });
 
 test("replaces the previous build and keeps other files", async () => {
-  const otherFiles = { "skins/catalog.json": "[]", _headers: "/*" };
+  const otherFiles = { "legal/privacy.html": "<p>", _headers: "/*" };
   const directory = writeFiles(createTemporaryDirectory(), { ...OLD_BUILD, ...otherFiles });
   await writeOutputDirectory(directory, writeNewBuild);
 

@@ -4,10 +4,16 @@ import path from "node:path";
 
 import { MAP_DATA_FORMAT } from "@/src/api/formats/manifest";
 import { BUILD_PARENT_DIRECTORIES, MANIFEST_PATH, PACK_STYLE_PATH } from "@/src/api/formats/paths";
+import { SKIN_CATALOG_DIRECTORY_NAME } from "@/tools/skins/copySkinCatalog";
 
 const STAGING_PREFIX = ".staging-";
 /** A build replaces these entries of the output directory, and leaves every other entry alone. */
-const GENERATED_ENTRIES = [...BUILD_PARENT_DIRECTORIES, "tiles", PACK_STYLE_PATH];
+const GENERATED_ENTRIES = [
+  ...BUILD_PARENT_DIRECTORIES,
+  SKIN_CATALOG_DIRECTORY_NAME,
+  "tiles",
+  PACK_STYLE_PATH,
+];
 
 /**
  * Has `writeFiles` fill a staging directory, then moves the result into `outputDirectory`. When
