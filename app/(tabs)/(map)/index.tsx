@@ -1,5 +1,6 @@
 import { MapScreen } from "@/src/features/map/screens/MapScreen";
+import { OfflineChip } from "@/src/features/offline/components/OfflineChip";
 
 export default function MapRoute() {
-  return <MapScreen />;
+  return <MapScreen topChip={<OfflineChip />} />;
 }

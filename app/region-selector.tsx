@@ -1,0 +1,1 @@
+export { RegionSelectorScreen as default } from "@/src/features/offline/screens/RegionSelectorScreen";

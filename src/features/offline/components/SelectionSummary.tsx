@@ -1,0 +1,110 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/src/components/common/AppText";
+import { Icon } from "@/src/components/common/Icon";
+import { QuantityText } from "@/src/components/common/QuantityText";
+import { SPACING, TYPOGRAPHY } from "@/src/constant/theme";
+import { useSetting } from "@/src/hooks/useSetting";
+import { useTheme } from "@/src/hooks/useTheme";
+import type { Bounds } from "@/src/types/geo.types";
+import { formatArea, formatBytes, getBytesQuantity } from "@/src/utils/format";
+
+import { MAX_REGION_AREA_KM2, MAX_REGION_SIZE, MIN_FREE_SPACE } from "../constants/limits";
+import { SELECTOR_STRINGS } from "../constants/strings";
+import type { SizeEstimate } from "../hooks/useSizeEstimate";
+import { getAreaKm2 } from "../utils/regionGeometry";
+import { getTotalSize, type SelectionProblem } from "../utils/regionRules";
+
+const SIZE_LIMIT_TEXT = `${MAX_REGION_SIZE / 1e9} GB`;
+
+interface Props {
+  bounds: Bounds;
+  estimate: SizeEstimate;
+  problem: SelectionProblem | null;
+  freeSpace: number;
+}
+
+export function SelectionSummary({ bounds, estimate, problem, freeSpace }: Props) {
+  const { colors } = useTheme();
+  const units = useSetting("units");
+  const areaLimitText = formatArea(MAX_REGION_AREA_KM2, units);
+  const totalSize =
+    estimate.status === "ready" && estimate.size.hasMapData ? getTotalSize(estimate.size) : null;
+  const statusColor = problem ? "danger" : "success";
+
+  function getNote(): string {
+    const { problems } = SELECTOR_STRINGS;
+    if (problem === "areaTooLarge") return problems.areaTooLarge(areaLimitText);
+    if (problem === "sizeTooLarge") return problems.sizeTooLarge(SIZE_LIMIT_TEXT);
+    if (problem === "outsideMapData") return problems.outsideMapData;
+    if (problem === "noRoom") {
+      return problems.noRoom(formatBytes(MIN_FREE_SPACE + (totalSize ?? 0) - freeSpace));
+    }
+    if (estimate.status === "offline") return SELECTOR_STRINGS.sizeUnavailable;
+    if (estimate.status === "failed") return SELECTOR_STRINGS.hostUnavailable;
+    return SELECTOR_STRINGS.limits(areaLimitText, SIZE_LIMIT_TEXT);
+  }
+
+  return (
+    <View style={styles.summary}>
+      <View accessible testID="estimated-size">
+        <AppText variant="overline" color="textSecondary">
+          {SELECTOR_STRINGS.estimatedSize}
+        </AppText>
+        <View style={styles.size}>
+          {estimate.status === "loading" ? (
+            <ActivityIndicator color={colors.primary} />
+          ) : (
+            <QuantityText
+              variant="statistic"
+              unitColor="primary"
+              quantity={
+                totalSize === null
+                  ? { value: SELECTOR_STRINGS.unknownSize, unit: "" }
+                  : getBytesQuantity(totalSize)
+              }
+            />
+          )}
+        </View>
+      </View>
+      <View style={styles.details}>
+        <View style={styles.area}>
+          <Icon
+            name={problem ? "alert-circle" : "checkmark-circle"}
+            size={16}
+            color={colors[statusColor]}
+          />
+          <AppText weight="bold" color={statusColor} align="right" style={styles.areaText}>
+            {SELECTOR_STRINGS.selected(formatArea(getAreaKm2(bounds), units))}
+          </AppText>
+        </View>
+        <AppText
+          aria-live="polite"
+          variant="small"
+          align="right"
+          weight={problem ? "bold" : undefined}
+          color={problem || estimate.status === "failed" ? "danger" : "textSecondary"}
+        >
+          {getNote()}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+  },
+  size: {
+    minHeight: TYPOGRAPHY.statistic.lineHeight,
+    alignItems: "flex-start",
+    justifyContent: "center",
+  },
+  details: { flex: 1, alignItems: "flex-end" },
+  area: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, maxWidth: "100%" },
+  areaText: { flexShrink: 1 },
+});

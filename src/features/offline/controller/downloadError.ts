@@ -1,0 +1,22 @@
+import { isTimeoutError } from "@/src/api/mapData.api";
+import { MapDataError } from "@/src/api/mapDataError";
+
+import type { FailureReason } from "../types/region.types";
+
+export type StopReason = FailureReason | "lowStorage";
+
+export class DownloadError extends Error {
+  readonly reason: StopReason;
+
+  constructor(reason: StopReason, message: string) {
+    super(message);
+    this.name = "DownloadError";
+    this.reason = reason;
+  }
+}
+
+export function getStopReason(error: unknown): StopReason {
+  if (error instanceof DownloadError) return error.reason;
+  if (error instanceof MapDataError) return isTimeoutError(error) ? "stalled" : error.code;
+  return "device";
+}

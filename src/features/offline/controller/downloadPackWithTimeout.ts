@@ -1,0 +1,77 @@
+import type { OfflinePacks, PackStatus } from "@/src/services/types/offline.types";
+import type { Bounds } from "@/src/types/geo.types";
+
+import type { DownloadTimings } from "./download.types";
+import { DownloadError } from "./downloadError";
+
+interface PackDownloadOptions {
+  offlinePacks: OfflinePacks;
+  regionId: string;
+  bounds: Bounds;
+  timings: DownloadTimings;
+  signal: AbortSignal;
+  /** May throw, which ends the download. */
+  onProgress: (completedTileSize: number) => void;
+}
+
+/** Gives a pack the failed state that MapLibre lacks: it rejects when progress stops. */
+export async function downloadPackWithTimeout(options: PackDownloadOptions): Promise<PackStatus> {
+  const { offlinePacks, regionId, bounds, timings, signal, onProgress } = options;
+  const abortController = new AbortController();
+  let failure: unknown;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let lastResourceCount = 0;
+  let hasErrorSinceProgress = false;
+
+  function abortPack() {
+    clearTimeout(timer);
+    abortController.abort();
+  }
+
+  function fail(error: unknown) {
+    failure ??= error;
+    abortPack();
+  }
+
+  function restartTimer(timeoutMs: number, reason: "stalled" | "unreachable") {
+    clearTimeout(timer);
+    if (abortController.signal.aborted) return;
+    const message = `The pack of region ${regionId} made no progress for ${timeoutMs} ms`;
+    timer = setTimeout(() => fail(new DownloadError(reason, message)), timeoutMs);
+  }
+
+  function handleStatus({ completedResourceCount, completedTileSize }: PackStatus) {
+    if (completedResourceCount === lastResourceCount) return;
+    lastResourceCount = completedResourceCount;
+    hasErrorSinceProgress = false;
+    restartTimer(timings.packStallTimeoutMs, "stalled");
+    try {
+      onProgress(completedTileSize);
+    } catch (error) {
+      fail(error);
+    }
+  }
+
+  function handleError() {
+    if (!hasErrorSinceProgress) restartTimer(timings.packErrorTimeoutMs, "unreachable");
+    hasErrorSinceProgress = true;
+  }
+
+  if (signal.aborted) throw new Error("The download was aborted");
+  signal.addEventListener("abort", abortPack);
+  restartTimer(timings.packStallTimeoutMs, "stalled");
+  try {
+    return await offlinePacks.downloadPack({
+      regionId,
+      bounds,
+      signal: abortController.signal,
+      onStatus: handleStatus,
+      onError: handleError,
+    });
+  } catch (error) {
+    throw failure ?? error;
+  } finally {
+    clearTimeout(timer);
+    signal.removeEventListener("abort", abortPack);
+  }
+}

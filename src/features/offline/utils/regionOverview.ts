@@ -1,0 +1,123 @@
+import { VectorTile } from "@mapbox/vector-tile";
+import { PbfReader } from "pbf";
+
+import { MAX_DISPLAY_ZOOM } from "@/src/api/formats/packStyle";
+import type { MapDataHost } from "@/src/services/types/offline.types";
+import type { Bounds, TileId } from "@/src/types/geo.types";
+import { containsPosition, getBoundsCenter, getLongitudeSpan } from "@/src/utils/geo/bounds";
+import { getDistanceM, wrapDegrees } from "@/src/utils/geo/spherical";
+import { toMercatorX, toMercatorY } from "@/src/utils/geo/tiles";
+
+import type { RegionThumbnailPaths } from "../types/region.types";
+
+export const THUMBNAIL_SIZE = 120;
+
+/** OpenMapTiles classes, in descending order of how well they name an area. */
+const PLACE_CLASSES = ["city", "town", "island", "village", "suburb", "neighbourhood", "hamlet"];
+const ROAD_CLASSES = new Set(["motorway", "trunk", "primary", "secondary", "tertiary"]);
+const MAX_PATH_LENGTH = 20_000;
+
+/** The up to four display tiles that show a whole region. */
+export interface RegionOverview {
+  bounds: Bounds;
+  /** The square around `bounds`, in tile units. */
+  square: { left: number; top: number; side: number };
+  /** Across the antimeridian, `id.x` continues past the last column. */
+  tiles: { id: TileId; content: VectorTile }[];
+}
+
+export async function fetchRegionOverview(
+  host: Pick<MapDataHost, "fetchDisplayTile">,
+  bounds: Bounds,
+  signal: AbortSignal,
+): Promise<RegionOverview> {
+  const [west, south, , north] = bounds;
+  const width = getLongitudeSpan(bounds) / 360;
+  const height = toMercatorY(south) - toMercatorY(north);
+  const longSide = Math.max(width, height);
+  const zoom = Math.min(MAX_DISPLAY_ZOOM, Math.max(0, Math.floor(-Math.log2(longSide))));
+  const axisTileCount = 2 ** zoom;
+  const square = {
+    left: (toMercatorX(west) + (width - longSide) / 2) * axisTileCount,
+    top: (toMercatorY(north) + (height - longSide) / 2) * axisTileCount,
+    side: longSide * axisTileCount,
+  };
+
+  const listIndices = (start: number) => [
+    ...new Set([Math.floor(start), Math.floor(start + square.side)]),
+  ];
+  const rows = listIndices(square.top).filter((y) => y >= 0 && y < axisTileCount);
+  const ids = listIndices(square.left).flatMap((x) => rows.map((y) => ({ zoom, x, y })));
+  const tiles = await Promise.all(
+    ids.map(async (id) => {
+      const x = (id.x + axisTileCount) % axisTileCount;
+      const bytes = await host.fetchDisplayTile({ ...id, x }, signal);
+      return bytes ? [{ id, content: new VectorTile(new PbfReader(bytes)) }] : [];
+    }),
+  );
+  return { bounds, square, tiles: tiles.flat() };
+}
+
+function listFeatures({ tiles }: RegionOverview, layerName: string) {
+  return tiles.flatMap(({ id, content }) => {
+    const layer = content.layers[layerName];
+    return Array.from({ length: layer?.length ?? 0 }, (_, index) => ({
+      tileId: id,
+      feature: layer.feature(index),
+    }));
+  });
+}
+
+/** Returns the name of the most important settlement inside the region, or null. */
+export function findRegionName(overview: RegionOverview): string | null {
+  const candidates = listFeatures(overview, "place").flatMap(({ tileId, feature }) => {
+    const { geometry } = feature.toGeoJSON(tileId.x, tileId.y, tileId.zoom);
+    const { properties } = feature;
+    const name = properties["name:en"] ?? properties.name ?? properties["name:latin"];
+    const classIndex = PLACE_CLASSES.indexOf(String(properties.class));
+    if (!name || classIndex < 0 || geometry.type !== "Point") return [];
+
+    const [lon, lat] = geometry.coordinates;
+    const position = { lat, lon: wrapDegrees(lon) };
+    if (!containsPosition(overview.bounds, position)) return [];
+    const offsetM = getDistanceM(position, getBoundsCenter(overview.bounds));
+    return { name: String(name), classIndex, rank: Number(properties.rank ?? Infinity), offsetM };
+  });
+  candidates.sort(
+    (a, b) => a.classIndex - b.classIndex || a.rank - b.rank || a.offsetM - b.offsetM,
+  );
+  return candidates[0]?.name ?? null;
+}
+
+/** Returns the region's water and main roads, or null when it has neither. */
+export function drawThumbnail(overview: RegionOverview): RegionThumbnailPaths | null {
+  const { left, top, side } = overview.square;
+  const toUnits = (value: number) =>
+    Math.min(THUMBNAIL_SIZE + 4, Math.max(-4, Math.round((value / side) * THUMBNAIL_SIZE)));
+
+  function drawFeatures(features: ReturnType<typeof listFeatures>): string {
+    let path = "";
+    for (const { tileId, feature } of features) {
+      if (path.length > MAX_PATH_LENGTH) break;
+      for (const line of feature.loadGeometry()) {
+        const points = line
+          .map(({ x, y }) => [
+            tileId.x + x / feature.extent - left,
+            tileId.y + y / feature.extent - top,
+          ])
+          .map((point) => point.map(toUnits).join(" "))
+          .filter((point, index, all) => point !== all[index - 1]);
+        if (points.length > 1) path += `M${points.join(" ")}`;
+      }
+    }
+    return path;
+  }
+
+  const water = drawFeatures(listFeatures(overview, "water"));
+  const roads = drawFeatures(
+    listFeatures(overview, "transportation").filter(({ feature }) =>
+      ROAD_CLASSES.has(String(feature.properties.class)),
+    ),
+  );
+  return water || roads ? { water, roads } : null;
+}
