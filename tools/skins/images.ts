@@ -1,9 +1,12 @@
+import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { runCommand } from "@/tools/shared/runCommand";
 
+import { BUNDLED_DEFINITIONS } from "./definitions";
 import { getThumbnailPath, PROJECT_DIRECTORY, SAMPLE_TILES_PATH } from "./paths";
-import { createPuck, ONBOARDING_OVERLAYS } from "./render/sampleScenes";
+import { createPuck, getSampleCamera, ONBOARDING_OVERLAYS, SCENES } from "./render/sampleScenes";
+import { arrangeFigures, drawFigure } from "./render/sheet";
 import {
   findLooks,
   listLooks,
@@ -29,6 +32,9 @@ const ONBOARDING_SIZE = { width: 402, height: 450 };
 /** How far each strip leans to the right from bottom to top. */
 const STRIP_SLANT = 130;
 const STRIP_GAP = 3;
+
+const SKIN_SHEET_PATH = path.join(PROJECT_DIRECTORY, "docs/images/skins.jpg");
+const LOOK_SHEET_PATH = path.join(PROJECT_DIRECTORY, "docs/images/looks.jpg");
 
 async function writeThumbnail(renderer: Renderer, skinLook: SkinLook): Promise<void> {
   const source = await renderer.drawMap(skinLook, {
@@ -60,7 +66,7 @@ async function writeOnboardingImage(renderer: Renderer): Promise<void> {
   const strips: string[] = [];
   for (const [index, skinLook] of skinLooks.entries()) {
     const source = await renderer.drawMap(skinLook, {
-      camera: { center: [7.4228, 43.7362], zoom: 15.9 },
+      camera: { center: [7.42325, 43.7361], zoom: 15.7 },
       ...ONBOARDING_SIZE,
       pixelRatio: 2,
       overlays: ONBOARDING_OVERLAYS,
@@ -73,12 +79,42 @@ async function writeOnboardingImage(renderer: Renderer): Promise<void> {
   await renderer.writeImage(html, ONBOARDING_PATH, 2);
 }
 
+async function writeSkinSheet(renderer: Renderer): Promise<void> {
+  const defaultLooks = listLooks().filter(
+    ({ skin, look }) => look.metadata.isFree && BUNDLED_DEFINITIONS.includes(skin),
+  );
+  const figures: string[] = [];
+  for (const skinLook of defaultLooks) {
+    const view = {
+      camera: getSampleCamera(skinLook.skin),
+      width: 402,
+      height: 780,
+      pixelRatio: 2,
+      overlays: SCENES.route,
+    };
+    figures.push(await drawFigure(renderer, skinLook, view, skinLook.skin.name));
+  }
+  await renderer.writeImage(arrangeFigures(figures, 6), SKIN_SHEET_PATH, 1);
+}
+
+async function writeLookSheet(renderer: Renderer): Promise<void> {
+  const figures = listLooks().map(({ skin, look: { metadata } }) => {
+    const thumbnail = readFileSync(getThumbnailPath(metadata.id)).toString("base64");
+    const image = `<img src="data:image/jpeg;base64,${thumbnail}" width="${THUMBNAIL_SIZE}">`;
+    return `<div style="font-size:14px">${image}<br>${skin.name}: ${metadata.name}</div>`;
+  });
+  await renderer.writeImage(arrangeFigures(figures, 9), LOOK_SHEET_PATH, 1);
+}
+
 // With skin or look ids as arguments, only their thumbnails are written.
 runCommand(async () => {
   const ids = process.argv.slice(2);
   const skinLooks = ids.length > 0 ? findLooks(ids) : listLooks();
   await withRenderer(SAMPLE_TILES_PATH, async (renderer) => {
     for (const skinLook of skinLooks) await writeThumbnail(renderer, skinLook);
-    if (ids.length === 0) await writeOnboardingImage(renderer);
+    if (ids.length > 0) return;
+    await writeOnboardingImage(renderer);
+    await writeSkinSheet(renderer);
+    await writeLookSheet(renderer);
   });
 });

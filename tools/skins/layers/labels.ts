@@ -47,6 +47,8 @@ export interface FontNames {
 
 /** From this zoom on, towns are labeled like cities instead of like villages. */
 const PROMINENT_TOWN_ZOOM = 12;
+/** From this zoom on, districts and villages take the place of cities. */
+const DISTRICT_ZOOM = 15;
 
 /** A world label has the zoom at which it appears as its `minZoom` attribute. */
 const WORLD_LABEL_RANK: ExpressionSpecification = ["get", "minZoom"];
@@ -146,11 +148,11 @@ function createSettlementLayers(design: LabelDesign, fonts: FontNames): LayerSpe
     "any",
     ["all", hasClass("town"), ["<", ["zoom"], PROMINENT_TOWN_ZOOM]],
     ["all", hasClass("village", "suburb"), [">=", ["zoom"], 10]],
-    ["all", hasClass("hamlet", "island"), [">=", ["zoom"], 13]],
+    ["all", hasClass("hamlet", "island", "quarter", "neighbourhood"), [">=", ["zoom"], 13]],
   ]);
   const districts = selectFeatures(
     "place",
-    14,
+    DISTRICT_ZOOM,
     hasClass("village", "suburb", "quarter", "neighbourhood"),
   );
   const cities = selectFeatures("place", 8, [
@@ -161,20 +163,15 @@ function createSettlementLayers(design: LabelDesign, fonts: FontNames): LayerSpe
   const isCity = hasClass("city");
 
   return [
-    createTextLayer("village-names", { ...villages, maxZoom: 14 }, village, {
+    createTextLayer("village-names", { ...villages, maxZoom: DISTRICT_ZOOM }, village, {
       "text-padding": 10,
       "symbol-sort-key": ["case", hasClass("town"), 0, 1],
     }),
-    createTextLayer("district-names", { ...districts, maxZoom: 17 }, district, {
+    createTextLayer("district-names", { ...districts, maxZoom: 17 }, district, districtLayout),
+    createTextLayer("city-names", { ...cities, maxZoom: DISTRICT_ZOOM }, district, {
       ...districtLayout,
-      "text-size": interpolateByZoom({ 14: size * 0.8, 15: size }),
-    }),
-    createTextLayer("city-names", { ...cities, maxZoom: 15 }, district, {
-      ...districtLayout,
-      "text-size": interpolateByZoom({
-        8: size * 0.75,
-        13: ["case", isCity, size * 1.1, size * 0.85],
-      }),
+      // A background is fitted once per tile, so it would not follow a size that varies by zoom.
+      "text-size": ["case", isCity, size * 0.95, size * 0.8],
       "symbol-sort-key": ["case", isCity, 0, 1],
     }),
   ];

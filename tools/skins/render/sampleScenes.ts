@@ -88,6 +88,17 @@ const FOG_EXTENT: Position[] = [
   [7.3, 43.6],
 ];
 
+const SCRIPT_SAMPLES = [
+  "Łódź Ħamrun",
+  "Тверская улица",
+  "Οδός Ερμού",
+  "Đường Nguyễn Huệ",
+  "شارع التحرير",
+  "רחוב דיזנגוף",
+  "ถนนสุขุมวิท",
+  "渋谷 명동",
+];
+
 function createFeature(geometry: Geometry, properties = {}): Feature {
   return { type: "Feature", geometry, properties };
 }
@@ -116,8 +127,8 @@ const ROUTE_SCENE = {
 
 /** The part of the route that runs along the harbor. */
 export const ONBOARDING_OVERLAYS = {
-  route: createLine([...ROUTE.slice(17, 27), [7.4256, 43.73768]]),
-  puck: createPuck(ROUTE[17], 0),
+  route: createLine([...ROUTE.slice(18, 27), [7.4262, 43.7378]]),
+  puck: createPuck(ROUTE[18], 8),
 };
 
 /** Overlay data to draw a look with, by name. */
@@ -137,6 +148,13 @@ export const SCENES: Record<string, MapView["overlays"]> = {
       createPoint(ALTERNATIVE[3], { label: "6 min", isSelected: false }),
     ),
     puck: createPuck(ROUTE[2], 175),
+  },
+  scripts: {
+    results: collectFeatures(
+      ...SCRIPT_SAMPLES.map((name, index) =>
+        createPoint([7.42148, 43.7368 - index * 0.00065], { name }),
+      ),
+    ),
   },
   explore: {
     fog: collectFeatures(

@@ -17,7 +17,6 @@ import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../
 import { scaleByZoom } from "../../layers/zoomCurves";
 import type { SkinDefinition } from "../../skin.types";
 
-
 const ROAD_WIDTH = { major: 9, minor: 5.8 };
 
 /** A struck coin. */
@@ -54,7 +53,7 @@ function createNatureLayers(palette: FrontierPalette) {
       followsLine: true,
       minZoom: 14,
     }),
-    createLineLayer("water-edge", features.ALL_SHORES, { color: palette.ink, width: 1.8 }),
+    createLineLayer("water-edge", features.WATER, { color: palette.ink, width: 1.8 }),
     ...createLineLayers(
       "piers",
       features.PIERS,

@@ -36,7 +36,7 @@ function drawButton(radius: number, color: string): string {
 }
 
 export function drawPlaceIcon({ group, path }: PlaceIcon, palette: PatchworkPalette): string {
-  const color = mixColors(palette[BUTTON_ROLES[group]], "#ffffff", 0.4);
+  const color = mixColors(palette[BUTTON_ROLES[group]], "#ffffff", 0.6);
   return createCenteredSvg(30, drawButton(12, color) + drawStroke(path, BUTTON_INK, 1.4));
 }
 

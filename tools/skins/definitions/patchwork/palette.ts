@@ -14,7 +14,7 @@ export const PALETTE = {
   lilac: "#c2aed9",
   shadow: "#6b4a2c",
   ribbon: "#fffaf0",
-  ribbonEdge: "#b99a6e",
+  ribbonEdge: "#9c7a4e",
   tape: "#fbe9a6",
   wadding: "#f7f1e6",
   text: "#3d2a1c",

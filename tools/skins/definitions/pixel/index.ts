@@ -19,7 +19,6 @@ import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../
 import { interpolateByZoom, scaleByZoom } from "../../layers/zoomCurves";
 import type { SkinDefinition } from "../../skin.types";
 
-
 /** Stepped edges take thousands of symbols, so they are limited to the zooms that show few roads. */
 const STEPPED_ZOOM = 15;
 const ROAD_WIDTH = { major: 7.5, minor: 5.5 };
@@ -146,7 +145,7 @@ export const pixel: SkinDefinition<PixelPalette> = {
         ferryColor: palette.surf,
         runwayColor: palette.mutedRoute,
         tunnel: { color: palette.roadEdge, width: ROAD_WIDTH, opacity: 0.5 },
-        path: { color: palette.path, width: 2, dash: [1, 1], minZoom: 16 },
+        path: { color: palette.road, width: 2, dash: [1, 1], minZoom: 16 },
         service: { color: palette.path, width: 3, ...SQUARE_ENDS },
         railColor: palette.ink,
       }),

@@ -153,11 +153,13 @@ export const sketch: SkinDefinition<SketchPalette> = {
     },
     overlays: {
       route: {
-        highlighter: { pattern: "marker", width: 22 },
-        pen: { pattern: "red-pen", width: 12 },
-        arrows: { icon: "arrow", spacing: 70, followsLine: true, minZoom: 13 },
+        highlighter: { pattern: "marker", width: 26 },
+        // Darker and wider than any street line, so that the route also leads without color.
+        "felt-tip": { color: palette.redPen, width: 6 },
+        pen: { pattern: "red-pen", width: 22 },
+        arrows: { icon: "arrow", spacing: 70, size: 1.5, followsLine: true, minZoom: 13 },
       },
-      routeWidth: 16,
+      routeWidth: 18,
       routeColor: palette.redPen,
       casingColor: palette.paper,
       mutedColor: palette.mutedRoute,

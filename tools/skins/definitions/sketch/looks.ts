@@ -2,7 +2,6 @@ import type { SketchPalette } from "./palette";
 import { createColorReplacement } from "../../colors";
 import type { LookDefinition } from "../../skin.types";
 
-
 const BLUEPRINT_INK = createColorReplacement({
   "#fbf8ee": "#17498f",
   "#23366e": "#eaf4ff",
@@ -73,7 +72,7 @@ export const LOOKS: LookDefinition<SketchPalette>[] = [
       blueCrayon: "#8fd0ff",
       waterWash: "#123c78",
       waterText: "#bfe2ff",
-      redPen: "#ffc933",
+      redPen: "#fff3c4",
       highlighter: "#2a6ab8",
       mutedRoute: "#7fa6d9",
       warmMarker: "#2a6ab8",
@@ -102,7 +101,7 @@ export const LOOKS: LookDefinition<SketchPalette>[] = [
       noteText: "#1e3028",
       waterWash: "#223c40",
       waterText: "#b5e6ff",
-      redPen: "#ffb3cf",
+      redPen: "#fff0f6",
       highlighter: "#7a7030",
       mutedRoute: "#7f9488",
       warmMarker: "#8a5a2a",

@@ -21,7 +21,6 @@ import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../
 import { interpolateByZoom, scaleByZoom } from "../../layers/zoomCurves";
 import type { SkinDefinition } from "../../skin.types";
 
-
 const ROAD_WIDTH = { major: 11, minor: 8 };
 const SQUARE_ENDS = { cap: "square", join: "miter" } as const;
 
@@ -111,6 +110,22 @@ export const voxel: SkinDefinition<VoxelPalette> = {
       createBorderLayer(palette.curb),
       ...createTerraceLayers(),
       ...createBuildingLayers(),
+      // Lets the streets show through the buildings that stand in front of them.
+      createLineLayer("roads-see-through", features.ROADS, {
+        color: palette.road,
+        opacity: 0.55,
+        width: { major: 8, minor: 5.5 },
+        minZoom: EXTRUSION_ZOOM,
+        ...SQUARE_ENDS,
+      }),
+      createLineLayer("paths-see-through", features.PATHS, {
+        color: palette.road,
+        opacity: 0.6,
+        width: 2,
+        scale: "way",
+        minZoom: 17,
+        ...SQUARE_ENDS,
+      }),
       createStampLayer("trees", features.GREENERY, {
         icon: "tree",
         spacing: 44,
