@@ -1,6 +1,5 @@
 import { selectAreaExploredSince } from "@/src/features/fog/data/exploredCellsTable";
 import { memoizePerServices } from "@/src/services/memoizePerServices";
-import type { Services } from "@/src/services/types/services.types";
 import type { Coordinate } from "@/src/types/geo.types";
 import { toCoordinate } from "@/src/utils/geo/spherical";
 
@@ -9,7 +8,7 @@ import { getJourneyStore } from "./journeyStore";
 import { selectOverview } from "./overview";
 import { selectDaySegments } from "./segmentsTable";
 import { deleteRecorderState } from "../recording/recorderStateTable";
-import type { Journey, TrackPoint } from "../types/journey.types";
+import type { Journey, JourneyServices, TrackPoint } from "../types/journey.types";
 
 const OUTLINE_POINT_COUNT = 100;
 
@@ -24,7 +23,7 @@ function createOutline(segments: readonly TrackPoint[][]): Coordinate[][] {
   );
 }
 
-function createJourney(services: Services): Journey {
+function createJourney(services: JourneyServices): Journey {
   const { clock, database, fileExchange } = services;
   const { runWrite, ...notifications } = getJourneyStore(services);
 

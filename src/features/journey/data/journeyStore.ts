@@ -1,10 +1,9 @@
 import { getExploredCells } from "@/src/features/fog/data/exploredCells";
 import { memoizePerServices } from "@/src/services/memoizePerServices";
-import type { Services } from "@/src/services/types/services.types";
 import { createStore } from "@/src/utils/store";
 
 import { type JourneyChange, JourneyWriter } from "./JourneyWriter";
-import type { AchievementId, Journey } from "../types/journey.types";
+import type { AchievementId, Journey, JourneyServices } from "../types/journey.types";
 
 export interface JourneyStore extends Pick<
   Journey,
@@ -17,7 +16,7 @@ export interface JourneyStore extends Pick<
   ) => Promise<Result>;
 }
 
-function createJourneyStore(services: Services): JourneyStore {
+function createJourneyStore(services: JourneyServices): JourneyStore {
   const { clock, database } = services;
   const revision = createStore(0);
   const unannouncedIds = createStore<readonly AchievementId[]>([]);

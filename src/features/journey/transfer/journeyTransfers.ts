@@ -4,7 +4,6 @@ import { getSavedPlacesStore } from "@/src/features/place/storage/savedPlacesSto
 import { selectSavedPlaces } from "@/src/features/place/storage/savedPlacesTable";
 import { memoizePerServices } from "@/src/services/memoizePerServices";
 import type { PickedFile } from "@/src/services/types/fileExchange.types";
-import type { Services } from "@/src/services/types/services.types";
 
 import { createBackup, mergeBackup } from "./backup";
 import { formatGpx } from "./gpxWriter";
@@ -15,6 +14,7 @@ import { getDayKey } from "../data/dayKeys";
 import { getJourneyStore } from "../data/journeyStore";
 import type { JourneyWriter } from "../data/JourneyWriter";
 import { selectDaySegments, selectTotalDistanceM } from "../data/segmentsTable";
+import type { JourneyServices } from "../types/journey.types";
 import type { ImportSummary, JourneyTransfers, TransferOptions } from "../types/transfer.types";
 
 const MAX_FILE_BYTE_COUNT = 250_000_000;
@@ -69,7 +69,7 @@ async function catchAbort<Result>(
   }
 }
 
-function createJourneyTransfers(services: Services): JourneyTransfers {
+function createJourneyTransfers(services: JourneyServices): JourneyTransfers {
   const { clock, database, fileExchange } = services;
   const { runWrite } = getJourneyStore(services);
 

@@ -1,5 +1,11 @@
+import type { Services } from "@/src/services/types/services.types";
 import type { Coordinate, LatLon } from "@/src/types/geo.types";
 import type { ReadableStore } from "@/src/utils/store";
+
+export type JourneyServices = Pick<
+  Services,
+  "clock" | "database" | "fileExchange" | "reverseGeocoder"
+>;
 
 /** A local date as YYYY-MM-DD. */
 export type DayKey = string;
