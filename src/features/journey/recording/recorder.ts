@@ -3,7 +3,8 @@ import type { NavigationEvent } from "@/src/features/navigation/types/navigation
 import { getLocationPipeline } from "@/src/services/location/locationPipeline";
 import type { Fix } from "@/src/services/types/location.types";
 import type { Services } from "@/src/services/types/services.types";
-import type { Unsubscribe } from "@/src/utils/store";
+import type { Settings } from "@/src/services/types/settings.types";
+import type { ReadableStore, Unsubscribe } from "@/src/utils/store";
 
 import { recordBatch } from "./recordBatch";
 import {
@@ -13,11 +14,15 @@ import {
 } from "./recorderStateTable";
 import { getDayKey } from "../data/dayKeys";
 import { getJourneyStore } from "../data/journeyStore";
+import type { JourneyServices } from "../types/journey.types";
 
 type RecorderMode = "off" | "foreground" | "background";
 
 /** Records one non-empty batch of the location pipeline, as one transaction. */
-export function recordFixes(services: Services, fixes: readonly Fix[]): Promise<void> {
+export function recordFixes(
+  services: JourneyServices & { settings: ReadableStore<Settings> },
+  fixes: readonly Fix[],
+): Promise<void> {
   const { fogEnabled, recordJourney } = services.settings.getState();
   const options = { fogEnabled, recordJourney, reverseGeocoder: services.reverseGeocoder };
 

@@ -41,6 +41,7 @@ function createGpxParser(parts: GpxSegmentPart[]): SaxesParser {
   const parser = new SaxesParser();
   let part: GpxSegmentPart = { points: [], isSegmentStart: true };
   let point: GpxPoint | undefined;
+  let depthInPoint = 0;
   let text = "";
   let isGpx = false;
   let metersPerHdop = METERS_PER_HDOP;
@@ -87,7 +88,9 @@ function createGpxParser(parts: GpxSegmentPart[]): SaxesParser {
     text = "";
     if (!isGpx) return readRoot(tag);
     const name = getLocalName(tag);
-    if (name === "trkpt" || name === "rtept") {
+    if (point) {
+      depthInPoint++;
+    } else if (name === "trkpt" || name === "rtept") {
       point = { lat: parseDegrees(tag, "lat", 90), lon: parseDegrees(tag, "lon", 180) };
     }
   });
@@ -95,12 +98,13 @@ function createGpxParser(parts: GpxSegmentPart[]): SaxesParser {
   parser.on("cdata", (content) => (text += content));
   parser.on("closetag", (tag) => {
     const name = getLocalName(tag);
-    if (point && (name === "trkpt" || name === "rtept")) {
+    if (point && depthInPoint === 0) {
       part.points.push(point);
       point = undefined;
       if (part.points.length === MAX_PART_POINT_COUNT) closePart(false);
     } else if (point) {
-      readPointField(point, name, text.trim());
+      if (depthInPoint === 1) readPointField(point, name, text.trim());
+      depthInPoint--;
     } else if (name === "trkseg" || name === "trk" || name === "rte") {
       closePart(true);
     }

@@ -1,0 +1,219 @@
+import {
+  createJourneyFixture,
+  createTransferOptions,
+  createWalk,
+  getNoon,
+  PARIS,
+} from "@/test/support/journeyFixtures";
+import { setTimeZone } from "@/test/support/setTimeZone";
+
+const WALK = createWalk();
+const NOTHING_ADDED = { dayCount: 0, distanceM: 0, exploredAreaKm2: 0, savedPlaceCount: 0 };
+
+function formatSegment(fixes, children = "") {
+  const points = fixes.map(({ lat, lon, ts }) => {
+    const time = ts === undefined ? "" : `<time>${new Date(ts).toISOString()}</time>`;
+    return `<trkpt lat="${lat}" lon="${lon}">${time}${children}</trkpt>`;
+  });
+  return `<trkseg>\n${points.join("\n")}\n</trkseg>`;
+}
+
+function formatFile(...segments) {
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Watch" xmlns="http://www.topografix.com/GPX/1/1">
+<metadata><time>2020-01-01T00:00:00Z</time></metadata>
+<trk><name>Côte &amp; château</name>${segments.join("")}</trk></gpx>`;
+}
+
+const CLEAN_GPX = formatFile(formatSegment(WALK));
+
+async function importIntoEmptyJourney(content) {
+  const fixture = createJourneyFixture();
+  const summary = await fixture.importGpx(content);
+  return { summary, segments: await fixture.journey.getDaySegments("2026-03-01") };
+}
+
+afterEach(() => setTimeZone());
+
+describe("importing", () => {
+  test("gives the same journey as recording the fixes", async () => {
+    const [recorded, imported] = [createJourneyFixture(), createJourneyFixture()];
+
+    await recorded.recordFixes(WALK);
+    await imported.importGpx(CLEAN_GPX);
+
+    expect((await imported.journey.getOverview()).days).toEqual(
+      (await recorded.journey.getOverview()).days,
+    );
+    expect(await imported.getCellCount()).toBe(await recorded.getCellCount());
+  });
+
+  test.each([
+    ["GPX 1.0", CLEAN_GPX.replace('"1.1"', '"1.0"').replace("GPX/1/1", "GPX/1/0")],
+    ["a byte order mark and CRLF", `\uFEFF${CLEAN_GPX.replaceAll("\n", "\r\n")}`],
+    ["blank lines before the declaration", `\n  ${CLEAN_GPX}`],
+    ["Latin-1 names", Buffer.from(CLEAN_GPX.replace("UTF-8", "ISO-8859-1"), "latin1")],
+    ["a namespace prefix", CLEAN_GPX.replace(/<(\/?)(?=\w)/g, "<$1g:").replace("xmlns", "xmlns:g")],
+    ["extensions", formatFile(formatSegment(WALK, "<extensions><x:hr>90</x:hr></extensions>"))],
+    [
+      "an extension's own time",
+      formatFile(formatSegment(WALK, "<extensions><x:time>12</x:time></extensions>")),
+    ],
+    ["indented times", CLEAN_GPX.replaceAll("<time>", "<time>\n  ")],
+    ["times in CDATA", CLEAN_GPX.replace(/<time>(.*?)</g, "<time><![CDATA[$1]]><")],
+    ["times with an offset", CLEAN_GPX.replaceAll(".000Z", "+0000")],
+    ["a route", CLEAN_GPX.replace(/<\/?trkseg>/g, "").replace(/trk(?=pt|>)/g, "rte")],
+    ["empty segments", formatFile("<trkseg/>", formatSegment(WALK), formatSegment([]))],
+    ["duplicated points", formatFile(formatSegment(WALK.flatMap((fix) => [fix, fix])))],
+    ["a duplicated segment", formatFile(formatSegment(WALK), formatSegment(WALK))],
+    ["points in reverse order", formatFile(formatSegment([...WALK].reverse()))],
+    ["a point at 0, 0", formatFile(formatSegment([{ lat: 0, lon: 0 }, ...WALK]))],
+  ])("a file with %s gives the same result as a clean one", async (_name, content) => {
+    expect(await importIntoEmptyJourney(content)).toEqual(await importIntoEmptyJourney(CLEAN_GPX));
+  });
+
+  test("times without a zone are UTC", async () => {
+    setTimeZone("America/New_York");
+
+    expect(await importIntoEmptyJourney(CLEAN_GPX.replaceAll("Z<", "<"))).toEqual(
+      await importIntoEmptyJourney(CLEAN_GPX),
+    );
+  });
+
+  test("segments of the file stay separate", async () => {
+    const content = formatFile(formatSegment(WALK.slice(0, 50)), formatSegment(WALK.slice(55)));
+
+    expect((await importIntoEmptyJourney(content)).segments).toHaveLength(2);
+  });
+
+  test("a segment of many blocks and batches stays whole", async () => {
+    const content = formatFile(formatSegment(createWalk({ distanceM: 4000, intervalMs: 1000 })));
+
+    expect((await importIntoEmptyJourney(content)).segments).toHaveLength(1);
+  });
+
+  test.each([
+    ["no times", undefined],
+    ["one time on every point", getNoon(1)],
+    ["times in 1970", 0],
+  ])("points with %s clear fog only", async (_name, ts) => {
+    const content = formatFile(formatSegment(WALK.map((fix) => ({ ...fix, ts }))));
+    const { exploredAreaKm2 } = (await importIntoEmptyJourney(CLEAN_GPX)).summary;
+
+    const { summary } = await importIntoEmptyJourney(content);
+
+    expect(summary).toEqual({ ...NOTHING_ADDED, exploredAreaKm2 });
+  });
+
+  test.each([
+    ["Watch", 0],
+    ["OsmAnd+ 4.7", 1],
+  ])("an hdop of 12 from %s gives %d days", async (creator, dayCount) => {
+    const content = formatFile(formatSegment(WALK, "<hdop>12</hdop>")).replace("Watch", creator);
+
+    expect((await importIntoEmptyJourney(content)).summary.dayCount).toBe(dayCount);
+  });
+
+  test("importing twice counts nothing twice", async () => {
+    const { importGpx } = createJourneyFixture();
+    await importGpx(CLEAN_GPX);
+
+    expect(await importGpx(CLEAN_GPX)).toEqual(NOTHING_ADDED);
+  });
+
+  test("a watch's track adds only the part that the phone did not record", async () => {
+    const { importGpx, recordFixes, getTotals } = createJourneyFixture();
+    await recordFixes(WALK);
+    const watchFixes = createWalk({ distanceM: 1000, intervalMs: 1000 });
+
+    await importGpx(formatFile(formatSegment(watchFixes)));
+
+    expect(Math.round((await getTotals()).distanceM / 100)).toBe(10);
+  });
+
+  test("a watch's track counts while the phone lay at home", async () => {
+    const { importGpx, recordFixes } = createJourneyFixture();
+    await recordFixes([{ ...WALK[0], ts: getNoon(1) - 3_600_000 }]);
+    await recordFixes(createWalk({ startTs: getNoon(1) + 3_600_000 }));
+
+    expect((await importGpx(CLEAN_GPX)).distanceM).toBeGreaterThan(580);
+  });
+
+  test("reports progress from 0 to 1", async () => {
+    const options = createTransferOptions();
+
+    await createJourneyFixture().importGpx(CLEAN_GPX, options);
+
+    const fractions = options.onProgress.mock.calls.flat();
+    expect([fractions[0], fractions.at(-1)]).toEqual([0, 1]);
+  });
+});
+
+describe("refused files", () => {
+  const addSegment = (segment) => formatFile(formatSegment(WALK), `<trkseg>${segment}</trkseg>`);
+
+  test.each([
+    ["plain text", "wrongType", /not XML/, "lat,lon\n43.7,7.4"],
+    ["a FIT file", "wrongType", /not XML/, Uint8Array.of(14, 16, 0, 0, 46, 70, 73, 84)],
+    ["a KML file", "wrongType", /<kml>/, "<kml><Document/></kml>"],
+    ["a newer version", "newerVersion", /2\.0/, CLEAN_GPX.replace('"1.1"', '"2.0"')],
+    ["only waypoints", "empty", /no track/, '<gpx><wpt lat="1" lon="2"/></gpx>'],
+    ["a truncated file", "damaged", /unclosed tag/, CLEAN_GPX.slice(0, -6)],
+    [
+      "a latitude of 91",
+      "damaged",
+      /line 114: lat is "91"/,
+      addSegment('<trkpt lat="91" lon="1"/>'),
+    ],
+    ["a missing longitude", "damaged", /lon is ""/, addSegment('<trkpt lat="1"/>')],
+    [
+      "an ambiguous time",
+      "damaged",
+      /time is "01\/02\/2026"/,
+      addSegment('<trkpt lat="1" lon="1"><time>01/02/2026</time></trkpt>'),
+    ],
+    [
+      "a custom entity",
+      "damaged",
+      /undefined entity/,
+      '<!DOCTYPE gpx [<!ENTITY name "text">]><gpx><trk><name>&name;</name></trk></gpx>',
+    ],
+  ])("%s is refused as %s and changes nothing", async (_name, code, messagePattern, content) => {
+    const { importGpx, journey } = createJourneyFixture();
+    const emptyOverview = await journey.getOverview();
+
+    await expect(importGpx(content)).rejects.toMatchObject({
+      code,
+      message: expect.stringMatching(messagePattern),
+    });
+
+    expect(await journey.getOverview()).toEqual(emptyOverview);
+  });
+});
+
+describe("exporting", () => {
+  async function exportDay() {
+    const fixture = createJourneyFixture();
+    await fixture.recordFixes(WALK);
+    await fixture.recordFixes(createWalk({ from: PARIS, startTs: getNoon(1) + 5 * 3_600_000 }));
+    await fixture.transfers.exportDayGpx("2026-03-01", createTransferOptions());
+    return { ...fixture, file: fixture.fileExchange.sharedFiles[0] };
+  }
+
+  test("shares a GPX file named after the day", async () => {
+    expect((await exportDay()).file).toMatchObject({
+      name: "wanderglyph-2026-03-01.gpx",
+      mimeType: "application/gpx+xml",
+    });
+  });
+
+  test("the file imports as the same segments", async () => {
+    const { file, journey } = await exportDay();
+    const omitSpeeds = (segments) =>
+      segments.map((points) => points.map(({ ts, lat, lon }) => [ts, lat, lon]));
+
+    const { segments } = await importIntoEmptyJourney(file.bytes);
+
+    expect(omitSpeeds(segments)).toEqual(omitSpeeds(await journey.getDaySegments("2026-03-01")));
+  });
+});
