@@ -49,6 +49,7 @@ export function createRoute(points: LocalPoint[], options: RouteOptions = {}): R
     distanceM: lengthM,
     durationS: lengthM / ROUTE_SPEED_MPS,
     fetchedAt: START_TS,
+    streetNames: maneuvers.map(({ pointIndex, streetName }) => ({ pointIndex, name: streetName })),
     steps: maneuvers.map((step, index) => {
       const nextStep = maneuvers[index + 1] ?? step;
       const distanceM = vertexOffsetsM[nextStep.pointIndex] - vertexOffsetsM[step.pointIndex];

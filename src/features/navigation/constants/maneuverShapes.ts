@@ -1,7 +1,7 @@
 import type { Maneuver } from "@/src/services/types/router.types";
 
 /** An arrow in a 48 by 48 view box. */
-export interface ManeuverShape {
+interface ManeuverShape {
   stem: string;
   /** Position of the arrowhead's base, and its direction in degrees clockwise from up. */
   head: [x: number, y: number, degrees: number];

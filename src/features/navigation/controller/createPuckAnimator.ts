@@ -5,7 +5,7 @@ import { interpolatePose, type PuckPose } from "../utils/puckPose";
 /** Each frame replaces a GeoJSON source, so the rate is lower than the display's. */
 const FRAME_INTERVAL_MS = 50;
 
-export interface PuckAnimator {
+interface PuckAnimator {
   getPose: () => PuckPose | null;
   /** Continues from the pose on screen. A `durationMs` of 0 jumps. */
   animateTo: (line: MeasuredLine, target: PuckPose, durationMs: number) => void;

@@ -34,7 +34,7 @@ interface Dependencies {
   setTravelled: (data: GeoJSON) => void;
 }
 
-export interface TripFollower {
+interface TripFollower {
   /** Keeps the camera on the puck within `padding`; null leaves the camera alone. */
   setCameraPadding: (padding: Partial<MapPadding> | null) => void;
   /** Updates the map until the returned function is called. */

@@ -22,13 +22,13 @@ const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(
 const pressButton = (name) =>
   act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
-async function renderNavigation(options) {
+async function renderNavigation({ route = ROUTE, ...options } = {}) {
   const environment = await renderApp(options);
   const { services, location } = environment;
   const controller = getNavigationController(services);
   await act(async () => {
     await location.setPosition(toPosition([0, 0]));
-    controller.startNavigation(ROUTE, createDestination(ROUTE));
+    controller.startNavigation(route, createDestination(route));
     router.navigate("/navigation");
   });
   await advanceTime();
@@ -38,7 +38,7 @@ async function renderNavigation(options) {
     controller,
     map: getMainMap(services),
     travelRoute: (distanceM) =>
-      act(() => location.travelLine(ROUTE.geometry, { speedMps: 10, distanceM, ...INSTANT })),
+      act(() => location.travelLine(route.geometry, { speedMps: 10, distanceM, ...INSTANT })),
   };
 }
 
@@ -52,6 +52,17 @@ it("shows the next turn and the one that follows closely", async () => {
   expect(screen.getByLabelText("In 300 m: Turn right onto Hill Road")).toBeOnTheScreen();
   expect(screen.getByLabelText("Then: Turn left")).toBeOnTheScreen();
   expect(screen.getByLabelText("800 m to go")).toBeOnTheScreen();
+});
+
+it("shows the current street after its name changes without a step", async () => {
+  // prettier-ignore
+  const route = createRoute([[0, 0], [0, 100], [0, 500]]);
+  route.streetNames.splice(1, 0, { pointIndex: 1, name: "Harbour Way" });
+  const { travelRoute } = await renderNavigation({ route });
+
+  await travelRoute(200);
+
+  expect(screen.getByText("Harbour Way")).toBeOnTheScreen();
 });
 
 it("does not send the route to the map again on a fix", async () => {

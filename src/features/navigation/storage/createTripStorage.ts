@@ -11,7 +11,7 @@ const MAX_RESUME_AGE_MS = 3 * 60 * 60 * 1000;
 
 type StoredTrip = Pick<Trip, "route" | "destination" | "originName">;
 
-export interface TripStorage {
+interface TripStorage {
   /**
    * Writes a new `trip` at once, and otherwise only `session`, at most every 5 s. It never rejects:
    * guidance must continue on a full disk, and the next due call writes everything again.

@@ -5,7 +5,7 @@ import { getUpcomingStepIndex } from "../guidance/measuredRoute";
 import { getPrepareDistanceM } from "../guidance/prompts";
 import type { MeasuredRoute, NavSession } from "../types/guidance.types";
 
-export interface UpcomingSteps {
+interface UpcomingSteps {
   step: Step;
   distanceToStepM: number;
   /** The step after `step`, when it follows closely. */
@@ -30,10 +30,12 @@ export function getUpcomingSteps(session: NavSession, measuredRoute: MeasuredRou
 }
 
 /** Returns "" when the street has no name, or the user is not on the route. */
-export function getCurrentStreetName(session: NavSession, measuredRoute: MeasuredRoute): string {
+export function getCurrentStreetName(session: NavSession, { route, line }: MeasuredRoute): string {
   if (session.state !== "navigating" || !session.hasJoinedRoute) return "";
-  const stepIndex = getUpcomingStepIndex(measuredRoute, session.progressM);
-  return measuredRoute.route.steps[stepIndex - 1].streetName;
+  const street = route.streetNames.findLast(
+    ({ pointIndex }) => line.vertexOffsetsM[pointIndex] <= session.progressM,
+  );
+  return street?.name ?? "";
 }
 
 /** Returns the words beside a step's arrow: where it leads, or its instruction without a name. */
