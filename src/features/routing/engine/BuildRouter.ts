@@ -10,7 +10,8 @@ import type { QueryTask } from "./QueryTask";
 import { createSearchWorkspace, type SearchWorkspace } from "./search/BidirectionalSearch";
 import { findPaths, type SearchContext } from "./search/findPaths";
 import type { Path } from "./search/search.types";
-import { getTilesAround, snapToRoad } from "./search/snapToRoad";
+import { snapToRoad } from "./search/snapToRoad";
+import { getInitialTiles } from "./search/tileSelection";
 
 export type RouteContent = Omit<Route, "id" | "request" | "fetchedAt">;
 
@@ -19,19 +20,24 @@ const RADIUS_FACTORS = [1, 4];
 
 async function findRequestPaths(
   context: SearchContext,
-  { origin, destination, mode }: RouteRequest,
+  request: RouteRequest,
   maxPathCount: number,
 ): Promise<Path[]> {
   const { loader, task } = context;
-  await loader.loadTiles([...getTilesAround(origin, 0), ...getTilesAround(destination, 0)]);
-  const start = mode === "walk" ? { lat: origin.lat, lon: origin.lon } : origin;
-  const origins = await snapToRoad(loader, start, mode, task);
+  const { origin, destination, mode } = request;
+  await loader.loadTiles(getInitialTiles(request));
   const destinations = await snapToRoad(loader, destination, mode, task);
 
-  for (const radiusFactor of RADIUS_FACTORS) {
-    const query = { mode, origins, destinations, radiusFactor };
-    const paths = await findPaths(context, query, maxPathCount);
-    if (paths.length > 0) return paths;
+  // Walkers turn back freely. Others do only when the road ahead leads nowhere.
+  const hasHeading = mode !== "walk" && origin.headingDegrees !== undefined;
+  const position = { lat: origin.lat, lon: origin.lon };
+  for (const start of hasHeading ? [origin, position] : [position]) {
+    const origins = await snapToRoad(loader, start, mode, task);
+    for (const radiusFactor of RADIUS_FACTORS) {
+      const query = { mode, origins, destinations, radiusFactor };
+      const paths = await findPaths(context, query, maxPathCount);
+      if (paths.length > 0) return paths;
+    }
   }
   throw loader.hasUnreachableTiles
     ? new RouteError("noConnection", "routing tiles between the two ends are unreachable")

@@ -1,5 +1,15 @@
 import type { PbfReader, PbfWriter } from "pbf";
 
+const VALUES_PER_CHUNK = 4_096;
+
+/** Awaited during long decoding, so that the caller can yield to the UI. */
+export type Checkpoint = () => Promise<void>;
+
+export interface ColumnSource {
+  reader: PbfReader;
+  checkpoint: Checkpoint;
+}
+
 /** Byte strings of varying length. Item `i` spans `offsets[i]` to `offsets[i + 1]` of `bytes`. */
 export interface BlobColumn {
   offsets: ArrayLike<number>;
@@ -30,18 +40,36 @@ export function readList<Item>(reader: PbfReader, readItem: (reader: PbfReader) 
   return Array.from({ length: readCount(reader) }, () => readItem(reader));
 }
 
+/** Calls `visitChunk` on consecutive index ranges that cover [0, count). */
+export async function forEachChunk(
+  count: number,
+  checkpoint: Checkpoint,
+  visitChunk: (start: number, end: number) => void,
+): Promise<void> {
+  for (let start = 0; start < count; start += VALUES_PER_CHUNK) {
+    await checkpoint();
+    visitChunk(start, Math.min(count, start + VALUES_PER_CHUNK));
+  }
+}
+
 export function writeUnsignedColumn(writer: PbfWriter, values: Int32Array): void {
   for (const value of values) writer.writeVarint(value);
 }
 
 /** Reads `count` values, each of which must be less than `limit`. */
-export function readUnsignedColumn(reader: PbfReader, count: number, limit: number): Int32Array {
+export async function readUnsignedColumn(
+  { reader, checkpoint }: ColumnSource,
+  count: number,
+  limit: number,
+): Promise<Int32Array> {
   const values = new Int32Array(count);
-  for (let index = 0; index < count; index++) {
-    const value = reader.readVarint();
-    if (value >= limit) throw new Error(`value ${value} is not less than its limit ${limit}`);
-    values[index] = value;
-  }
+  await forEachChunk(count, checkpoint, (start, end) => {
+    for (let index = start; index < end; index++) {
+      const value = reader.readVarint();
+      if (value >= limit) throw new Error(`value ${value} is not less than its limit ${limit}`);
+      values[index] = value;
+    }
+  });
   return values;
 }
 
@@ -49,13 +77,18 @@ export function writeDeltaColumn(writer: PbfWriter, values: Int32Array): void {
   values.forEach((value, index) => writer.writeSVarint(value - (values[index - 1] ?? 0)));
 }
 
-export function readDeltaColumn(reader: PbfReader, count: number): Int32Array {
+export async function readDeltaColumn(
+  { reader, checkpoint }: ColumnSource,
+  count: number,
+): Promise<Int32Array> {
   const values = new Int32Array(count);
   let value = 0;
-  for (let index = 0; index < count; index++) {
-    value += reader.readSVarint();
-    values[index] = value;
-  }
+  await forEachChunk(count, checkpoint, (start, end) => {
+    for (let index = start; index < end; index++) {
+      value += reader.readSVarint();
+      values[index] = value;
+    }
+  });
   return values;
 }
 
@@ -85,10 +118,15 @@ export function writeBlobColumn(writer: PbfWriter, { offsets, bytes }: BlobColum
   writer.writeBytes(bytes);
 }
 
-export function readBlobColumn(reader: PbfReader, count: number): BlobColumn {
+export async function readBlobColumn(
+  { reader, checkpoint }: ColumnSource,
+  count: number,
+): Promise<BlobColumn> {
   const offsets = new Int32Array(count + 1);
-  for (let index = 0; index < count; index++) {
-    offsets[index + 1] = offsets[index] + reader.readVarint();
-  }
+  await forEachChunk(count, checkpoint, (start, end) => {
+    for (let index = start; index < end; index++) {
+      offsets[index + 1] = offsets[index] + reader.readVarint();
+    }
+  });
   return { offsets, bytes: readByteColumn(reader, offsets[count]) };
 }

@@ -5,6 +5,7 @@ import type { TileId } from "@/src/types/geo.types";
 
 import {
   assertValid,
+  forEachChunk,
   readBlobColumn,
   readByteColumn,
   readCount,
@@ -16,6 +17,8 @@ import {
   writeList,
   writeUnsignedColumn,
   type BlobColumn,
+  type Checkpoint,
+  type ColumnSource,
 } from "./columns";
 import { mapTravelModes, readRoadType, writeRoadType, type RoadType } from "./roadType";
 
@@ -75,7 +78,8 @@ function writeTurnRule(writer: PbfWriter, { entryArc, exitArc, flags }: TurnRule
 }
 
 function readTurnRule(reader: PbfReader, arcCount: number): TurnRule {
-  const [entryArc, exitArc] = readUnsignedColumn(reader, 2, arcCount);
+  const [entryArc, exitArc] = [reader.readVarint(), reader.readVarint()];
+  assertValid(Math.max(entryArc, exitArc) < arcCount, "a turn rule has no arc");
   return { entryArc, exitArc, flags: reader.readVarint() };
 }
 
@@ -88,19 +92,22 @@ function writeArcTails(writer: PbfWriter, arcTails: Int32Array): void {
   }
 }
 
-function readArcTails(
-  reader: PbfReader,
+async function readArcTails(
+  { reader, checkpoint }: ColumnSource,
   counts: { arcCount: number; nodeCount: number; neighborCount: number },
-): Int32Array {
+): Promise<Int32Array> {
   const { arcCount, nodeCount, neighborCount } = counts;
   const arcTails = new Int32Array(arcCount);
   let seenNodeCount = 0;
-  for (let arc = 0; arc < arcCount; arc++) {
-    const value = reader.readSVarint();
-    if (value > seenNodeCount || value < -neighborCount) throw new Error(`arc ${arc} has no node`);
-    arcTails[arc] = value < 0 ? value : seenNodeCount - value;
-    if (value === 0) seenNodeCount++;
-  }
+  await forEachChunk(arcCount, checkpoint, (start, end) => {
+    for (let arc = start; arc < end; arc++) {
+      const value = reader.readSVarint();
+      if (value > seenNodeCount || value < -neighborCount)
+        throw new Error(`arc ${arc} has no node`);
+      arcTails[arc] = value < 0 ? value : seenNodeCount - value;
+      if (value === 0) seenNodeCount++;
+    }
+  });
   assertValid(seenNodeCount === nodeCount, `arcs use ${seenNodeCount} of ${nodeCount} nodes`);
   return arcTails;
 }
@@ -132,12 +139,12 @@ export function encodeRoutingTile(tile: RoutingTile): Uint8Array {
 }
 
 /**
- * Decodes all but the shapes and labels, which stay encoded until a route needs them. Awaits
- * `checkpoint` between columns, so the caller can yield to the UI. Rejects when `bytes` is malformed.
+ * Decodes all but the shapes and labels, which stay encoded until a route needs them.
+ * Rejects when `bytes` is malformed.
  */
 export async function decodeRoutingTile(
   bytes: Uint8Array,
-  checkpoint: () => Promise<void>,
+  checkpoint: Checkpoint,
 ): Promise<RoutingTile> {
   const reader = new PbfReader(bytes);
   assertValid(
@@ -154,24 +161,25 @@ export async function decodeRoutingTile(
   const edgeCount = readCount(reader);
   const labelCount = readCount(reader);
   const arcCount = 2 * edgeCount;
+  const source = { reader, checkpoint };
 
   const neighbors = readList(reader, readTileId);
   const roadTypes = readList(reader, readRoadType);
-  const labels = readBlobColumn(reader, labelCount);
-  await checkpoint();
-  const nodeLons = readDeltaColumn(reader, nodeCount);
-  const nodeLats = readDeltaColumn(reader, nodeCount);
+  const labels = await readBlobColumn(source, labelCount);
+  const nodeLons = await readDeltaColumn(source, nodeCount);
+  const nodeLats = await readDeltaColumn(source, nodeCount);
   const nodeFlags = readByteColumn(reader, nodeCount);
-  await checkpoint();
-  const arcTails = readArcTails(reader, { arcCount, nodeCount, neighborCount: neighbors.length });
+  const arcTails = await readArcTails(source, {
+    arcCount,
+    nodeCount,
+    neighborCount: neighbors.length,
+  });
   const arcBearings = readByteColumn(reader, arcCount);
-  await checkpoint();
-  const edgeTypes = readUnsignedColumn(reader, edgeCount, roadTypes.length);
-  const edgeLabels = readUnsignedColumn(reader, edgeCount, labelCount);
-  await checkpoint();
-  const edgeLengths = readUnsignedColumn(reader, edgeCount, EDGE_LENGTH_LIMIT);
+  const edgeTypes = await readUnsignedColumn(source, edgeCount, roadTypes.length);
+  const edgeLabels = await readUnsignedColumn(source, edgeCount, labelCount);
+  const edgeLengths = await readUnsignedColumn(source, edgeCount, EDGE_LENGTH_LIMIT);
   const edgeLevels = mapTravelModes(() => readByteColumn(reader, edgeCount));
-  const edgeShapes = readBlobColumn(reader, edgeCount);
+  const edgeShapes = await readBlobColumn(source, edgeCount);
   const turnRules = readList(reader, () => readTurnRule(reader, arcCount));
   assertValid(reader.pos === bytes.length, `content ends at byte ${reader.pos} of ${bytes.length}`);
 

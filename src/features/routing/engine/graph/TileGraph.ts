@@ -2,13 +2,13 @@ import type { Coordinate, TileId } from "@/src/types/geo.types";
 import { getTileKey } from "@/src/utils/geo/tiles";
 
 import { getTurnKey, NONE, RoadNetwork } from "./RoadNetwork";
-import { assertValid, getBlob, type BlobColumn } from "../format/columns";
+import { assertValid, getBlob, type BlobColumn, type Checkpoint } from "../format/columns";
 import { decodeEdgeShape } from "../format/edgeShape";
 import { decodeRoadLabel, type RoadLabel } from "../format/roadLabel";
 import { TRAVEL_MODES } from "../format/roadType";
 import type { RoutingTile } from "../format/routingTile";
 
-const EDGES_PER_CHECKPOINT = 2048;
+const EDGES_PER_CHECKPOINT = 1_024;
 
 export interface NodeRange {
   firstNode: number;
@@ -61,7 +61,7 @@ export class TileGraph extends RoadNetwork {
   }
 
   /** Awaits `checkpoint` at intervals. After a rejection the graph must be cleared. */
-  async addTile(tile: RoutingTile, checkpoint: () => Promise<void>): Promise<void> {
+  async addTile(tile: RoutingTile, checkpoint: Checkpoint): Promise<void> {
     const recordCount = tile.edgeTypes.length;
     const firstEdge = this.edgeCount;
     const firstNode = this.appendNodes(tile.nodeLons, tile.nodeLats, tile.nodeFlags);

@@ -64,6 +64,15 @@ it("ignores a heading that no road allows", async () => {
   expect(await findNodes("1", "2", "drive", 270)).toBe("12");
 });
 
+it("starts against the heading when the road ahead is a trap", async () => {
+  const { findNodes } = await loadAsciiMap({
+    drawing: "a--1--b--c",
+    ways: { ab: {}, bc: { oneway: "yes" } },
+    restrictions: [{ from: "ab", via: "b", to: "bc", tags: { restriction: "only_straight_on" } }],
+  });
+  expect(await findNodes("1", "a", "drive", 90)).toBe("1a");
+});
+
 it("skips a nearer road that the mode cannot use", async () => {
   const { findNodes } = await loadAsciiMap({
     drawing: `

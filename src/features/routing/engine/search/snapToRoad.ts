@@ -1,7 +1,7 @@
 import { RouteError } from "@/src/services/routeError";
 import type { RouteRequest, TravelMode } from "@/src/services/types/router.types";
-import type { LatLon, TileId } from "@/src/types/geo.types";
-import { containsPosition, getBoundsAround } from "@/src/utils/geo/bounds";
+import type { LatLon } from "@/src/types/geo.types";
+import { containsPosition } from "@/src/utils/geo/bounds";
 import { measureLine } from "@/src/utils/geo/measuredLine";
 import {
   getBearingDegrees,
@@ -11,14 +11,15 @@ import {
   toLatLon,
   wrapDegrees,
 } from "@/src/utils/geo/spherical";
-import { getTileAt, getTileKey, getTilesInBounds } from "@/src/utils/geo/tiles";
+import { getTileAt, getTileKey } from "@/src/utils/geo/tiles";
 
-import { FRAGMENT_LEVEL, MAX_EDGE_LENGTH_M, TILE_ZOOMS } from "../format/hierarchy";
+import { FRAGMENT_LEVEL, TILE_ZOOMS } from "../format/hierarchy";
 import type { TileGraph } from "../graph/TileGraph";
 import type { TileLoader } from "../graph/TileLoader";
 import type { QueryTask } from "../QueryTask";
 import { findNearbyEdges } from "./findNearbyEdges";
 import type { Anchor } from "./search.types";
+import { getSnapTiles } from "./tileSelection";
 
 type SnapPosition = RouteRequest["origin"];
 
@@ -36,11 +37,6 @@ interface Candidate {
   segmentFraction: number;
   /** The distance plus the heading penalty. */
   scoreM: number;
-}
-
-export function getTilesAround(position: LatLon, radiusM: number): TileId[] {
-  const bounds = getBoundsAround(position, radiusM + MAX_EDGE_LENGTH_M);
-  return TILE_ZOOMS.flatMap((zoom) => getTilesInBounds(bounds, zoom));
 }
 
 function getHeadingPenaltyM(
@@ -108,7 +104,7 @@ export async function snapToRoad(
   let candidates: Candidate[] = [];
 
   for (const radiusM of isInBounds ? SNAP_RADII_M : SNAP_RADII_OUTSIDE_BOUNDS_M) {
-    const tiles = getTilesAround(position, radiusM);
+    const tiles = getSnapTiles(position, radiusM);
     await loader.loadTiles(tiles);
     const ownTile = TILE_ZOOMS.map((zoom) => getTileAt(position, zoom)).find((id) => {
       return loader.isUnreachable(id);
