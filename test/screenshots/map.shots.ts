@@ -18,3 +18,21 @@ test("map with location denied", async ({ page, openApp }) => {
   await expect(page.getByText("Location is off")).toBeVisible();
   await captureScreen(page, "map-location-denied");
 });
+
+test("skin download", async ({ page, openApp }) => {
+  const card = page.getByRole("radio", { name: /^Patchwork skin/ });
+  const heldRoutes = [];
+  await page.route("**/skins/patchwork/**/*.ttf", (route) => void heldRoutes.push(route));
+  await openApp();
+  await openSkinPicker(page);
+  await card.scrollIntoViewIfNeeded();
+  await captureScreen(page, "skin-picker-not-downloaded");
+
+  await card.click();
+  await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+  await captureScreen(page, "skin-picker-downloading");
+
+  await heldRoutes[0].abort();
+  await expect(card).toHaveAccessibleName(/failed/);
+  await captureScreen(page, "skin-picker-download-failed");
+});

@@ -1,0 +1,107 @@
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import { unconfiguredBillingStore } from "@/src/services/purchases/unconfiguredBillingStore";
+
+import { renderApp } from "./support/renderApp";
+
+const BUY_LIFETIME = "Buy lifetime for €24.99";
+
+const pressControl = (role, name) =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const pressButton = (name) => pressControl("button", name);
+const renderPaywall = (options) => renderApp({ initialUrl: "/paywall", ...options });
+
+async function renderPaywallWithProducts(getProducts) {
+  const purchases = {
+    getProducts,
+    restorePurchases: unconfiguredBillingStore.getOwnedPlan,
+    getCurrentEntitlement: async () => ({ pro: false, plan: "none", checkedAt: 0 }),
+  };
+  return renderPaywall({ services: { purchases } });
+}
+
+describe("Paywall", () => {
+  it("disables Buy while prices load", async () => {
+    await renderPaywallWithProducts(() => new Promise(() => undefined));
+    expect(screen.getByRole("button", { name: "Buy" })).toBeDisabled();
+  });
+
+  it("loads prices on Retry after the store was unreachable", async () => {
+    const getProducts = jest
+      .fn(async () => [{ id: "lifetime", plan: "lifetime", displayPrice: "¥3,800" }])
+      .mockImplementationOnce(unconfiguredBillingStore.getProducts);
+    await renderPaywallWithProducts(getProducts);
+
+    await pressButton("Retry");
+
+    expect(screen.getByRole("button", { name: "Buy lifetime for ¥3,800" })).toBeEnabled();
+  });
+
+  it("buys the selected plan and closes", async () => {
+    const { services } = await renderPaywall();
+
+    await pressControl("radio", /^Yearly/);
+    await pressButton(/^Buy yearly for €9.99/);
+
+    expect((await services.purchases.getCurrentEntitlement()).plan).toBe("yearly");
+    expect(screen).toHavePathname("/");
+  });
+
+  it("starts one purchase for a double tap", async () => {
+    const { billingStore } = await renderPaywall();
+    const buySpy = jest.spyOn(billingStore, "buyProduct");
+    const button = screen.getByRole("button", { name: BUY_LIFETIME });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(buySpy).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ["pending", "Waiting for approval"],
+    ["cancelled", "Purchase cancelled"],
+    ["refused", "The store declined the payment"],
+    ["unreachable", "Can’t reach the store"],
+  ])("explains a purchase that ends as %s", async (behavior, expectedTitle) => {
+    const { billingStore } = await renderPaywall();
+    billingStore.behavior.setState(behavior);
+
+    await pressButton(BUY_LIFETIME);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it("drops the pending notice once the store confirms the payment", async () => {
+    const { billingStore, deviceStatus } = await renderPaywall();
+    billingStore.behavior.setState("pending");
+    await pressButton(BUY_LIFETIME);
+    await billingStore.grantPlan("lifetime");
+
+    await act(async () => {
+      deviceStatus.isForeground.setState(false);
+      deviceStatus.isForeground.setState(true);
+    });
+
+    expect(screen.getByText("You have Pro")).toBeOnTheScreen();
+    expect(screen.queryByText("Waiting for approval")).toBeNull();
+  });
+
+  it("says that there is nothing to restore", async () => {
+    await renderPaywall();
+    await pressButton("Restore purchases");
+    expect(screen.getByText("Nothing to restore")).toBeOnTheScreen();
+  });
+
+  it("says that the account already owns Pro, and offers no purchase", async () => {
+    const { billingStore } = await renderPaywall();
+    await billingStore.grantPlan("lifetime");
+
+    await pressButton(BUY_LIFETIME);
+
+    expect(screen.getByText("You already own Pro")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^Buy/ })).toBeNull();
+  });
+});
