@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/src/components/common/AppText";
@@ -8,6 +8,7 @@ import { Button } from "@/src/components/common/Button";
 import { Touchable } from "@/src/components/common/Touchable";
 import { COMMON_STRINGS } from "@/src/constant/strings";
 import { SIZES, SPACING } from "@/src/constant/theme";
+import { createThemedStyles } from "@/src/hooks/useTheme";
 
 import { PAYWALL_STRINGS, PLAN_STRINGS, PURCHASE_NOTICES } from "../constants/strings";
 import type { Paywall } from "../hooks/usePaywall";
@@ -25,6 +26,8 @@ interface LinkProps {
 }
 
 function FooterLink({ label, onPress, isEmphasized, isDisabled }: LinkProps) {
+  const styles = useStyles();
+
   return (
     <Touchable onPress={onPress} disabled={isDisabled} style={styles.link}>
       <AppText
@@ -62,11 +65,12 @@ function MainButton({ paywall, onClose }: Props) {
 }
 
 export function PaywallFooter({ paywall, onClose }: Props) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { outcome, runningAction } = paywall;
 
   return (
-    <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.footer, outcome && styles.raisedFooter, { paddingBottom: insets.bottom }]}>
       {outcome && <Banner {...PURCHASE_NOTICES[outcome]} style={styles.notice} />}
       <MainButton paywall={paywall} onClose={onClose} />
       <View style={styles.links}>
@@ -83,9 +87,11 @@ export function PaywallFooter({ paywall, onClose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   footer: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.screenMargin },
+  // A notice makes the footer cover part of the content.
+  raisedFooter: { borderTopWidth: 1, borderTopColor: colors.divider },
   notice: { marginBottom: SPACING.sm },
   links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
   link: { minHeight: SIZES.touchTarget, justifyContent: "center", paddingHorizontal: SPACING.md },
-});
+}));

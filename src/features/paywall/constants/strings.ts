@@ -6,7 +6,7 @@ import type { IconName } from "@/src/types/icon.types";
 export const PAYWALL_STRINGS = {
   productName: "Wanderglyph Pro",
   title: "Every look, for every skin",
-  subtitle: "New colours and moods, and every look to come",
+  subtitle: "New colours and moods for your streets",
   plans: "Plans",
   loadingPrices: "Loading prices…",
   freeTitle: "Always free",
