@@ -4,6 +4,7 @@ import {
   Map as MapLibreMap,
   type MapOptions,
   type MapMouseEvent,
+  setWorkerCount,
   setWorkerUrl,
 } from "maplibre-gl";
 
@@ -17,6 +18,9 @@ import { wrapBounds } from "@/src/utils/geo/bounds";
 import { toCoordinate } from "@/src/utils/geo/spherical";
 
 import { addPressListeners } from "./addPressListeners";
+
+/** A skin switch parses every visible tile again; the default is one worker. */
+const WORKER_COUNT = 3;
 
 declare global {
   interface Window {
@@ -71,6 +75,7 @@ export function createBrowserMap(container: HTMLElement, getProps: () => MapView
   const { initialCamera, overlays, minZoom, maxZoom, isRotationEnabled } = getProps();
 
   setWorkerUrl(new URL("/maplibre/maplibre-gl-worker.mjs", window.location.href).href);
+  setWorkerCount(WORKER_COUNT);
   const map = new MapLibreMap({
     ...initialCamera,
     container,
@@ -78,6 +83,8 @@ export function createBrowserMap(container: HTMLElement, getProps: () => MapView
     minZoom,
     maxZoom,
     attributionControl: false,
+    // The unit tests validate every style, and validating again delays each skin switch.
+    validateStyle: false,
     dragRotate: isRotationEnabled,
     pitchWithRotate: false,
     touchPitch: false,

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import { Touchable } from "@/src/components/common/Touchable";
 import { SPACING } from "@/src/constant/theme";
@@ -11,7 +11,9 @@ import type { SkinEntry } from "../catalog/skinLibrary.types";
 import { SKIN_STRINGS } from "../constants/strings";
 import { useLookFont } from "../hooks/useLookFont";
 
-const NAME_FONT_SIZE = 14;
+const MAX_NAME_FONT_SIZE = 14;
+/** Cards are a quarter of the window wide, so names shrink with it. */
+const NAME_FONT_SIZE_PER_WINDOW_WIDTH = 0.034;
 
 interface Props {
   entry: SkinEntry;
@@ -34,6 +36,8 @@ function getAccessibilityLabel({ assetState, name, downloadBytes }: SkinEntry): 
 
 export function SkinCard({ entry, isSelected, onPress }: Props) {
   const font = useLookFont(entry.installedSkin?.looks[0], "displayFont");
+  const { width } = useWindowDimensions();
+  const fontSize = Math.min(MAX_NAME_FONT_SIZE, width * NAME_FONT_SIZE_PER_WINDOW_WIDTH);
   const { bannerColor, bannerTextColor } = entry.controls;
 
   return (
@@ -55,7 +59,7 @@ export function SkinCard({ entry, isSelected, onPress }: Props) {
             style={{
               color: bannerTextColor,
               fontFamily: font.family,
-              fontSize: NAME_FONT_SIZE * font.sizeScale,
+              fontSize: fontSize * font.sizeScale,
             }}
           >
             {entry.name}
