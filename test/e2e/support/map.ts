@@ -1,12 +1,14 @@
-import type { Page } from "@playwright/test";
+import type { JSHandle, Page } from "@playwright/test";
+import type { GeoJSONSource, Map as MapLibreMap } from "maplibre-gl";
 
 import type { LatLon } from "@/src/types/geo.types";
 
 const LONG_PRESS_DURATION_MS = 700;
 
 /** Returns a handle to the most recently mounted maplibre-gl map, once there is one. */
-export function getMapHandle(page: Page) {
-  return page.waitForFunction(() => window.wanderglyphMaps?.at(-1));
+export async function getMapHandle(page: Page) {
+  const handle = await page.waitForFunction(() => window.wanderglyphMaps?.at(-1));
+  return handle as JSHandle<MapLibreMap>;
 }
 
 /** Waits until the camera is at rest and every visible tile is drawn. */
@@ -39,8 +41,9 @@ export async function getSpriteUrl(page: Page) {
 export async function getOverlayFeatures(page: Page, overlayId: string) {
   const handle = await getMapHandle(page);
   return handle.evaluate(async (map, sourceId) => {
-    const data = await map.getSource(sourceId)?.getData();
-    return data ? (data.features ?? [data]) : [];
+    const data = await map.getSource<GeoJSONSource>(sourceId)?.getData();
+    if (!data) return [];
+    return data.type === "FeatureCollection" ? data.features : [data];
   }, overlayId);
 }
 
