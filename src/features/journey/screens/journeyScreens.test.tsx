@@ -1,0 +1,218 @@
+import { notificationAsync } from "expo-haptics";
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import { createFixesAlong } from "@/dev/journey/createFixesAlong";
+import { toastQueue } from "@/src/components/common/toast";
+import { getNavigationController } from "@/src/features/navigation/controller/navigationController";
+import { toCoordinate } from "@/src/utils/geo/spherical";
+import { createDestination, createRoute, toPosition } from "@/test/support/navigationFixtures";
+import { renderApp } from "@/test/support/renderApp";
+
+import { getJourney } from "../data/journey";
+import { recordFixes } from "../recording/recorder";
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+
+const NOW = new Date(2027, 5, 12, 15).getTime();
+/** 3 km long, which explores more than 1 km². */
+const LONG_ROUTE = createRoute([
+  [0, 0],
+  [-3000, 0],
+]);
+
+const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(100));
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await flushUpdates();
+}
+
+/** Location is denied by default, so that the only fixes are those of `recordWalk`. */
+async function renderJourney(options) {
+  jest.useFakeTimers({ now: NOW });
+  const environment = await renderApp({ initialUrl: "/journey", permission: "denied", ...options });
+  const { services, clock } = environment;
+  clock.advanceTime(NOW - clock.getTime());
+  await flushUpdates();
+
+  async function recordWalk(dayOfMonth, distanceM) {
+    const line = [toPosition([0, 0]), toPosition([-distanceM, 0])].map(toCoordinate);
+    const startTs = new Date(2027, 5, dayOfMonth, 12).getTime();
+    await act(() => recordFixes(services, createFixesAlong(line, { startTs })));
+    await flushUpdates();
+  }
+
+  return { ...environment, journey: getJourney(services), recordWalk };
+}
+
+beforeEach(() => {
+  toastQueue.setState([]);
+  jest.mocked(notificationAsync).mockClear();
+});
+
+describe("Journey", () => {
+  test("an empty journey invites a walk and offers a restore", async () => {
+    await renderJourney();
+    expect(screen.getByText("Take a short walk")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /Restore a backup/ })).toBeEnabled();
+  });
+
+  test("a recorded walk updates the total in the user's units", async () => {
+    const { recordWalk } = await renderJourney({ settings: { units: "imperial" } });
+    await recordWalk(12, 1610);
+    expect(screen.getByLabelText("Travelled: 1.0 mi")).toBeOnTheScreen();
+  });
+
+  test("yesterday's streak shows the distance that keeps it", async () => {
+    const { recordWalk } = await renderJourney();
+    await recordWalk(11, 600);
+    expect(screen.getByText("500 m more today keeps your streak going")).toBeOnTheScreen();
+  });
+
+  test("recording in the background does not query the overview", async () => {
+    const { deviceStatus, journey, recordWalk } = await renderJourney();
+    const getOverview = jest.spyOn(journey, "getOverview");
+    act(() => deviceStatus.isForeground.setState(false));
+    await recordWalk(12, 600);
+    expect(getOverview).not.toHaveBeenCalled();
+  });
+
+  test("Retry recovers from a failed query", async () => {
+    const { journey, recordWalk } = await renderJourney();
+    const getOverview = jest.spyOn(journey, "getOverview").mockRejectedValue(new Error("I/O"));
+    await recordWalk(12, 600);
+    getOverview.mockRestore();
+    await pressButton("Retry");
+    expect(screen.getByLabelText("Current streak: 1 day")).toBeOnTheScreen();
+  });
+
+  test("the notice turns recording back on", async () => {
+    const { services } = await renderJourney({ settings: { recordJourney: false } });
+    await pressButton("Turn on");
+    expect(services.settings.getState().recordJourney).toBe(true);
+  });
+});
+
+describe("transfers", () => {
+  test("a backup updates the date of the last backup", async () => {
+    await renderJourney();
+    await pressButton(/Back up/);
+    expect(screen.getByText("Last backup: Today")).toBeOnTheScreen();
+  });
+
+  test("a double press shares one backup", async () => {
+    const { fileExchange } = await renderJourney();
+    const button = screen.getByRole("button", { name: /Back up/ });
+    act(() => [button, button].forEach((element) => fireEvent.press(element)));
+    await flushUpdates();
+    expect(fileExchange.sharedFiles).toHaveLength(1);
+  });
+
+  test("a file of the wrong type names the cause", async () => {
+    const { fileExchange } = await renderJourney();
+    fileExchange.setPickedFile("A shopping list, which is not a backup of any kind");
+    await pressButton(/Restore a backup/);
+    expect(screen.getByText(/not a Wanderglyph backup/)).toBeOnTheScreen();
+  });
+
+  test("a cancelled file picker leaves no status", async () => {
+    await renderJourney();
+    await pressButton(/Import GPX/);
+    expect(screen.queryByRole("button", { name: /^(OK|Cancel)$/ })).toBeNull();
+  });
+});
+
+describe("Day Detail", () => {
+  async function renderToday() {
+    const environment = await renderJourney();
+    await environment.recordWalk(11, 600);
+    await environment.recordWalk(12, 600);
+    await pressButton(/^Today/);
+    return environment;
+  }
+
+  test("exports the day that Previous day selects", async () => {
+    const { fileExchange } = await renderToday();
+    await pressButton("Previous day");
+    await pressButton("Export GPX");
+    expect(fileExchange.sharedFiles.map(({ name }) => name)).toEqual([
+      "wanderglyph-2027-06-11.gpx",
+    ]);
+  });
+
+  test("a cancelled confirmation keeps the day", async () => {
+    const { journey } = await renderToday();
+    await pressButton("Delete");
+    await pressButton("Cancel");
+    expect((await journey.getOverview()).days).toHaveLength(2);
+  });
+
+  test("a failed delete shows an error and stays on the day", async () => {
+    const { journey } = await renderToday();
+    act(() => toastQueue.setState([]));
+    jest.spyOn(journey, "deleteDay").mockRejectedValue(new Error("I/O"));
+    await pressButton("Delete");
+    await pressButton("Delete day");
+    expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
+    expect(screen).toHavePathname("/journey/day/2027-06-12");
+  });
+
+  test("a link with an invalid day shows the not-found state", async () => {
+    await renderJourney({ initialUrl: "/journey/day/not-a-date" });
+    expect(screen.getByText("Nothing recorded on this day")).toBeOnTheScreen();
+  });
+});
+
+describe("achievement announcements", () => {
+  async function renderNavigation() {
+    const { services, location } = await renderJourney({ initialUrl: "/", permission: "granted" });
+    await act(async () => {
+      await location.setPosition(toPosition([0, 0]));
+      getNavigationController(services).startNavigation(LONG_ROUTE, createDestination(LONG_ROUTE));
+      router.navigate("/navigation");
+    });
+
+    async function travelRoute(distanceM) {
+      const options = { speedMps: 40, distanceM, timeScale: Infinity };
+      await act(() => location.travelLine(LONG_ROUTE.geometry, options));
+      await flushUpdates();
+    }
+
+    return { travelRoute };
+  }
+
+  test("an earned achievement shows a toast and plays one haptic", async () => {
+    const { recordWalk } = await renderJourney();
+    await recordWalk(12, 100);
+    expect(screen.getByText("Achievement earned")).toBeOnTheScreen();
+    expect(notificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("the first fix shows no toast over the map", async () => {
+    const { recordWalk } = await renderJourney({ initialUrl: "/" });
+    await recordWalk(12, 100);
+    expect(toastQueue.getState()).toEqual([]);
+  });
+
+  test("a toast waits until the navigation ends", async () => {
+    const { travelRoute } = await renderNavigation();
+    await travelRoute(2800);
+    expect(toastQueue.getState()).toEqual([]);
+
+    await pressButton(/^End/);
+    expect(screen.getByText(/Pathfinder/)).toBeOnTheScreen();
+  });
+
+  test("the arrival sheet's ticket replaces the toast", async () => {
+    const { travelRoute } = await renderNavigation();
+    await travelRoute(3000);
+    expect(screen.getByText("First navigation")).toBeOnTheScreen();
+
+    await pressButton("Done");
+    expect(toastQueue.getState()).toEqual([]);
+  });
+});

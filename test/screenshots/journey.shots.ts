@@ -1,0 +1,84 @@
+import { captureScreen } from "./captureScreen";
+import { test } from "../e2e/support/fixtures";
+import { pickFile, VALLETTA_GPX } from "../e2e/support/journey";
+
+function pressButton(page, name) {
+  return page.getByRole("button", { name }).filter({ visible: true }).last().click();
+}
+
+function scrollToSection(page, name) {
+  return page
+    .getByRole("heading", { name })
+    .evaluate((heading) => heading.parentElement.parentElement.scrollIntoView());
+}
+
+async function waitForToastToHide(page) {
+  await page.getByRole("alert").waitFor({ state: "hidden" });
+}
+
+async function openDemoJourney(page, openApp) {
+  await openApp({ path: "/journey" });
+  await page.getByRole("heading", { name: "Achievements" }).waitFor();
+  await page.evaluate(() => wanderglyph.loadDemoJourney());
+  await page.getByRole("heading", { name: "Streak calendar" }).waitFor();
+  await waitForToastToHide(page);
+}
+
+test("journey first day", async ({ page, openApp }) => {
+  await openApp({ path: "/journey" });
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "journey-achievement-toast");
+  await waitForToastToHide(page);
+  await captureScreen(page, "journey-first-day");
+});
+
+test("journey lists", async ({ page, openApp }) => {
+  await openDemoJourney(page, openApp);
+  await captureScreen(page, "journey");
+  await scrollToSection(page, "History");
+  await captureScreen(page, "journey-scrolled");
+
+  for (const name of ["countries", "achievements", "history"]) {
+    await pressButton(page, `See all ${name}`);
+    await captureScreen(page, `journey-${name}`);
+    await pressButton(page, /^Back$/);
+  }
+});
+
+test("day detail", async ({ page, openApp }) => {
+  await openDemoJourney(page, openApp);
+  await pressButton(page, /^Yesterday/);
+  await page.getByTestId("day-sheet").waitFor();
+  await captureScreen(page, "journey-day");
+  await pressButton(page, "Delete");
+  await captureScreen(page, "journey-day-delete");
+});
+
+test("journey transfers", async ({ page, openApp }) => {
+  await openApp({ path: "/journey", permission: "denied" });
+  await page.getByRole("heading", { name: "Achievements" }).waitFor();
+  await captureScreen(page, "journey-location-off");
+
+  await pickFile(page, /Restore a backup/, VALLETTA_GPX);
+  await page.getByText("The backup could not be restored").waitFor();
+  await captureScreen(page, "journey-restore-failed");
+
+  await pressButton(page, "OK");
+  await pickFile(page, /Import GPX/, VALLETTA_GPX);
+  await page.getByText("Trips imported").waitFor();
+  await captureScreen(page, "journey-imported");
+
+  await pressButton(page, "OK");
+  await waitForToastToHide(page);
+  await page.evaluate(() => {
+    wanderglyph.services.fileExchange.shareFile = () => new Promise(() => {});
+  });
+  await pressButton(page, /Back up/);
+  await captureScreen(page, "journey-backup-progress");
+});
+
+test("missing day", async ({ page, openApp }) => {
+  await openApp({ path: "/journey/day/2020-01-01" });
+  await page.getByRole("button", { name: "Open Journey" }).waitFor();
+  await captureScreen(page, "journey-day-not-found");
+});
