@@ -70,6 +70,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.button,
+    // Separates the toast from a navy card beneath it.
+    borderWidth: 2,
+    borderColor: colors.background,
     backgroundColor: colors.navy,
     boxShadow: shadows.summary,
   },

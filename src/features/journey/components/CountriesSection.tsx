@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 
+import { BlankStamp } from "./BlankStamp";
 import { CountryStamp, STAMP_SIZE } from "./CountryStamp";
 import { GridCard } from "./GridCard";
 import { SectionHeader } from "./SectionHeader";
@@ -18,8 +19,11 @@ interface Props {
 /** Shows the most recently added countries, in order of first visit. */
 export function CountriesSection({ countries }: Props) {
   const router = useRouter();
-  const { cellWidth, artworkSize } = useGridMetrics(STAMP_SIZE);
+  const { columnCount, cellWidth, artworkSize } = useGridMetrics(STAMP_SIZE);
   const firstIndex = Math.max(0, countries.length - MAX_STAMP_COUNT);
+  const stampCount = countries.length - firstIndex;
+  const blankCount = Math.ceil(stampCount / columnCount) * columnCount - stampCount;
+  const cellStyle = { width: cellWidth, alignItems: "center" } as const;
 
   return (
     <View>
@@ -34,9 +38,14 @@ export function CountriesSection({ countries }: Props) {
             accessible
             role="img"
             aria-label={`${country.name}. ${formatFirstVisit(country)}`}
-            style={{ width: cellWidth, alignItems: "center" }}
+            style={cellStyle}
           >
             <CountryStamp {...country} index={firstIndex + offset} size={artworkSize} />
+          </View>
+        ))}
+        {Array.from({ length: blankCount }, (_, index) => (
+          <View key={index} style={cellStyle}>
+            <BlankStamp size={artworkSize} />
           </View>
         ))}
       </GridCard>

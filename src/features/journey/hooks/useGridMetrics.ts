@@ -12,5 +12,5 @@ export function useGridMetrics(maxArtworkSize: number) {
   const cellWidth = Math.floor(
     (width - 2 * (SPACING.screenMargin + GRID_CARD_PADDING)) / columnCount,
   );
-  return { cellWidth, artworkSize: Math.min(maxArtworkSize, cellWidth - SPACING.sm) };
+  return { columnCount, cellWidth, artworkSize: Math.min(maxArtworkSize, cellWidth - SPACING.sm) };
 }

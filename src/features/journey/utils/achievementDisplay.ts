@@ -18,7 +18,10 @@ export function partitionAchievements(achievements: Achievement[]) {
       .sort((first, second) => Number(second.earnedAt) - Number(first.earnedAt)),
     locked: achievements
       .filter(({ earnedAt }) => earnedAt === null)
-      .sort((first, second) => getProgressFraction(second) - getProgressFraction(first)),
+      .sort(
+        (first, second) =>
+          getProgressFraction(second) - getProgressFraction(first) || first.target - second.target,
+      ),
   };
 }
 
