@@ -13,7 +13,7 @@ async function pressInDevPanel(page: Page, buttonName: string) {
 
 test("the README's first trip works from First launch to arrival", async ({ page, openApp }) => {
   await openApp({
-    settings: { hasCompletedOnboarding: false },
+    settings: { hasCompletedOnboarding: false, fogEnabled: true },
     permission: "undetermined",
     devOptions: { isPanelVisible: true },
   });

@@ -1,5 +1,6 @@
 import { Slot } from "expo-router";
 
+import { FogOverlay } from "@/src/features/fog/components/FogOverlay";
 import { MainMapLayout } from "@/src/features/map/screens/MainMapLayout";
 import { useActiveTripRedirect } from "@/src/features/navigation/hooks/useActiveTripRedirect";
 
@@ -11,6 +12,7 @@ export default function MapLayout() {
 
   return (
     <MainMapLayout>
+      <FogOverlay />
       <Slot />
     </MainMapLayout>
   );

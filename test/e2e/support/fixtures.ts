@@ -9,7 +9,7 @@ export { expect };
 
 export interface OpenAppOptions {
   path?: string;
-  /** Stored before the first load only. Onboarding and the background prompt are done by default. */
+  /** Stored before the first load only. By default the one-time prompts are done and fog is off. */
   settings?: Partial<Settings>;
   permission?: SimulatedPermission;
   position?: LatLon;
@@ -32,6 +32,7 @@ async function loadApp(page: Page, options: OpenAppOptions) {
   const settings = {
     hasCompletedOnboarding: true,
     hasAskedBackgroundLocation: true,
+    fogEnabled: false,
     ...options.settings,
   };
   const devOptions = {

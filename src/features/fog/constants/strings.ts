@@ -1,0 +1,4 @@
+export const FOG_STRINGS = {
+  toggle: "Fog of war",
+  explored: (area: string) => `${area} explored`,
+};
