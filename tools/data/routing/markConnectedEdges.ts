@@ -71,5 +71,5 @@ export function markConnectedEdges(network: RoadNetwork, mode: TravelMode): void
     if (arcs.length >= MIN_COMPONENT_ARC_COUNT) markArcs(arcs);
     if (arcs.length > largestArcs.length) largestArcs = arcs.slice();
   });
-  markArcs(largestArcs);
+  if (largestArcs.length > 1) markArcs(largestArcs);
 }

@@ -17,7 +17,10 @@ export type RouteContent = Omit<Route, "id" | "request" | "fetchedAt">;
 
 /** The second attempt searches local roads farther from both ends. */
 const RADIUS_FACTORS = [1, 4];
+/** The cache grows once, when a single route does not fit, as across the largest cities. */
+const CACHE_GROWTH_FACTOR = 4;
 
+/** A search from a fragment ends as soon as it has exhausted it, so a failed attempt is cheap. */
 async function findRequestPaths(
   context: SearchContext,
   request: RouteRequest,
@@ -26,15 +29,19 @@ async function findRequestPaths(
   const { loader, task } = context;
   const { origin, destination, mode } = request;
   await loader.loadTiles(getInitialTiles(request));
-  const destinations = await snapToRoad(loader, destination, mode, task);
+  const destinationSnaps = await snapToRoad(loader, destination, mode, task);
 
   // Walkers turn back freely. Others do only when the road ahead leads nowhere.
   const hasHeading = mode !== "walk" && origin.headingDegrees !== undefined;
   const position = { lat: origin.lat, lon: origin.lon };
   for (const start of hasHeading ? [origin, position] : [position]) {
-    const origins = await snapToRoad(loader, start, mode, task);
-    for (const radiusFactor of RADIUS_FACTORS) {
-      const query = { mode, origins, destinations, radiusFactor };
+    const originSnaps = await snapToRoad(loader, start, mode, task);
+    const queries = originSnaps.flatMap((origins) =>
+      destinationSnaps.flatMap((destinations) =>
+        RADIUS_FACTORS.map((radiusFactor) => ({ mode, origins, destinations, radiusFactor })),
+      ),
+    );
+    for (const query of queries) {
       const paths = await findPaths(context, query, maxPathCount);
       if (paths.length > 0) return paths;
     }
@@ -44,13 +51,18 @@ async function findRequestPaths(
     : new RouteError("noRoute", `no route for mode "${mode}" connects the two ends`);
 }
 
-/** Routes on one build at a time, and keeps that build's decoded tiles between queries. */
+/**
+ * Routes on one build at a time, and keeps that build's decoded tiles between queries. A full cache
+ * is emptied as a whole, because its tiles are linked into one graph.
+ */
 export class BuildRouter {
-  private readonly graph: TileGraph;
-  private readonly workspace: SearchWorkspace;
+  private readonly maxEdgeCapacity: number;
+  private graph: TileGraph;
+  private workspace: SearchWorkspace;
   private buildId: string | undefined;
 
   constructor(edgeCapacity: number) {
+    this.maxEdgeCapacity = edgeCapacity * CACHE_GROWTH_FACTOR;
     this.graph = new TileGraph(edgeCapacity);
     this.workspace = createSearchWorkspace(this.graph);
   }
@@ -73,8 +85,8 @@ export class BuildRouter {
     } catch (error) {
       if (!(error instanceof GraphFullError)) throw error;
       graph.clear();
-      if (hasEarlierTiles) return this.findRoutes(build, request, maxRouteCount, task);
-      throw new RouteError("tooFar", "the route needs more tiles than the cache holds");
+      if (!hasEarlierTiles) this.growCache();
+      return this.findRoutes(build, request, maxRouteCount, task);
     }
 
     const routes: RouteContent[] = [];
@@ -92,5 +104,13 @@ export class BuildRouter {
       });
     }
     return routes;
+  }
+
+  private growCache(): void {
+    if (this.graph.edgeLengths.length === this.maxEdgeCapacity) {
+      throw new RouteError("tooFar", `the route needs more than ${this.maxEdgeCapacity} edges`);
+    }
+    this.graph = new TileGraph(this.maxEdgeCapacity);
+    this.workspace = createSearchWorkspace(this.graph);
   }
 }

@@ -18,7 +18,7 @@ const DEFAULT_EDGE_CAPACITY = 500_000;
 export interface RouterDependencies {
   mapData: MapDataSource;
   clock: Clock;
-  /** The number of edge records that the tile cache holds. */
+  /** The number of edge records that the tile cache holds at first. */
   edgeCapacity?: number;
 }
 

@@ -1,3 +1,4 @@
+import { RouteError } from "@/src/services/routeError";
 import type { Coordinate, TileId } from "@/src/types/geo.types";
 import { getTileKey } from "@/src/utils/geo/tiles";
 
@@ -128,19 +129,26 @@ export class TileGraph extends RoadNetwork {
   /** Returns the points of `arc` in travel order. Both of its nodes must be loaded. */
   getLine(arc: number): Coordinate[] {
     const edge = arc >> 1;
-    const line = decodeEdgeShape(
-      getBlob(this.tiles[this.edgeTiles[edge]].edgeShapes, this.edgeRecords[edge]),
-      this.getCoordinate(this.arcTails[2 * edge]),
-      this.getCoordinate(this.arcTails[2 * edge + 1]),
-    );
-    return arc & 1 ? line.reverse() : line;
+    const shape = getBlob(this.tiles[this.edgeTiles[edge]].edgeShapes, this.edgeRecords[edge]);
+    const start = this.getCoordinate(this.arcTails[2 * edge]);
+    const end = this.getCoordinate(this.arcTails[2 * edge + 1]);
+    try {
+      const line = decodeEdgeShape(shape, start, end);
+      return arc & 1 ? line.reverse() : line;
+    } catch (cause) {
+      throw new RouteError("invalidMapData", "a routing tile has a malformed shape", { cause });
+    }
   }
 
   /** Both nodes of `arc` must be loaded. */
   getLabel(arc: number): RoadLabel {
     const { edgeLabels, labels, decodedLabels } = this.tiles[this.edgeTiles[arc >> 1]];
     const labelIndex = edgeLabels[this.edgeRecords[arc >> 1]];
-    return (decodedLabels[labelIndex] ??= decodeRoadLabel(getBlob(labels, labelIndex)));
+    try {
+      return (decodedLabels[labelIndex] ??= decodeRoadLabel(getBlob(labels, labelIndex)));
+    } catch (cause) {
+      throw new RouteError("invalidMapData", "a routing tile has a malformed label", { cause });
+    }
   }
 
   private appendEdgeColumns(tile: RoutingTile): void {

@@ -66,8 +66,10 @@ it("ignores a heading that no road allows", async () => {
 
 it("starts against the heading when the road ahead is a trap", async () => {
   const { findNodes } = await loadAsciiMap({
-    drawing: "a--1--b--c",
-    ways: { ab: {}, bc: { oneway: "yes" } },
+    drawing: `
+      a--1--b--c
+      e-----d`,
+    ways: { ab: {}, bc: { oneway: "yes" }, bdea: {} },
     restrictions: [{ from: "ab", via: "b", to: "bc", tags: { restriction: "only_straight_on" } }],
   });
   expect(await findNodes("1", "a", "drive", 90)).toBe("1a");
@@ -93,6 +95,31 @@ it("skips a disconnected fragment", async () => {
   });
   expect(await findNodes("1", "c")).toBe("2bc");
 });
+
+it("routes inside a fragment that holds both ends", async () => {
+  const { findNodes } = await loadAsciiMap({
+    drawing: `
+      e--1--2--f
+
+      a-----b--c`,
+    ways: { ef: {}, ab: {}, bc: {} },
+  });
+  expect(await findNodes("1", "2")).toBe("12");
+});
+
+it.each([
+  ["a", "1", "ab1"],
+  ["1", "a", "ba"],
+])(
+  "at a one-way road that leaves the map, routes from %s to %s along %s",
+  async (from, to, nodes) => {
+    const { findNodes } = await loadAsciiMap({
+      drawing: "a--b--1--c",
+      ways: { ab: {}, bc: { oneway: "yes" } },
+    });
+    expect(await findNodes(from, to)).toBe(nodes);
+  },
+);
 
 it("finds the middle of a segment whose nodes are kilometers away", async () => {
   const { findNodes } = await loadAsciiMap({

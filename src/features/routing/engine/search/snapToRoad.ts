@@ -90,18 +90,20 @@ function selectBestAnchors(candidates: Candidate[]): Anchor[] {
 }
 
 /**
- * Returns the nearest usable point, once for each arc through it. A disconnected fragment is taken
- * only when no connected road is in range, as on a small island.
+ * Returns the snaps to try in order; a snap is one point, once for each arc through it. The first is
+ * the nearest usable point. When that lies on a fragment, the nearest connected point follows.
  */
 export async function snapToRoad(
   loader: TileLoader,
   position: SnapPosition,
   mode: TravelMode,
   task: QueryTask,
-): Promise<Anchor[]> {
+): Promise<Anchor[][]> {
   const { graph, build } = loader;
   const isInBounds = containsPosition(build.bounds, position);
-  let candidates: Candidate[] = [];
+  const isConnected = ({ arc }: { arc: number }) =>
+    graph.edgeLevels[mode][arc >> 1] !== FRAGMENT_LEVEL;
+  let nearestAnchors: Anchor[] = [];
 
   for (const radiusM of isInBounds ? SNAP_RADII_M : SNAP_RADII_OUTSIDE_BOUNDS_M) {
     const tiles = getSnapTiles(position, radiusM);
@@ -114,7 +116,7 @@ export async function snapToRoad(
     }
 
     const edges = await findNearbyEdges(graph, tiles, { position, radiusM }, task);
-    candidates = [];
+    const candidates: Candidate[] = [];
     for (const edge of edges) {
       for (const arc of [2 * edge, 2 * edge + 1]) {
         const isUsable =
@@ -124,13 +126,13 @@ export async function snapToRoad(
       }
       if (task.isYieldDue()) await task.checkpoint();
     }
-    const connectedCandidates = candidates.filter(
-      ({ arc }) => graph.edgeLevels[mode][arc >> 1] !== FRAGMENT_LEVEL,
-    );
-    if (connectedCandidates.length > 0) return selectBestAnchors(connectedCandidates);
+    if (nearestAnchors.length === 0) nearestAnchors = selectBestAnchors(candidates);
+    if (nearestAnchors.some(isConnected)) return [nearestAnchors];
+    const connectedAnchors = selectBestAnchors(candidates.filter(isConnected));
+    if (connectedAnchors.length > 0) return [nearestAnchors, connectedAnchors];
   }
 
-  if (candidates.length > 0) return selectBestAnchors(candidates);
+  if (nearestAnchors.length > 0) return [nearestAnchors];
   const location = `${position.lat}, ${position.lon}`;
   if (!isInBounds) throw new RouteError("outsideMapData", `${location} is outside the map data`);
   if (loader.hasUnreachableTiles) {
