@@ -1,5 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { openNodeConnection } from "@/dev/node/openNodeConnection";
@@ -12,6 +11,9 @@ import {
   PARIS,
   TURIN,
 } from "@/test/support/journeyFixtures";
+import { setUpTemporaryDirectories } from "@/test/support/temporaryDirectory";
+
+const createTemporaryDirectory = setUpTemporaryDirectories();
 
 async function recordDays(walks, options) {
   const fixture = createJourneyFixture(options);
@@ -189,8 +191,7 @@ describe("eraseAllData", () => {
   });
 
   test("leaves no day, cell or position in the database file", async () => {
-    const directory = mkdtempSync(path.join(tmpdir(), "journey-"));
-    const databasePath = path.join(directory, "journey.db");
+    const databasePath = path.join(createTemporaryDirectory(), "journey.db");
     const database = createDatabase(() => openNodeConnection(databasePath));
     const { journey } = await recordDays([{}], { services: { database } });
     const findTraces = () =>
@@ -200,6 +201,5 @@ describe("eraseAllData", () => {
     await journey.eraseAllData();
 
     expect(findTraces()).toEqual([]);
-    rmSync(directory, { recursive: true });
   });
 });

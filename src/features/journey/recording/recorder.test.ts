@@ -1,3 +1,5 @@
+import { openNodeConnection } from "@/dev/node/openNodeConnection";
+import { createDatabase } from "@/src/database/createDatabase";
 import { getExploredCells } from "@/src/features/fog/data/exploredCells";
 import { getNavigationController } from "@/src/features/navigation/controller/navigationController";
 import { getLocationPipeline } from "@/src/services/location/locationPipeline";
@@ -124,6 +126,24 @@ describe("transactions", () => {
 
     expect(listener.mock.calls.map(([cells]) => cells.length)).toEqual([9]);
   });
+});
+
+test("a launch and its fixes scan no table that grows with the journey", async () => {
+  const connection = await openNodeConnection();
+  const database = createDatabase(async () => connection);
+  const walk = createWalk({ distanceM: 400 });
+  await (await launchRecorder({ services: { database } })).location.emitFixes(walk.slice(0, 1));
+  const spies = ["queryRows", "executeStatement"].map((method) => jest.spyOn(connection, method));
+
+  await (await launchRecorder({ services: { database } })).location.emitFixes(walk.slice(1));
+
+  const steps = [];
+  for (const [sql, parameters] of spies.flatMap((spy) => [...spy.mock.calls])) {
+    steps.push(...(await connection.queryRows(`EXPLAIN QUERY PLAN ${sql}`, parameters)));
+  }
+  const details = steps.map((step) => step.detail).join("\n");
+  expect(details).toMatch(/^SEARCH track_segments/m);
+  expect(details).not.toMatch(/^SCAN (track|explored|journey|country|completed)_/m);
 });
 
 describe("navigations", () => {
