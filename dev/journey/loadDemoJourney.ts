@@ -45,9 +45,10 @@ function isRestDay(daysAgo: number): boolean {
 
 async function createDemoWalks({ clock, router }: Services): Promise<Fix[][]> {
   const now = clock.getTime();
-  const monacoWalks = await Promise.all(
-    MONACO_LANDMARKS.map((_, index) => findMonacoWalk(router, index)),
-  );
+  // A request cancels the router's previous one, so they run in sequence.
+  const monacoWalks: Coordinate[][] = [];
+  for (const index of MONACO_LANDMARKS.keys())
+    monacoWalks.push(await findMonacoWalk(router, index));
 
   const walks: Fix[][] = [];
   for (let daysAgo = DAY_COUNT - 1; daysAgo >= 0; daysAgo--) {
