@@ -2,6 +2,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 
 import { useServices } from "@/src/services/ServicesContext";
+import { createCoalescedTask } from "@/src/utils/coalescedTask";
 
 import { getJourney } from "../data/journey";
 import type { Journey } from "../types/journey.types";
@@ -25,30 +26,21 @@ export function useJourneyQuery<Value>(
       const journey = getJourney(services);
       const { isForeground } = services.deviceStatus;
       let isFocused = true;
-      let isRunning = false;
-      let isStale = false;
 
-      /** Changes that arrive during a run cause one more run. */
-      async function refreshResult() {
-        isStale = true;
-        if (isRunning) return;
-        isRunning = true;
-        while (isStale && isFocused && isForeground.getState()) {
-          isStale = false;
-          const nextResult: QueryResult<Value> = await query(journey).then(
-            (value) => ({ status: "ready", value }),
-            () => ({ status: "failed" }),
-          );
-          if (isFocused) setResult(nextResult);
-        }
-        isRunning = false;
-      }
+      const refreshResult = createCoalescedTask(async () => {
+        if (!isFocused || !isForeground.getState()) return;
+        const nextResult: QueryResult<Value> = await query(journey).then(
+          (value) => ({ status: "ready", value }),
+          () => ({ status: "failed" }),
+        );
+        if (isFocused) setResult(nextResult);
+      });
 
       const unsubscribers = [journey.revision, isForeground].map((store) =>
         store.subscribe(refreshResult),
       );
       refreshRef.current = refreshResult;
-      void refreshResult();
+      refreshResult();
 
       return () => {
         isFocused = false;
