@@ -46,6 +46,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["**/*.test.tsx"],
     resolver: "react-native-worklets/jest/resolver.js",
+    transform: { "\\.mjs$": "babel-jest" },
     setupFilesAfterEnv: ["<rootDir>/test/support/setupNativeMocks.ts"],
     moduleNameMapper: {
       "\\.svg$": "<rootDir>/test/support/SvgMock.tsx",
