@@ -1,4 +1,4 @@
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { openNodeConnection } from "@/dev/node/openNodeConnection";
@@ -190,12 +190,17 @@ describe("eraseAllData", () => {
     }
   });
 
-  test("leaves no day, cell or position in the database file", async () => {
-    const databasePath = path.join(createTemporaryDirectory(), "journey.db");
-    const database = createDatabase(() => openNodeConnection(databasePath));
+  test("leaves no day, cell or position in the database file or its log", async () => {
+    const directory = createTemporaryDirectory();
+    const database = createDatabase(() => openNodeConnection(path.join(directory, "journey.db")));
     const { journey } = await recordDays([{}], { services: { database } });
-    const findTraces = () =>
-      ["2026-03-01", "spv2b", "43.73"].filter((text) => readFileSync(databasePath).includes(text));
+    const findTraces = () => {
+      const files = readdirSync(directory, { withFileTypes: true }).filter((file) => file.isFile());
+      const bytes = Buffer.concat(
+        files.map(({ name }) => readFileSync(path.join(directory, name))),
+      );
+      return ["2026-03-01", "spv2b", "43.73"].filter((text) => bytes.includes(text));
+    };
     expect(findTraces()).toHaveLength(3);
 
     await journey.eraseAllData();

@@ -5,6 +5,7 @@ import { toCoordinate } from "@/src/utils/geo/spherical";
 
 import { getDayKey } from "./dayKeys";
 import { getJourneyStore } from "./journeyStore";
+import type { JourneyWriter } from "./JourneyWriter";
 import { selectOverview } from "./overview";
 import { selectDaySegments } from "./segmentsTable";
 import { deleteRecorderState } from "../recording/recorderStateTable";
@@ -27,6 +28,12 @@ function createJourney(services: JourneyServices): Journey {
   const { clock, database, fileExchange } = services;
   const { runWrite, ...notifications } = getJourneyStore(services);
 
+  /** Empties the write-ahead log afterwards, because it holds copies of the deleted rows. */
+  async function runDeletion(task: (writer: JourneyWriter) => Promise<void>): Promise<void> {
+    await runWrite(task);
+    await database.executeScript("PRAGMA wal_checkpoint(TRUNCATE)");
+  }
+
   return {
     ...notifications,
     getOverview: () =>
@@ -35,13 +42,13 @@ function createJourney(services: JourneyServices): Journey {
     getDayOutline: async (dayKey) => createOutline(await selectDaySegments(database, dayKey)),
     getAreaExploredSince: (ts) => selectAreaExploredSince(database, ts),
     deleteDay: (dayKey) =>
-      runWrite(async (writer) => {
+      runDeletion(async (writer) => {
         await writer.deleteDay(dayKey);
         await deleteRecorderState(writer.transaction, dayKey);
       }),
-    resetFog: () => runWrite((writer) => writer.deleteCells()),
+    resetFog: () => runDeletion((writer) => writer.deleteCells()),
     async eraseAllData() {
-      await runWrite(async (writer) => {
+      await runDeletion(async (writer) => {
         await writer.deleteAllDays();
         await writer.deleteCells();
         await deleteRecorderState(writer.transaction);
