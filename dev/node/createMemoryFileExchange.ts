@@ -1,6 +1,6 @@
 import type { FileExchange, OutgoingFile } from "@/src/services/types/fileExchange.types";
 
-export interface MemoryFileExchange extends FileExchange {
+interface MemoryFileExchange extends FileExchange {
   sharedFiles: OutgoingFile[];
   /** Sets the content of the file that the picker returns. Null, the default, cancels it. */
   setPickedFile: (content: Uint8Array | string | null) => void;

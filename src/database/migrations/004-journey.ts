@@ -11,7 +11,7 @@ export const CREATE_JOURNEY_TABLES = `
 
   CREATE TABLE explored_chunks (
     chunk_key INTEGER PRIMARY KEY,
-    bitmap BLOB NOT NULL
+    bitmap_json TEXT NOT NULL
   );
 
   CREATE TABLE explored_totals (

@@ -16,7 +16,7 @@ export interface ExploredCell extends GridCell {
   firstSeen: number;
 }
 
-export interface ExploredTotals {
+interface ExploredTotals {
   cellCount: number;
   areaKm2: number;
 }

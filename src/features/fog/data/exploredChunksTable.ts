@@ -2,13 +2,14 @@ import type { SqlExecutor } from "@/src/database/database.types";
 
 import { GRID_COLUMN_COUNT, type GridCell, MAX_LEVEL } from "./cellGrid";
 
-/** A chunk is a row-major bitmap of 32 by 32 cells of one level. */
+/** A chunk is a bitmap of 32 by 32 cells of one level. */
 const CHUNK_SHIFT = 5;
 const CHUNK_SIZE = 1 << CHUNK_SHIFT;
-const CHUNK_BYTE_COUNT = (CHUNK_SIZE * CHUNK_SIZE) / 8;
 const CHUNK_COLUMN_COUNT = GRID_COLUMN_COUNT / CHUNK_SIZE;
 const CHUNK_ROW_COUNT = CHUNK_COLUMN_COUNT / 2;
-const ROWS_PER_STATEMENT = 400;
+
+/** One 32-bit integer per row of a chunk. Bit 0 is the westernmost cell. */
+type Bitmap = number[];
 
 /** A rectangle of cells at `level`. Columns wrap at 180°, and rows past a pole are unexplored. */
 export interface GridWindow extends GridCell {
@@ -21,26 +22,22 @@ function getChunkKey(level: number, x: number, y: number): number {
   return (level * CHUNK_ROW_COUNT + (y >> CHUNK_SHIFT)) * CHUNK_COLUMN_COUNT + (x >> CHUNK_SHIFT);
 }
 
-function getBitIndex(x: number, y: number): number {
-  return (y % CHUNK_SIZE) * CHUNK_SIZE + (x % CHUNK_SIZE);
-}
-
 async function selectBitmaps(executor: SqlExecutor, chunkKeys: Iterable<number>) {
-  const rows = await executor.queryRows<{ chunk_key: number; bitmap: Uint8Array }>(
-    "SELECT * FROM explored_chunks WHERE chunk_key IN (SELECT value FROM json_each(?))",
+  // One JSON string crosses the native bridge much faster than one object per row.
+  const [{ json }] = await executor.queryRows<{ json: string }>(
+    `SELECT json_group_array(json_array(chunk_key, json(bitmap_json))) AS json
+     FROM explored_chunks WHERE chunk_key IN (SELECT value FROM json_each(?))`,
     [JSON.stringify([...new Set(chunkKeys)])],
   );
-  return new Map(rows.map((row) => [row.chunk_key, row.bitmap]));
+  return new Map<number, Bitmap>(JSON.parse(json));
 }
 
-async function upsertBitmaps(executor: SqlExecutor, entries: [number, Uint8Array][]) {
-  for (let start = 0; start < entries.length; start += ROWS_PER_STATEMENT) {
-    const rows = entries.slice(start, start + ROWS_PER_STATEMENT);
-    await executor.executeStatement(
-      `INSERT OR REPLACE INTO explored_chunks VALUES ${rows.map(() => "(?, ?)").join()}`,
-      rows.flat(),
-    );
-  }
+async function upsertBitmaps(executor: SqlExecutor, bitmaps: Map<number, Bitmap>) {
+  if (bitmaps.size === 0) return;
+  await executor.executeStatement(
+    "INSERT OR REPLACE INTO explored_chunks SELECT value ->> 0, value -> 1 FROM json_each(?)",
+    [JSON.stringify([...bitmaps])],
+  );
 }
 
 /** Sets the bit at `level` that covers each of `cells`. Returns the cells that changed a bit. */
@@ -51,7 +48,7 @@ async function setLevelBits<Cell extends GridCell>(
 ): Promise<Cell[]> {
   const chunkKeys = cells.map(({ x, y }) => getChunkKey(level, x >> level, y >> level));
   const storedBitmaps = await selectBitmaps(executor, chunkKeys);
-  const changedBitmaps = new Map<number, Uint8Array>();
+  const changedBitmaps = new Map<number, Bitmap>();
   const changedCells: Cell[] = [];
 
   cells.forEach((cell, index) => {
@@ -59,16 +56,16 @@ async function setLevelBits<Cell extends GridCell>(
     const bitmap =
       changedBitmaps.get(chunkKey) ??
       storedBitmaps.get(chunkKey) ??
-      new Uint8Array(CHUNK_BYTE_COUNT);
-    const bitIndex = getBitIndex(cell.x >> level, cell.y >> level);
-    const mask = 1 << (bitIndex & 7);
-    if (bitmap[bitIndex >> 3] & mask) return;
-    bitmap[bitIndex >> 3] |= mask;
+      Array<number>(CHUNK_SIZE).fill(0);
+    const row = (cell.y >> level) % CHUNK_SIZE;
+    const mask = 1 << ((cell.x >> level) % CHUNK_SIZE);
+    if (bitmap[row] & mask) return;
+    bitmap[row] |= mask;
     changedBitmaps.set(chunkKey, bitmap);
     changedCells.push(cell);
   });
 
-  await upsertBitmaps(executor, [...changedBitmaps]);
+  await upsertBitmaps(executor, changedBitmaps);
   return changedCells;
 }
 
@@ -131,11 +128,12 @@ export async function selectExploredGrid(
     const bitmap = bitmaps.get(chunkKey);
     if (!bitmap) continue;
     for (let row = 0; row < rows.length; row++) {
-      const firstBitIndex = getBitIndex(columns.gridOffset, rows.gridOffset + row);
+      const bits =
+        bitmap[(rows.gridOffset + row) % CHUNK_SIZE] >>> (columns.gridOffset % CHUNK_SIZE);
+      if (bits === 0) continue;
       const firstGridIndex = (rows.windowOffset + row) * width + columns.windowOffset;
       for (let column = 0; column < columns.length; column++) {
-        const bitIndex = firstBitIndex + column;
-        grid[firstGridIndex + column] = (bitmap[bitIndex >> 3] >> (bitIndex & 7)) & 1;
+        grid[firstGridIndex + column] = (bits >>> column) & 1;
       }
     }
   }

@@ -5,7 +5,7 @@ import { createStore } from "@/src/utils/store";
 import { type JourneyChange, JourneyWriter } from "./JourneyWriter";
 import type { AchievementId, Journey, JourneyServices } from "../types/journey.types";
 
-export interface JourneyStore extends Pick<
+interface JourneyStore extends Pick<
   Journey,
   "revision" | "unannouncedAchievementIds" | "markAchievementsAnnounced"
 > {

@@ -29,7 +29,7 @@ export interface TrackState {
   distanceSinceLookupM: number;
 }
 
-export interface TrackUpdate {
+interface TrackUpdate {
   /** A segment that continues a stored one starts with that one's last point. */
   segments: TrackSegment[];
   /** The start of each segment, and a point every 10 km. */

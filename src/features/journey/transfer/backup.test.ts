@@ -40,7 +40,7 @@ async function readUserData({ journey, services }) {
       await journey.getDaySegments("2026-03-02"),
     ],
     cells: await queryRows("SELECT * FROM explored_cells"),
-    chunks: await queryRows("SELECT chunk_key, hex(bitmap) FROM explored_chunks"),
+    chunks: await queryRows("SELECT * FROM explored_chunks"),
     savedPlaces: getSavedPlacesStore(services).getState(),
   };
   return JSON.stringify(data, (_, value) => (typeof value === "number" ? value.toFixed(6) : value));

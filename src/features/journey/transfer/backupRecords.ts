@@ -48,7 +48,7 @@ const summarySchema = z.object({
 export type BackupSummary = z.infer<typeof summarySchema>;
 
 /** A backup's body is a sequence of records: a varint tag, then that type's content. */
-export type BackupRecord =
+type BackupRecord =
   | { type: "summary"; summary: BackupSummary }
   | { type: "segment"; segment: TrackSegment }
   | { type: "cells"; cells: ExploredCell[] };

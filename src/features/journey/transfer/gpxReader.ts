@@ -18,7 +18,7 @@ export interface GpxPoint extends LatLon {
   accuracyM?: number;
 }
 
-export interface GpxSegmentPart {
+interface GpxSegmentPart {
   /** Non-empty, in file order. */
   points: GpxPoint[];
   isSegmentStart: boolean;
