@@ -6,6 +6,7 @@ import { createStore, type ReadableStore } from "@/src/utils/store";
 
 import type { DevOptions } from "./devOptions";
 import { type AdjustableClock, createAdjustableClock } from "./fakes/createAdjustableClock";
+import { type AnalyticsLog, createAnalyticsLog } from "./fakes/createAnalyticsLog";
 import { createFakeBillingStore, type FakeBillingStore } from "./fakes/createFakeBillingStore";
 import { createSimulatedNetwork, type SimulatedNetwork } from "./fakes/createSimulatedNetwork";
 import { fakePlaceDetails } from "./fakes/fakePlaceDetails";
@@ -23,6 +24,7 @@ import type { PlatformAdapters } from "./platformAdapters.types";
 /** The app's services, and the controls of the stand-ins among them. */
 export interface DevEnvironment {
   services: Services;
+  analyticsLog: AnalyticsLog;
   billingStore: FakeBillingStore;
   clock: AdjustableClock;
   location: SimulatedLocation;
@@ -45,6 +47,7 @@ function createPlatformAdapters(mapDataUrl: string, isOnline: () => boolean): Pl
 export function createDevEnvironment(options: DevOptions): DevEnvironment {
   const adapters = createPlatformAdapters(options.mapDataUrl, () => network.isOnline.getState());
   const clock = createAdjustableClock();
+  const analyticsLog = createAnalyticsLog();
   const spokenTexts = createStore<string[]>([]);
   const network: SimulatedNetwork = createSimulatedNetwork(adapters.deviceStatus.isOnline);
   network.isFlightMode.setState(options.startsOffline);
@@ -62,6 +65,7 @@ export function createDevEnvironment(options: DevOptions): DevEnvironment {
 
   const onDeviceServices = createServices({
     ...adapters,
+    analytics: analyticsLog,
     billingStore,
     clock,
     deviceStatus: { ...adapters.deviceStatus, isOnline: network.isOnline },
@@ -85,5 +89,5 @@ export function createDevEnvironment(options: DevOptions): DevEnvironment {
     }),
   };
 
-  return { services, billingStore, clock, location, network, storage, spokenTexts };
+  return { services, analyticsLog, billingStore, clock, location, network, storage, spokenTexts };
 }

@@ -3,6 +3,6 @@ import type { Adapters } from "@/src/services/createServices";
 /** The adapters that the dev entry takes from the platform. It simulates the others. */
 export type PlatformAdapters = Omit<
   Adapters,
-  "billingStore" | "clock" | "deviceStorage" | "location"
+  "analytics" | "billingStore" | "clock" | "deviceStorage" | "location"
 > &
   Partial<Pick<Adapters, "deviceStorage" | "location">>;

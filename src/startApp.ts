@@ -1,5 +1,6 @@
 import { startRecorder } from "./features/journey/recording/recorder";
 import { getNavigationController } from "./features/navigation/controller/navigationController";
+import { startAnalytics } from "./features/settings/utils/startAnalytics";
 import { getLocationPipeline } from "./services/location/locationPipeline";
 import type { Services } from "./services/types/services.types";
 
@@ -11,4 +12,5 @@ export function startApp(services: Services): void {
   getLocationPipeline(services).deferUntil(services.settings.waitUntilLoaded());
   getNavigationController(services);
   startRecorder(services);
+  void startAnalytics(services);
 }

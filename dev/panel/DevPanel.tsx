@@ -10,8 +10,8 @@ import { ServicesContext } from "@/src/services/ServicesContext";
 
 import { DeviceSection } from "./DeviceSection";
 import { JourneySection } from "./JourneySection";
+import { LogSection } from "./LogSection";
 import { MovementSection } from "./MovementSection";
-import { SpeechSection } from "./SpeechSection";
 import { StorageSection } from "./StorageSection";
 import type { DevEnvironment } from "../createDevEnvironment";
 import { StoreSection } from "./StoreSection";
@@ -22,7 +22,7 @@ const SECTIONS = [
   DeviceSection,
   StorageSection,
   StoreSection,
-  SpeechSection,
+  LogSection,
 ];
 
 interface Props {

@@ -5,6 +5,7 @@ import { createRouter } from "@/src/features/routing/engine/createRouter";
 import { createPlaceDetails } from "@/src/features/search/engine/createPlaceDetails";
 import { createPlaceSearch } from "@/src/features/search/engine/createPlaceSearch";
 
+import { withConsent } from "./analytics/withConsent";
 import { boundaryGeocoder } from "./boundaryGeocoder";
 import { createDefaultSettings, createSettingsStore } from "./createSettingsStore";
 import { createPurchases } from "./purchases/createPurchases";
@@ -38,12 +39,14 @@ export function createServices({
   ...adapters
 }: Adapters): Services {
   const { clock, deviceStatus, keyValueStorage, mapDataUrl } = adapters;
+  const settings = createSettingsStore(keyValueStorage, createDefaultSettings(defaultUnits));
   const database = createDatabase(openConnection);
   const mapData = createMapDataSource({ mapDataUrl, database, deviceStatus, clock });
 
   return {
     ...adapters,
-    settings: createSettingsStore(keyValueStorage, createDefaultSettings(defaultUnits)),
+    settings,
+    analytics: withConsent(adapters.analytics, settings),
     database,
     mapData,
     mapDataHost: mapData,

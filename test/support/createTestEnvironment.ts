@@ -1,4 +1,5 @@
 import { createAdjustableClock } from "@/dev/fakes/createAdjustableClock";
+import { createAnalyticsLog } from "@/dev/fakes/createAnalyticsLog";
 import { createFakeBillingStore } from "@/dev/fakes/createFakeBillingStore";
 import { fakePlaceDetails } from "@/dev/fakes/fakePlaceDetails";
 import { fakePlaceSearch } from "@/dev/fakes/fakePlaceSearch";
@@ -12,6 +13,7 @@ import { createMemoryFileExchange } from "@/dev/node/createMemoryFileExchange";
 import { openNodeConnection } from "@/dev/node/openNodeConnection";
 import { createSimulatedStorage } from "@/dev/offline/createSimulatedStorage";
 import { createDatabase } from "@/src/database/createDatabase";
+import { withConsent } from "@/src/services/analytics/withConsent";
 import { createDefaultSettings, createSettingsStore } from "@/src/services/createSettingsStore";
 import { createPurchases } from "@/src/services/purchases/createPurchases";
 import type { Services } from "@/src/services/types/services.types";
@@ -44,18 +46,21 @@ export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
     clock,
     isOnline: deviceStatus.isOnline,
   });
+  const analyticsLog = createAnalyticsLog();
+  const settings = createSettingsStore(keyValueStorage, {
+    ...createDefaultSettings("metric"),
+    hasCompletedOnboarding: true,
+    hasAskedBackgroundLocation: true,
+    ...options.settings,
+  });
 
   const services: Services = {
     clock,
     deviceStatus,
     deviceStorage: createSimulatedStorage(),
     keyValueStorage,
-    settings: createSettingsStore(keyValueStorage, {
-      ...createDefaultSettings("metric"),
-      hasCompletedOnboarding: true,
-      hasAskedBackgroundLocation: true,
-      ...options.settings,
-    }),
+    settings,
+    analytics: withConsent(analyticsLog, settings),
     database: createDatabase(openNodeConnection),
     fileExchange,
     mapDataUrl: MAP_DATA_URL,
@@ -75,5 +80,14 @@ export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
     ...options.services,
   };
 
-  return { services, billingStore, clock, deviceStatus, fileExchange, location, speech };
+  return {
+    services,
+    analyticsLog,
+    billingStore,
+    clock,
+    deviceStatus,
+    fileExchange,
+    location,
+    speech,
+  };
 }

@@ -1,11 +1,14 @@
-import { readFileSync, statSync } from "node:fs";
+import { readFileSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { isDeepStrictEqual, parseArgs } from "node:util";
 
 import { runCommand } from "@/tools/shared/runCommand";
 import { runExpo } from "@/tools/shared/runExpo";
 
 const PROJECT_DIRECTORY = path.join(__dirname, "../..");
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, "dist");
+const PACKAGE_LIST_PATH = path.join(PROJECT_DIRECTORY, "tools/credits/bundledPackages.json");
+const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(.*node_modules\/)?(@[^/]+\/)?[^/]+/;
 const PLATFORMS = ["ios", "android"] as const;
 const APP_SOURCE = "/src/AppRoot.tsx";
 const FORBIDDEN_SOURCE_PATTERN =
@@ -27,7 +30,8 @@ function formatTotalSize(relativePaths: string[]): string {
   return `${(sizes.reduce((sum, size) => sum + size, 0) / 1e6).toFixed(1)} MB`;
 }
 
-function checkBundle(platform: string, { bundle, assets }: PlatformFiles): void {
+/** Returns the paths of the bundle's modules. */
+function checkBundle(platform: string, { bundle, assets }: PlatformFiles): string[] {
   const { sources } = readOutputJson<{ sources: string[] }>(`${bundle}.map`);
   if (!sources.includes(APP_SOURCE)) {
     throw new Error(`The ${platform} source map lacks ${APP_SOURCE}; its path format has changed`);
@@ -43,10 +47,24 @@ function checkBundle(platform: string, { bundle, assets }: PlatformFiles): void 
   console.log(
     `${platform}: ${sources.length} modules, bundle ${formatTotalSize([bundle])}, assets ${assetSize}`,
   );
+  return sources;
+}
+
+/** The Credits screen is generated from the package list, so it must match the bundles. */
+function checkPackageList(sources: string[], shouldUpdate: boolean): void {
+  const directories = sources.flatMap(
+    (source) => source.match(PACKAGE_DIRECTORY_PATTERN)?.[0] ?? [],
+  );
+  const packageList = [...new Set(directories)].sort();
+  if (shouldUpdate) writeFileSync(PACKAGE_LIST_PATH, `${JSON.stringify(packageList, null, 2)}\n`);
+  if (!isDeepStrictEqual(packageList, JSON.parse(readFileSync(PACKAGE_LIST_PATH, "utf8")))) {
+    throw new Error(`${PACKAGE_LIST_PATH} is outdated; run \`npm run check:bundles -- --update\``);
+  }
 }
 
 /** Exports the production entry for both platforms, and checks that it holds no stand-in. */
 runCommand(async () => {
+  const { values: flags } = parseArgs({ options: { update: { type: "boolean", default: false } } });
   const platformFlags = PLATFORMS.flatMap((platform) => ["--platform", platform]);
   // The Hermes compiler in React Native's package has no build for Linux on Arm.
   const bytecodeFlags =
@@ -59,5 +77,6 @@ runCommand(async () => {
   const { fileMetadata } = readOutputJson<{ fileMetadata: Record<string, PlatformFiles> }>(
     "metadata.json",
   );
-  for (const platform of PLATFORMS) checkBundle(platform, fileMetadata[platform]);
+  const sources = PLATFORMS.flatMap((platform) => checkBundle(platform, fileMetadata[platform]));
+  checkPackageList(sources, flags.update);
 });

@@ -14,7 +14,7 @@ export const CREATE_PLACE_TABLES = `
   );
 
   CREATE TABLE recent_searches (
-    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    id INTEGER PRIMARY KEY,
     lowercase_text TEXT NOT NULL UNIQUE,
     text TEXT NOT NULL
   );

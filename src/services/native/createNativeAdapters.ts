@@ -12,6 +12,7 @@ import { NativeMapView } from "./map/NativeMapView";
 import { openSqliteConnection } from "./openSqliteConnection";
 import { registerMapDataAlias } from "./registerMapDataAlias";
 import { createNativeSpeech } from "./speech";
+import { noOpAnalytics } from "../analytics/noOpAnalytics";
 import type { Adapters } from "../createServices";
 import { unconfiguredBillingStore } from "../purchases/unconfiguredBillingStore";
 
@@ -34,5 +35,6 @@ export function createNativeAdapters(mapDataUrl: string): Adapters {
     location: createNativeLocationProvider(),
     speech: createNativeSpeech(),
     billingStore: unconfiguredBillingStore,
+    analytics: noOpAnalytics,
   };
 }

@@ -1,5 +1,6 @@
 import type { Database } from "@/src/database/database.types";
 
+import type { Analytics } from "./analytics.types";
 import type { Clock, DeviceStatus, KeyValueStorage } from "./device.types";
 import type { FileExchange } from "./fileExchange.types";
 import type { LocationProvider } from "./location.types";
@@ -43,4 +44,5 @@ export interface Services {
   placeDetails: PlaceDetails;
   reverseGeocoder: ReverseGeocoder;
   purchases: Purchases;
+  analytics: Analytics;
 }

@@ -1,53 +1,71 @@
-import { StyleSheet } from "react-native";
+import Constants from "expo-constants";
+import { type Href, router } from "expo-router";
 
-import { PillToggle } from "@/src/components/common/PillToggle";
+import { AppText } from "@/src/components/common/AppText";
 import { Row } from "@/src/components/common/Row";
 import { RowGroup } from "@/src/components/common/RowGroup";
 import { Screen } from "@/src/components/common/Screen";
-import { SwitchRow } from "@/src/components/common/SwitchRow";
-import { useSetting } from "@/src/hooks/useSetting";
-import { useUpdateSettings } from "@/src/hooks/useUpdateSettings";
 
+import { BackgroundLocationRow } from "../components/BackgroundLocationRow";
+import { EraseButtons } from "../components/EraseButtons";
+import { ProTicket } from "../components/ProTicket";
+import { RestorePurchasesRow } from "../components/RestorePurchasesRow";
+import { SettingSwitchRow } from "../components/SettingSwitchRow";
+import { UnitsRow } from "../components/UnitsRow";
 import { SETTINGS_STRINGS } from "../constants/strings";
 
-const UNIT_OPTIONS = [
-  { value: "metric", label: SETTINGS_STRINGS.metric },
-  { value: "imperial", label: SETTINGS_STRINGS.imperial },
-] as const;
+function getLinkProps(href: Href) {
+  return { hasChevron: true, onPress: () => router.navigate(href) };
+}
 
 export function SettingsScreen() {
-  const units = useSetting("units");
-  const isVoiceEnabled = useSetting("voice");
-  const updateSettings = useUpdateSettings();
-
   return (
     <Screen title={SETTINGS_STRINGS.title} variant="tab">
+      <ProTicket />
+
       <RowGroup title={SETTINGS_STRINGS.mapAndNavigation}>
-        <Row
-          icon="speedometer"
-          title={SETTINGS_STRINGS.units}
-          trailing={
-            <PillToggle
-              size="compact"
-              accessibilityLabel={SETTINGS_STRINGS.units}
-              options={UNIT_OPTIONS}
-              value={units}
-              onChange={(value) => updateSettings({ units: value })}
-              style={styles.unitsToggle}
-            />
-          }
+        <UnitsRow />
+        <SettingSwitchRow setting="voice" icon="volume-high" title={SETTINGS_STRINGS.voice} />
+        <SettingSwitchRow
+          setting="fogEnabled"
+          icon="mdi:weather-fog"
+          title={SETTINGS_STRINGS.fog}
         />
-        <SwitchRow
-          icon="volume-high"
-          title={SETTINGS_STRINGS.voice}
-          value={isVoiceEnabled}
-          onValueChange={(voice) => updateSettings({ voice })}
-        />
+        <BackgroundLocationRow />
       </RowGroup>
+
+      <RowGroup title={SETTINGS_STRINGS.yourData}>
+        <SettingSwitchRow
+          setting="recordJourney"
+          icon="footsteps"
+          title={SETTINGS_STRINGS.recordJourney}
+          caption={SETTINGS_STRINGS.recordJourneyCaption}
+        />
+        <SettingSwitchRow
+          setting="analytics"
+          icon="stats-chart"
+          title={SETTINGS_STRINGS.analytics}
+          caption={SETTINGS_STRINGS.analyticsCaption}
+        />
+        <Row
+          icon="mdi:backup-restore"
+          title={SETTINGS_STRINGS.backUpAndRestore}
+          caption={SETTINGS_STRINGS.backUpAndRestoreCaption}
+          {...getLinkProps("/backup")}
+        />
+        <EraseButtons />
+      </RowGroup>
+
+      <RowGroup title={SETTINGS_STRINGS.more}>
+        <RestorePurchasesRow />
+        <Row icon="apps" title={SETTINGS_STRINGS.widgetHelp} {...getLinkProps("/widget-help")} />
+        <Row icon="lock-closed" title={SETTINGS_STRINGS.privacy} {...getLinkProps("/privacy")} />
+        <Row icon="document-text" title={SETTINGS_STRINGS.credits} {...getLinkProps("/credits")} />
+      </RowGroup>
+
+      <AppText variant="small" color="textSecondary" align="center">
+        {SETTINGS_STRINGS.version(Constants.expoConfig?.version ?? "")}
+      </AppText>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  unitsToggle: { width: 148 },
-});

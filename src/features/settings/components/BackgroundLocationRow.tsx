@@ -1,0 +1,39 @@
+import { Row } from "@/src/components/common/Row";
+import { useLocationPermissions, useLocationPipeline } from "@/src/hooks/useLocation";
+import { useUpdateSettings } from "@/src/hooks/useUpdateSettings";
+import type { LocationPermissions } from "@/src/services/types/location.types";
+
+import { SETTINGS_STRINGS } from "../constants/strings";
+
+function getCaption(permissions: LocationPermissions | null): string {
+  if (permissions?.foreground !== "granted") return SETTINGS_STRINGS.locationOff;
+  return permissions.background === "granted"
+    ? SETTINGS_STRINGS.backgroundLocationOn
+    : SETTINGS_STRINGS.backgroundLocationOff;
+}
+
+/** The system prompts once; after that, only system settings can change the permission. */
+export function BackgroundLocationRow() {
+  const pipeline = useLocationPipeline();
+  const permissions = useLocationPermissions();
+  const updateSettings = useUpdateSettings();
+
+  function handlePress() {
+    if (permissions?.foreground === "granted" && permissions.background === "undetermined") {
+      updateSettings({ hasAskedBackgroundLocation: true });
+      void pipeline.requestBackgroundPermission();
+    } else {
+      void pipeline.requestLocationAccess();
+    }
+  }
+
+  return (
+    <Row
+      icon="navigate"
+      title={SETTINGS_STRINGS.backgroundLocation}
+      caption={getCaption(permissions)}
+      hasChevron
+      onPress={handlePress}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet } from "react-native";
+
+import { PillToggle } from "@/src/components/common/PillToggle";
+import { Row } from "@/src/components/common/Row";
+import { useSetting } from "@/src/hooks/useSetting";
+import { useUpdateSettings } from "@/src/hooks/useUpdateSettings";
+
+import { SETTINGS_STRINGS } from "../constants/strings";
+
+const UNIT_OPTIONS = [
+  { value: "metric", label: SETTINGS_STRINGS.metric },
+  { value: "imperial", label: SETTINGS_STRINGS.imperial },
+] as const;
+
+export function UnitsRow() {
+  const units = useSetting("units");
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <Row
+      icon="speedometer"
+      title={SETTINGS_STRINGS.units}
+      trailing={
+        <PillToggle
+          size="compact"
+          accessibilityLabel={SETTINGS_STRINGS.units}
+          options={UNIT_OPTIONS}
+          value={units}
+          onChange={(value) => updateSettings({ units: value })}
+          style={styles.toggle}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { width: 148 },
+});
