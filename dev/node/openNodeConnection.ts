@@ -5,6 +5,8 @@ import type { SqlExecutor, SqlValue } from "@/src/database/database.types";
 /** Opens SQLite under Node, for the dev commands, tests and benchmarks. */
 export async function openNodeConnection(filePath = ":memory:"): Promise<SqlExecutor> {
   const connection = new Database(filePath);
+  // This build has no shared memory, so it supports a write-ahead log only under an exclusive lock.
+  connection.exec("PRAGMA locking_mode = EXCLUSIVE");
 
   return {
     executeScript: async (sql) => connection.exec(sql),

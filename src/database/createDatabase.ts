@@ -15,6 +15,16 @@ function configureConnection(connection: SqlExecutor): Promise<void> {
   );
 }
 
+/**
+ * With a write-ahead log a commit needs no fsync, which otherwise dominates recording a fix. A
+ * commit still survives a killed process. Deleted rows stay in the log until a `TRUNCATE` checkpoint.
+ */
+function enableWriteAheadLog(connection: SqlExecutor): Promise<void> {
+  return connection.executeScript(
+    "PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA journal_size_limit = 8000000",
+  );
+}
+
 /** Opens and migrates the connection on first use. A failed attempt is repeated on the next use. */
 export function createDatabase(openConnection: () => Promise<SqlExecutor>): Database {
   const enqueue = createSerialQueue();
@@ -26,6 +36,7 @@ export function createDatabase(openConnection: () => Promise<SqlExecutor>): Data
     if (!isMigrated) {
       await configureConnection(connection);
       await migrateDatabase(connection, MIGRATIONS);
+      await enableWriteAheadLog(connection);
       isMigrated = true;
     }
     return connection;
