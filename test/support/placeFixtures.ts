@@ -47,7 +47,7 @@ export async function createPlacesBuild(indexedPlaces, { tileCapacity, buildId }
 export function createSearchOver(...builds) {
   return createPlaceSearch({
     mapData: { getBuilds: async () => builds },
-    getWorldCities: () => EMPTY_TILE,
+    getWorldCities: async () => EMPTY_TILE,
   });
 }
 

@@ -4,9 +4,11 @@ import { createTimeSlicer } from "@/src/utils/timeSlicer";
 
 import { MapDataError } from "../mapDataError";
 
-const CHECKSUM_CHUNK_SIZE = 128 * 1024;
-/** Shared, so that concurrent checks together block the UI for one slice only. */
-const slicer = createTimeSlicer(12);
+const CHECKSUM_CHUNK_SIZE = 32 * 1024;
+/** A file up to this size is checked without yielding. */
+const UNSLICED_SIZE = 128 * 1024;
+/** Short, because the slices of concurrent checks run back to back. */
+const SLICE_DURATION_MS = 4;
 
 export interface FileDigest {
   size: number;
@@ -25,9 +27,10 @@ export function computeDigest(bytes: Uint8Array): FileDigest {
 
 export async function matchesDigest(bytes: Uint8Array, expected: FileDigest): Promise<boolean> {
   if (bytes.length !== expected.size) return false;
+  const slicer = createTimeSlicer(SLICE_DURATION_MS);
   let checksum = 0;
   for (let offset = 0; offset < bytes.length; offset += CHECKSUM_CHUNK_SIZE) {
-    if (offset > 0 && slicer.isExpired()) await slicer.yieldToEventLoop();
+    if (bytes.length > UNSLICED_SIZE && slicer.isExpired()) await slicer.yieldToEventLoop();
     checksum = CRC32.buf(bytes.subarray(offset, offset + CHECKSUM_CHUNK_SIZE), checksum);
   }
   return checksum >>> 0 === expected.checksum;

@@ -22,7 +22,7 @@ const MAX_TEXT_LENGTH = 100;
 
 interface PlaceSearchDependencies {
   mapData: MapDataSource;
-  getWorldCities?: () => PlaceTile;
+  getWorldCities?: () => Promise<PlaceTile>;
 }
 
 function createPin(position: LatLon): Place {
@@ -87,7 +87,7 @@ export function createPlaceSearch({
     if (position) return { places: [createPin(position)], order: "relevance", isLimited: false };
 
     const localTiles = savedPlaces.length > 0 ? [getSavedPlacesTile(savedPlaces)] : [];
-    if (!isCategoryText(text)) localTiles.push(getWorldCities());
+    if (!isCategoryText(text)) localTiles.push(await getWorldCities());
     const savedPlacesById = new Map(savedPlaces.map((place) => [place.id, place]));
 
     // Offline, an older build may hold more of this area than the preferred one does.

@@ -1,16 +1,33 @@
+import { createTimeSlicer } from "@/src/utils/timeSlicer";
+
 import { PlaceTile } from "./format/placeTile";
 
-let worldCitiesTile: PlaceTile | undefined;
+const SLICE_DURATION_MS = 12;
+/** A multiple of 4, so that each chunk is valid base64. */
+const CHUNK_LENGTH = 32 * 1024;
 
-function decodeBase64(base64: string): Uint8Array {
-  const binaryText = atob(base64);
-  const bytes = new Uint8Array(binaryText.length);
-  for (let index = 0; index < bytes.length; index++) bytes[index] = binaryText.charCodeAt(index);
-  return bytes;
+let worldCitiesTile: Promise<PlaceTile> | undefined;
+
+async function decodeBase64(base64: string): Promise<Uint8Array> {
+  const slicer = createTimeSlicer(SLICE_DURATION_MS);
+  const bytes = new Uint8Array((base64.length / 4) * 3);
+  let byteCount = 0;
+  for (let offset = 0; offset < base64.length; offset += CHUNK_LENGTH) {
+    if (slicer.isExpired()) await slicer.yieldToEventLoop();
+    const binaryText = atob(base64.slice(offset, offset + CHUNK_LENGTH));
+    for (let index = 0; index < binaryText.length; index++) {
+      bytes[byteCount++] = binaryText.charCodeAt(index);
+    }
+  }
+  return bytes.subarray(0, byteCount);
 }
 
-/** Returns the tile that `npm run cities:build` generates. The first call loads it. */
-export function loadWorldCities(): PlaceTile {
-  worldCitiesTile ??= new PlaceTile(decodeBase64(require("@/assets/generated/worldCities.json")));
-  return worldCitiesTile;
+async function decodeWorldCities(): Promise<PlaceTile> {
+   
+  return new PlaceTile(await decodeBase64(require("@/assets/generated/worldCities.json")));
+}
+
+/** Resolves with the tile that `npm run cities:build` generates. The first call loads it. */
+export function loadWorldCities(): Promise<PlaceTile> {
+  return (worldCitiesTile ??= decodeWorldCities());
 }
