@@ -26,7 +26,7 @@ export interface AsciiMapSpec {
   corner?: LatLon;
 }
 
-export interface AsciiMap {
+interface AsciiMap {
   elements: OsmElement[];
   positions: Record<string, LatLon>;
 }

@@ -6,7 +6,7 @@ import type { OsmElement } from "@/tools/data/osm/osm.types";
 import { buildRoutingTilesFrom } from "@/tools/data/routing/buildRoutingTiles";
 import type { OsmReader } from "@/tools/data/routing/readRoadSource";
 
-export interface MemoryBuild extends MapDataBuild {
+interface MemoryBuild extends MapDataBuild {
   /** By tile key. A test may change the entries. */
   tiles: Map<string, Uint8Array>;
 }

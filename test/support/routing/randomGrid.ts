@@ -8,7 +8,7 @@ import { createSeededRandom } from "./seededRandom";
 const GRID_CENTER: LatLon = { lat: 0, lon: 0 };
 const HIGHWAYS = ["primary", "tertiary", "residential", "residential", "residential", "service"];
 
-export interface RandomGrid {
+interface RandomGrid {
   elements: OsmElement[];
   nodes: OsmNode[];
   /** Each way joins two neighboring nodes. */

@@ -35,7 +35,7 @@ function measureBearing(line: readonly Coordinate[]): number {
   return stepCount % BEARING_STEP_COUNT;
 }
 
-export interface NewEdge {
+interface NewEdge {
   from: number;
   to: number;
   line: Coordinate[];

@@ -1,4 +1,4 @@
-export interface IndexGroups {
+interface IndexGroups {
   /** All indices, ordered by group and ascending within each group. */
   indices: Int32Array;
   getGroup: (group: number) => Int32Array;

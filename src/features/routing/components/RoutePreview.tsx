@@ -28,6 +28,7 @@ import { useRoutesOnMap } from "../hooks/useRoutesOnMap";
 import type { NavigationHandover } from "../types/routePreview.types";
 
 const MAX_HEIGHT_RATIO = 0.56;
+const MIN_DESTINATION_ZOOM = 13;
 const MODE_OPTIONS = [
   { value: "drive", label: TRAVEL_MODE_LABELS.drive, icon: "car" },
   { value: "walk", label: TRAVEL_MODE_LABELS.walk, icon: "walk" },
@@ -51,15 +52,17 @@ export function RoutePreview({ target, initialMapOrigin, startUnavailableReason,
   const routes = state.status === "ready" ? state.routes : null;
   const { padding, setSheetHeight } = useSheetPadding({ hasTopBar: true });
   const { selectedIndex, selectRoute } = useRoutesOnMap(routes, padding);
-  const hasFailed = state.status === "failed";
+  const showsDestinationOnly = state.status === "failed" || state.status === "waitingForFix";
   const { lat, lon } = destination;
 
   usePinOverlay(destination);
 
   // With no route to fit, the sheet could cover the destination.
   useEffect(() => {
-    if (hasFailed && padding) map.moveCamera({ center: { lat, lon }, padding });
-  }, [map, hasFailed, lat, lon, padding]);
+    if (!showsDestinationOnly || !padding) return;
+    const zoom = Math.max(MIN_DESTINATION_ZOOM, map.liveViewport.getState().zoom);
+    map.moveCamera({ center: { lat, lon }, zoom, padding });
+  }, [map, showsDestinationOnly, lat, lon, padding]);
 
   function changeMode(travelMode: TravelMode) {
     // The mode applies at once; a failed write only loses it as the default after a restart.

@@ -15,7 +15,7 @@ const MAX_ROUTE_COUNT = 3;
 /** With the search's labels, a full cache takes about 50 MB. */
 const DEFAULT_EDGE_CAPACITY = 500_000;
 
-export interface RouterDependencies {
+interface RouterDependencies {
   mapData: MapDataSource;
   clock: Clock;
   /** The number of edge records that the tile cache holds at first. */

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useMainMap } from "@/src/features/map/hooks/useMainMap";
 import { useMapEvent } from "@/src/features/map/hooks/useMapEvent";
@@ -19,9 +20,13 @@ export function useRoutesOnMap(routes: readonly Route[] | null, padding: MapPadd
   const [selection, setSelection] = useState({ routes, index: 0 });
   const selectedIndex = selection.routes === routes ? selection.index : 0;
   const selectRoute = (index: number) => setSelection({ routes, index });
+  const { width, height } = useWindowDimensions();
+  const viewSize = padding
+    ? Math.min(width - padding.left - padding.right, height - padding.top - padding.bottom)
+    : width;
   const overlays = useMemo(
-    () => routes && createRouteOverlays(routes, selectedIndex),
-    [routes, selectedIndex],
+    () => routes && createRouteOverlays(routes, selectedIndex, viewSize),
+    [routes, selectedIndex, viewSize],
   );
 
   useMapOverlay("route", overlays?.route ?? null);

@@ -21,7 +21,7 @@ const ACCESS_VALUES: [AccessKind | "no", string[]][] = [
   ["no", ["no", "agricultural", "forestry", "emergency", "military", "psv", "bus", "restricted"]],
 ];
 
-export interface TaggedAccess {
+interface TaggedAccess {
   access: AccessKind | "no";
   /** True when the tag names the mode, as `bicycle` does and `access` does not. */
   isSpecific: boolean;

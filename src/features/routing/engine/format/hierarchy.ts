@@ -3,7 +3,7 @@ export const FRAGMENT_LEVEL = 0;
 /** Lowest level of a connected edge. */
 export const LOCAL_LEVEL = 1;
 
-export interface HierarchyLevel {
+interface HierarchyLevel {
   /** Zoom of the tiles that hold the nodes whose highest edge has this level. */
   zoom: number;
   /** The build connects hubs about this far apart; their shortest paths form this level. */

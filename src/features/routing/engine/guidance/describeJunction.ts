@@ -5,7 +5,7 @@ import type { Branch, Junction, Leg } from "./guidance.types";
 import { FORBIDDEN, type CostModel } from "../graph/costModel";
 import type { TileGraph } from "../graph/TileGraph";
 
-export interface JunctionContext {
+interface JunctionContext {
   graph: TileGraph;
   costModel: CostModel;
   mode: TravelMode;
