@@ -4,6 +4,7 @@ import { getJourney } from "@/src/features/journey/data/journey";
 import { recordFixes } from "@/src/features/journey/recording/recorder";
 import { getMainMap } from "@/src/features/map/hooks/useMainMap";
 import { getNavigationController } from "@/src/features/navigation/controller/navigationController";
+import { getWidgetController } from "@/src/features/widget/controller/widgetController";
 import { getLocationPipeline } from "@/src/services/location/locationPipeline";
 import type { Fix } from "@/src/services/types/location.types";
 
@@ -23,6 +24,7 @@ function createDevApi(environment: DevEnvironment) {
     locationPipeline: getLocationPipeline(services),
     mainMap: getMainMap(services),
     navigation: getNavigationController(services),
+    widget: getWidgetController(services),
   };
 }
 

@@ -1,6 +1,7 @@
 import { startRecorder } from "./features/journey/recording/recorder";
 import { getNavigationController } from "./features/navigation/controller/navigationController";
 import { startAnalytics } from "./features/settings/utils/startAnalytics";
+import { getWidgetController } from "./features/widget/controller/widgetController";
 import { getLocationPipeline } from "./services/location/locationPipeline";
 import type { Services } from "./services/types/services.types";
 
@@ -13,4 +14,5 @@ export function startApp(services: Services): void {
   getNavigationController(services);
   startRecorder(services);
   void startAnalytics(services);
+  getWidgetController(services).startUpdates();
 }

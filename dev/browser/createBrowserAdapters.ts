@@ -9,7 +9,9 @@ import { browserFileExchange } from "./browserFileExchange";
 import { BrowserMapView } from "./BrowserMapView";
 import { createBrowserPacks } from "./createBrowserPacks";
 import { createBrowserSkinFileStorage } from "./createBrowserSkinFileStorage";
+import { renderBrowserSnapshot } from "./renderBrowserSnapshot";
 import type { PlatformAdapters } from "../platformAdapters.types";
+import { createSimulatedHomeWidget } from "../widget/createSimulatedHomeWidget";
 
 /** Uses the phone's adapter wherever its library has a web build, and a stand-in elsewhere. */
 export function createBrowserAdapters(
@@ -28,5 +30,6 @@ export function createBrowserAdapters(
     skinFiles: createBrowserSkinFileStorage(),
     MapView: BrowserMapView,
     speech: createNativeSpeech(),
+    homeWidget: createSimulatedHomeWidget(AsyncStorage, renderBrowserSnapshot),
   };
 }

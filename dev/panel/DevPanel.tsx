@@ -15,6 +15,7 @@ import { MovementSection } from "./MovementSection";
 import { StorageSection } from "./StorageSection";
 import type { DevEnvironment } from "../createDevEnvironment";
 import { StoreSection } from "./StoreSection";
+import { WidgetSection } from "./WidgetSection";
 
 const SECTIONS = [
   MovementSection,
@@ -23,6 +24,7 @@ const SECTIONS = [
   StorageSection,
   StoreSection,
   LogSection,
+  WidgetSection,
 ];
 
 interface Props {

@@ -12,6 +12,7 @@ import {
 import { createMemoryFileExchange } from "@/dev/node/createMemoryFileExchange";
 import { openNodeConnection } from "@/dev/node/openNodeConnection";
 import { createSimulatedStorage } from "@/dev/offline/createSimulatedStorage";
+import { createSimulatedHomeWidget } from "@/dev/widget/createSimulatedHomeWidget";
 import { createDatabase } from "@/src/database/createDatabase";
 import { withConsent } from "@/src/services/analytics/withConsent";
 import { createDefaultSettings, createSettingsStore } from "@/src/services/createSettingsStore";
@@ -77,6 +78,7 @@ export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
     placeSearch: fakePlaceSearch,
     placeDetails: fakePlaceDetails,
     purchases: createPurchases({ billingStore, keyValueStorage, clock }),
+    homeWidget: createSimulatedHomeWidget(keyValueStorage, async () => "data:image/png;base64,"),
     ...options.services,
   };
 

@@ -14,6 +14,7 @@ import { registerMapDataAlias } from "./registerMapDataAlias";
 import { createNativeSpeech } from "./speech";
 import { noOpAnalytics } from "../analytics/noOpAnalytics";
 import type { Adapters } from "../createServices";
+import { createHomeWidget } from "./widget/createHomeWidget";
 import { unconfiguredBillingStore } from "../purchases/unconfiguredBillingStore";
 
 /** Must run at module scope of the entry point, because it defines the background tasks. */
@@ -34,6 +35,7 @@ export function createNativeAdapters(mapDataUrl: string): Adapters {
     MapView: NativeMapView,
     location: createNativeLocationProvider(),
     speech: createNativeSpeech(),
+    homeWidget: createHomeWidget(),
     billingStore: unconfiguredBillingStore,
     analytics: noOpAnalytics,
   };

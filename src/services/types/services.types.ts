@@ -3,6 +3,7 @@ import type { Database } from "@/src/database/database.types";
 import type { Analytics } from "./analytics.types";
 import type { Clock, DeviceStatus, KeyValueStorage } from "./device.types";
 import type { FileExchange } from "./fileExchange.types";
+import type { HomeWidget } from "./homeWidget.types";
 import type { LocationProvider } from "./location.types";
 import type { MapDataSource } from "./mapData.types";
 import type { MapViewComponent } from "./mapView.types";
@@ -45,4 +46,5 @@ export interface Services {
   reverseGeocoder: ReverseGeocoder;
   purchases: Purchases;
   analytics: Analytics;
+  homeWidget: HomeWidget;
 }
