@@ -37,10 +37,12 @@ async function recordTrip(fileName) {
   return { services, filePath };
 }
 
-test("eraseJourneyData leaves no trace in the bytes of the database file", async () => {
+test("eraseJourneyData leaves no trace in the bytes of the database and its log", async () => {
   const { services, filePath } = await recordTrip("bytes.db");
   const traces = [SEARCH_TEXT, DESTINATION.name, encodeCellId(getCellAt(SAMPLE_POSITION))];
-  const findTraces = () => traces.filter((trace) => readFileSync(filePath).includes(trace));
+  const readBytes = () =>
+    Buffer.concat([filePath, `${filePath}-wal`].map((file) => readFileSync(file)));
+  const findTraces = () => traces.filter((trace) => readBytes().includes(trace));
   expect(findTraces()).toEqual(traces);
 
   await eraseJourneyData(services);
