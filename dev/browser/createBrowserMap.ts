@@ -4,7 +4,6 @@ import {
   Map as MapLibreMap,
   type MapOptions,
   type MapMouseEvent,
-  setWorkerCount,
   setWorkerUrl,
 } from "maplibre-gl";
 
@@ -18,9 +17,6 @@ import { wrapBounds } from "@/src/utils/geo/bounds";
 import { toCoordinate } from "@/src/utils/geo/spherical";
 
 import { addPressListeners } from "./addPressListeners";
-
-/** A skin switch parses every visible tile again; the default is one worker. */
-const WORKER_COUNT = 3;
 
 declare global {
   interface Window {
@@ -75,7 +71,6 @@ export function createBrowserMap(container: HTMLElement, getProps: () => MapView
   const { initialCamera, overlays, minZoom, maxZoom, isRotationEnabled } = getProps();
 
   setWorkerUrl(new URL("/maplibre/maplibre-gl-worker.mjs", window.location.href).href);
-  setWorkerCount(WORKER_COUNT);
   const map = new MapLibreMap({
     ...initialCamera,
     container,
