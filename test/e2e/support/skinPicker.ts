@@ -1,4 +1,7 @@
-import { expect, type Page } from "@playwright/test";
+import { expect as baseExpect, type Page } from "@playwright/test";
+
+// The skin benchmark runs without playwright.config.ts, which sets this timeout for tests.
+const expect = baseExpect.configure({ timeout: 30_000 });
 
 /** Waits for the sheet to rest, because a click scrolls an off-screen sheet into view. */
 export async function openSkinPicker(page: Page) {
