@@ -18,6 +18,9 @@ import { toCoordinate } from "@/src/utils/geo/spherical";
 
 import { addPressListeners } from "./addPressListeners";
 
+// For the browser tests, which do not depend on maplibre-gl themselves.
+export type { GeoJSONSource, MapLibreMap };
+
 declare global {
   interface Window {
     /** The mounted maps, oldest first, for browser tests and the console. */

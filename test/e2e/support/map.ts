@@ -1,6 +1,6 @@
 import type { JSHandle, Page } from "@playwright/test";
-import type { GeoJSONSource, Map as MapLibreMap } from "maplibre-gl";
 
+import type { GeoJSONSource, MapLibreMap } from "@/dev/browser/createBrowserMap";
 import type { LatLon } from "@/src/types/geo.types";
 
 const LONG_PRESS_DURATION_MS = 700;

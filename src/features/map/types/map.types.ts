@@ -9,7 +9,7 @@ export interface MapSize {
   height: number;
 }
 
-export interface CameraAnimation {
+interface CameraAnimation {
   /** Defaults to 600; 0 jumps. Reduced motion turns every move into a jump. */
   durationMs?: number;
   /** Defaults to "ease". Use "linear" to follow a moving position. */

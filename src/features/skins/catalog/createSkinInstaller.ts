@@ -10,7 +10,7 @@ import type { InstalledSkin } from "./skinLibrary.types";
 /** Holds a catalog of the installed skins. Writing it is what commits a download. */
 const STORAGE_KEY = "skins.installed.v1";
 
-export interface SkinInstaller {
+interface SkinInstaller {
   downloadedSkins: ReadableStore<InstalledSkin[]>;
   /** Resolves once the skins of earlier launches are open. Never rejects. */
   waitUntilLoaded: () => Promise<void>;

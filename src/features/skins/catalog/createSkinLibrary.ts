@@ -14,9 +14,9 @@ import type { Look } from "../types/skin.types";
 /** Progress is published in steps of this size, which bounds how often the picker renders. */
 const PROGRESS_STEP = 0.02;
 
-export type DownloadOutcome = "ready" | "unreachable" | "corrupt";
+type DownloadOutcome = "ready" | "unreachable" | "corrupt";
 
-export interface SkinLibrary {
+interface SkinLibrary {
   entries: ReadableStore<SkinEntry[]>;
   /**
    * The look to draw. The settings hold the user's choice; while that look is locked this is its

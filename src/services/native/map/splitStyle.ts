@@ -17,7 +17,7 @@ export interface OverlayDefinition {
   layersKey: string;
 }
 
-export interface SplitStyle {
+interface SplitStyle {
   baseStyleJson: string;
   overlays: OverlayDefinition[];
 }
