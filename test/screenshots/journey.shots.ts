@@ -2,6 +2,8 @@ import { captureScreen } from "./captureScreen";
 import { test } from "../e2e/support/fixtures";
 import { pickFile, VALLETTA_GPX } from "../e2e/support/journey";
 
+const JOURNEY_OPTIONS = { path: "/journey", settings: { fogEnabled: true } };
+
 function pressButton(page, name) {
   return page.getByRole("button", { name }).filter({ visible: true }).last().click();
 }
@@ -17,7 +19,7 @@ async function waitForToastToHide(page) {
 }
 
 async function openDemoJourney(page, openApp) {
-  await openApp({ path: "/journey" });
+  await openApp(JOURNEY_OPTIONS);
   await page.getByRole("heading", { name: "Achievements" }).waitFor();
   await page.evaluate(() => wanderglyph.loadDemoJourney());
   await page.getByRole("heading", { name: "Streak calendar" }).waitFor();
@@ -25,7 +27,7 @@ async function openDemoJourney(page, openApp) {
 }
 
 test("journey first day", async ({ page, openApp }) => {
-  await openApp({ path: "/journey" });
+  await openApp(JOURNEY_OPTIONS);
   await page.getByRole("alert").waitFor();
   await captureScreen(page, "journey-achievement-toast");
   await waitForToastToHide(page);
@@ -55,7 +57,7 @@ test("day detail", async ({ page, openApp }) => {
 });
 
 test("journey transfers", async ({ page, openApp }) => {
-  await openApp({ path: "/journey", permission: "denied" });
+  await openApp({ ...JOURNEY_OPTIONS, permission: "denied" });
   await page.getByRole("heading", { name: "Achievements" }).waitFor();
   await captureScreen(page, "journey-location-off");
 
