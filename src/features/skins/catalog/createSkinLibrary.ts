@@ -16,7 +16,7 @@ const PROGRESS_STEP = 0.02;
 
 type DownloadOutcome = "ready" | "unreachable" | "corrupt";
 
-interface SkinLibrary {
+export interface SkinLibrary {
   entries: ReadableStore<SkinEntry[]>;
   /**
    * The look to draw. The settings hold the user's choice; while that look is locked this is its
