@@ -1,5 +1,6 @@
 import { captureScreen } from "./captureScreen";
 import { expect, test } from "../e2e/support/fixtures";
+import { countRenderedFeatures } from "../e2e/support/map";
 import {
   addRegion,
   downloadRegion,
@@ -32,12 +33,12 @@ test("offline regions", async ({ page, openApp }) => {
   await downloadRegion(page, "Port Hercule", [7.42, 43.732, 7.43, 43.738]);
 
   await page.route("**/tiles/14/*/*.pbf", (route) => route.fulfill({ status: 403 }));
-  await addRegion(page, "Larvotto", [7.43, 43.742, 7.44, 43.75]);
+  await addRegion(page, "Larvotto", [7.43, 43.742, 7.455, 43.76]);
   await expect(getRegionCard(page, "Larvotto")).toContainText("failed", { timeout: 30_000 });
   await page.route("**/tiles/14/*/*.pbf", () => undefined);
   await addRegion(page, "Côte d’Azur", [7.39, 43.71, 7.46, 43.76]);
   await page.getByRole("button", { name: "Pause Côte d’Azur" }).click();
-  await addRegion(page, "Monaco", MONACO_AREA);
+  await addRegion(page, "Monaco", [7.405, 43.716, 7.445, 43.755]);
   await waitForToastsToEnd(page);
   await captureScreen(page, "offline");
 
@@ -60,6 +61,7 @@ test("offline regions", async ({ page, openApp }) => {
   await page.getByRole("button", { name: "Cancel" }).click();
   await page.getByRole("button", { name: "More options for Monaco-Ville" }).click();
   await page.getByRole("button", { name: "Delete" }).click();
+  await expect(page.getByRole("button", { name: "Delete" })).toBeEnabled();
   await captureScreen(page, "offline-delete");
 });
 
@@ -96,8 +98,7 @@ test("region selector without its host", async ({ page, openApp }) => {
 
 test("offline chip", async ({ page, openApp }) => {
   await openApp();
-  await page.getByRole("tab", { name: "Map" }).waitFor();
-  await page.waitForLoadState("networkidle");
+  await expect.poll(() => countRenderedFeatures(page, "basemap")).toBeGreaterThan(100);
   await setFlightMode(page, true);
   await getOfflineChip(page).waitFor();
   await captureScreen(page, "map-offline-chip");

@@ -15,7 +15,7 @@ export const OFFLINE_STRINGS = {
   keepOpen: "Keep the app open while maps download.",
   chip: "Offline – download this area",
   proposalTitle: "The area on your map",
-  proposalMessage: (area: string) => `About ${area}, not downloaded yet.`,
+  proposalMessage: (area: string) => `${area}, not downloaded yet.`,
   proposalAction: "Download this area",
   proposalDismiss: "Dismiss",
   readyToast: (name: string) => `${name} is ready to use offline`,
@@ -26,7 +26,7 @@ const PAUSE_REASONS: Record<PauseReason, string> = {
   user: "",
   offline: "Resumes when you’re online",
   background: "Resumes when you open the app",
-  lowStorage: "Under 500 MB free on this phone",
+  lowStorage: "Under 500 MB of space left",
 };
 
 const FAILURE_REASONS: Record<FailureReason, string> = {
@@ -42,7 +42,7 @@ const FAILURE_REASONS: Record<FailureReason, string> = {
 
 export const REGION_STRINGS = {
   queued: "Queued",
-  queuedCaption: "Starts after the current download",
+  queuedCaption: "Waiting for its turn",
   downloading: "Downloading",
   updating: "Updating",
   paused: "Paused",

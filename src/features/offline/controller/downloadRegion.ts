@@ -8,6 +8,7 @@ import { DownloadError } from "./downloadError";
 import { downloadPackWithTimeout } from "./downloadPackWithTimeout";
 import { MAX_REGION_SIZE, MIN_FREE_SPACE } from "../constants/limits";
 import type { Region } from "../types/region.types";
+import { getAreaKm2 } from "../utils/regionGeometry";
 import {
   getPackBounds,
   getRegionShardKeys,
@@ -127,7 +128,9 @@ function createProgressReporter(options: RegionDownloadOptions): ReportProgress 
 /** Never rejects: a row without a thumbnail shows an icon. */
 async function addThumbnail(options: RegionDownloadOptions, packBounds: Bounds[]): Promise<void> {
   const { services, regions, region, signal } = options;
-  const bounds = packBounds.length === 1 ? packBounds[0] : region.bounds;
+  const isPartlyUnmapped =
+    packBounds.length === 1 && getAreaKm2(packBounds[0]) < getAreaKm2(region.bounds);
+  const bounds = isPartlyUnmapped ? packBounds[0] : region.bounds;
   const thumbnail = await fetchRegionOverview(services.mapDataHost, bounds, signal)
     .then(drawThumbnail)
     .catch(() => null);

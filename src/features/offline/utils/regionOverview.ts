@@ -15,6 +15,7 @@ export const THUMBNAIL_SIZE = 120;
 /** OpenMapTiles classes, in descending order of how well they name an area. */
 const PLACE_CLASSES = ["city", "town", "island", "village", "suburb", "neighbourhood", "hamlet"];
 const ROAD_CLASSES = new Set(["motorway", "trunk", "primary", "secondary", "tertiary"]);
+const MIN_CROP_RATIO = 0.2;
 const MAX_PATH_LENGTH = 20_000;
 
 /** The up to four display tiles that show a whole region. */
@@ -89,35 +90,66 @@ export function findRegionName(overview: RegionOverview): string | null {
   return candidates[0]?.name ?? null;
 }
 
+type Square = RegionOverview["square"];
+/** In tile units. */
+type Line = { x: number; y: number }[];
+
+function listLines(features: ReturnType<typeof listFeatures>): Line[] {
+  return features.flatMap(({ tileId, feature }) =>
+    feature
+      .loadGeometry()
+      .map((line) =>
+        line.map(({ x, y }) => ({
+          x: tileId.x + x / feature.extent,
+          y: tileId.y + y / feature.extent,
+        })),
+      ),
+  );
+}
+
+/** Shrinks `square` to the roads inside it, which leaves out open sea and unmapped land. */
+function cropToRoads(square: Square, roads: Line[]): Square {
+  const { left, top, side } = square;
+  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of roads.flat()) {
+    if (x < left || x > left + side || y < top || y > top + side) continue;
+    [minX, maxX] = [Math.min(minX, x), Math.max(maxX, x)];
+    [minY, maxY] = [Math.min(minY, y), Math.max(maxY, y)];
+  }
+  const croppedSide = Math.max(maxX - minX, maxY - minY);
+  if (croppedSide < side * MIN_CROP_RATIO) return square;
+  return {
+    left: (minX + maxX - croppedSide) / 2,
+    top: (minY + maxY - croppedSide) / 2,
+    side: croppedSide,
+  };
+}
+
+/** Points outside the square move to just past its edge, where repeated ones drop out. */
+function drawLines(lines: Line[], { left, top, side }: Square): string {
+  const toUnits = (offset: number) =>
+    Math.min(THUMBNAIL_SIZE + 4, Math.max(-4, Math.round((offset / side) * THUMBNAIL_SIZE)));
+
+  let path = "";
+  for (const line of lines) {
+    if (path.length > MAX_PATH_LENGTH) break;
+    const points = line
+      .map(({ x, y }) => `${toUnits(x - left)} ${toUnits(y - top)}`)
+      .filter((point, index, allPoints) => point !== allPoints[index - 1]);
+    if (points.length > 1) path += `M${points.join(" ")}`;
+  }
+  return path;
+}
+
 /** Returns the region's water and main roads, or null when it has neither. */
 export function drawThumbnail(overview: RegionOverview): RegionThumbnailPaths | null {
-  const { left, top, side } = overview.square;
-  const toUnits = (value: number) =>
-    Math.min(THUMBNAIL_SIZE + 4, Math.max(-4, Math.round((value / side) * THUMBNAIL_SIZE)));
-
-  function drawFeatures(features: ReturnType<typeof listFeatures>): string {
-    let path = "";
-    for (const { tileId, feature } of features) {
-      if (path.length > MAX_PATH_LENGTH) break;
-      for (const line of feature.loadGeometry()) {
-        const points = line
-          .map(({ x, y }) => [
-            tileId.x + x / feature.extent - left,
-            tileId.y + y / feature.extent - top,
-          ])
-          .map((point) => point.map(toUnits).join(" "))
-          .filter((point, index, all) => point !== all[index - 1]);
-        if (points.length > 1) path += `M${points.join(" ")}`;
-      }
-    }
-    return path;
-  }
-
-  const water = drawFeatures(listFeatures(overview, "water"));
-  const roads = drawFeatures(
+  const roadLines = listLines(
     listFeatures(overview, "transportation").filter(({ feature }) =>
       ROAD_CLASSES.has(String(feature.properties.class)),
     ),
   );
+  const square = cropToRoads(overview.square, roadLines);
+  const water = drawLines(listLines(listFeatures(overview, "water")), square);
+  const roads = drawLines(roadLines, square);
   return water || roads ? { water, roads } : null;
 }

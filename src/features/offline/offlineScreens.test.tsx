@@ -1,0 +1,71 @@
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import { MAP_DATA_ALIAS_URL, PACK_STYLE } from "@/src/api/formats/packStyle";
+import { BUNDLED_SKINS } from "@/src/features/skins/utils/bundledSkins";
+import { resolveStyleUrls } from "@/src/features/skins/utils/resolveStyleUrls";
+import { renderApp } from "@/test/support/renderApp";
+
+const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime();
+}
+
+function fireLayout(testId, layout) {
+  fireEvent(screen.getByTestId(testId), "layout", { nativeEvent: { layout } });
+}
+
+async function openSelectorOffline() {
+  const environment = await renderApp({ initialUrl: "/offline?area=7.4,43.72,7.44,43.75" });
+  await act(async () => environment.deviceStatus.isOnline.setState(false));
+  await pressButton("Download this area");
+  fireLayout("region-selector", { width: 402, height: 874 });
+  fireLayout("selection-panel", { width: 402, height: 260 });
+  await advanceTime();
+  return environment;
+}
+
+test("every look draws from the URLs that a pack stores", () => {
+  const listHostedUrls = ({ sources }) =>
+    Object.values(sources)
+      .flatMap((source) => source.tiles ?? source.data)
+      .filter((url) => typeof url === "string" && url.startsWith(MAP_DATA_ALIAS_URL));
+
+  for (const look of BUNDLED_SKINS.flatMap((skin) => skin.looks)) {
+    const style = resolveStyleUrls(look.loadStyle(), {
+      mapDataUrl: MAP_DATA_ALIAS_URL,
+      skinAssetsUrl: "asset://skins",
+    });
+    expect(listHostedUrls(style)).toEqual(listHostedUrls(PACK_STYLE));
+  }
+});
+
+test("a blank name shows its error and disables Download", async () => {
+  await openSelectorOffline();
+  fireEvent.changeText(screen.getByLabelText("Region name"), "  ");
+
+  expect(screen.getByText("Enter a name of 1 to 40 characters.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Download when online" })).toBeDisabled();
+});
+
+test("a screen reader can shrink the selection", async () => {
+  await openSelectorOffline();
+  const readArea = () => parseFloat(screen.getByText(/km² selected/).props.children);
+  const initialArea = readArea();
+  fireEvent(screen.getByLabelText("Top left corner"), "accessibilityAction", {
+    nativeEvent: { actionName: "decrement" },
+  });
+
+  expect(readArea()).toBeLessThan(initialArea);
+});
+
+test("a region whose host stays unreachable shows the failure and a retry button", async () => {
+  const { deviceStatus } = await openSelectorOffline();
+  await pressButton("Download when online");
+  await act(async () => deviceStatus.isOnline.setState(true));
+  await advanceTime(15_000);
+
+  expect(screen.getByText("Map source unreachable")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Retry My region" })).toBeOnTheScreen();
+});
