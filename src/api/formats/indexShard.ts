@@ -37,10 +37,15 @@ export function getTileFromOrdinal(ordinal: number): TileId {
   return { zoom, x: Math.floor(offset / 2 ** zoom), y: offset % 2 ** zoom };
 }
 
-/** Returns the index of the first row whose ordinal is at least `ordinal`, or the row count. */
-export function findLowerBound({ ordinals }: IndexShard, ordinal: number): number {
-  let low = 0;
-  let high = ordinals.length;
+/** Returns the first row in [start, end) whose ordinal is at least `ordinal`, or else `end`. */
+export function findLowerBound(
+  { ordinals }: IndexShard,
+  ordinal: number,
+  start = 0,
+  end = ordinals.length,
+): number {
+  let low = start;
+  let high = end;
   while (low < high) {
     const middle = (low + high) >>> 1;
     if (ordinals[middle] < ordinal) low = middle + 1;

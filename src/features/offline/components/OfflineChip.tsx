@@ -43,7 +43,6 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: SIZES.touchTarget,
     maxWidth: "100%",
-    alignSelf: "center",
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,

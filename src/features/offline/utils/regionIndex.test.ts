@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { getTileOrdinal } from "@/src/api/formats/indexShard";
+import { getShardKey, getTileOrdinal } from "@/src/api/formats/indexShard";
 import { wrapBounds } from "@/src/utils/geo/bounds";
 import { getTileKey, getTilesInBounds } from "@/src/utils/geo/tiles";
 
@@ -16,14 +16,15 @@ const TILES = ZOOMS.flatMap((zoom) => getTilesInBounds(AREA, zoom))
   .sort((a, b) => getTileOrdinal(a) - getTileOrdinal(b));
 
 const getTileSize = (tile) => 1 + (getTileOrdinal(tile) % 997);
-const shard = { ordinals: TILES.map(getTileOrdinal), sizes: TILES.map(getTileSize), checksums: [] };
-const file = { path: "index", size: 50, checksum: 0 };
+const SHARDS = [...new Set(TILES.map(getShardKey))].map((shardKey) => {
+  const tiles = TILES.filter((tile) => getShardKey(tile) === shardKey);
+  return { ordinals: tiles.map(getTileOrdinal), sizes: tiles.map(getTileSize), checksums: [] };
+});
 const INDEX = {
   buildId: "build",
-  shards: [
-    { layer: "display", file, shard },
-    { layer: "routing", file, shard },
-  ],
+  shards: ["display", "routing"].flatMap((layer) =>
+    SHARDS.map((shard) => ({ layer, file: { path: "index", size: 50, checksum: 0 }, shard })),
+  ),
 };
 
 const boundsArbitrary = fc

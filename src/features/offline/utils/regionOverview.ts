@@ -96,14 +96,12 @@ type Line = { x: number; y: number }[];
 
 function listLines(features: ReturnType<typeof listFeatures>): Line[] {
   return features.flatMap(({ tileId, feature }) =>
-    feature
-      .loadGeometry()
-      .map((line) =>
-        line.map(({ x, y }) => ({
-          x: tileId.x + x / feature.extent,
-          y: tileId.y + y / feature.extent,
-        })),
-      ),
+    feature.loadGeometry().map((line) =>
+      line.map(({ x, y }) => ({
+        x: tileId.x + x / feature.extent,
+        y: tileId.y + y / feature.extent,
+      })),
+    ),
   );
 }
 

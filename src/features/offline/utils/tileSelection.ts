@@ -41,6 +41,17 @@ export function getShardKeys(bounds: Bounds): string[] {
 }
 
 /**
+ * Returns what `findLowerBound` does. Ordinals are distinct integers, so the row lies no farther
+ * ahead than its ordinal does; where no tile is absent, it lies exactly there and needs no search.
+ */
+function findRow(shard: IndexShard, ordinal: number, start: number, end: number): number {
+  const { ordinals } = shard;
+  if (start === end || ordinals[start] >= ordinal) return start;
+  const limit = Math.min(end, start + ordinal - ordinals[start]);
+  return ordinals[limit - 1] < ordinal ? limit : findLowerBound(shard, ordinal, start, limit);
+}
+
+/**
  * Calls `visitRun` for each run of rows of `shard` that lies in `range`; `end` is exclusive. A run
  * is part of one tile column, so the cost grows with the range's width and not with its area.
  */
@@ -49,22 +60,23 @@ export function visitRowRuns(
   { zoom, minX, maxX, minY, maxY }: TileRange,
   visitRun: (start: number, end: number) => void,
 ): void {
+  const { ordinals } = shard;
+  const rowCount = ordinals.length;
   const axisTileCount = 2 ** zoom;
   const firstOrdinal = getTileOrdinal({ zoom, x: 0, y: 0 });
+  /** The most rows that one tile column can have in a shard. It narrows the searches. */
+  const columnHeight = 2 ** (zoom < SHARD_ZOOM ? zoom : zoom - SHARD_ZOOM);
 
-  let x = minX;
-  while (x <= maxX) {
+  let rowIndex = findLowerBound(shard, firstOrdinal + minX * axisTileCount);
+  while (rowIndex < rowCount) {
+    const x = Math.floor((ordinals[rowIndex] - firstOrdinal) / axisTileCount);
+    if (x > maxX) return;
     const columnOrdinal = firstOrdinal + x * axisTileCount;
-    const start = findLowerBound(shard, columnOrdinal + minY);
-    if (start === shard.ordinals.length) return;
-
-    const foundX = Math.floor((shard.ordinals[start] - firstOrdinal) / axisTileCount);
-    if (foundX > x) {
-      x = foundX;
-      continue;
-    }
-    const end = findLowerBound(shard, columnOrdinal + maxY + 1);
+    const columnLimit = Math.min(rowCount, rowIndex + columnHeight);
+    const columnEnd = findRow(shard, columnOrdinal + axisTileCount, rowIndex, columnLimit);
+    const start = findRow(shard, columnOrdinal + minY, rowIndex, columnEnd);
+    const end = findRow(shard, columnOrdinal + maxY + 1, start, columnEnd);
     if (end > start) visitRun(start, end);
-    x++;
+    rowIndex = columnEnd;
   }
 }
