@@ -21,6 +21,7 @@ async function openSelectorOffline() {
   await act(async () => environment.deviceStatus.isOnline.setState(false));
   await pressButton("Download this area");
   fireLayout("region-selector", { width: 402, height: 874 });
+  fireLayout("map", { width: 402, height: 874 });
   fireLayout("selection-panel", { width: 402, height: 260 });
   await advanceTime();
   return environment;
