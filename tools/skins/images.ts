@@ -24,9 +24,9 @@ const ONBOARDING_PATH = path.join(PROJECT_DIRECTORY, "assets/images/onboarding-s
 const ONBOARDING_LOOK_IDS = [
   "coast-daytime",
   "pixel-overworld",
-  "graffiti-blacklight",
-  "frontier-parchment",
-  "sketch-notebook",
+  "neon-night-drive",
+  "graffiti-daytime",
+  "art-deco-gilded",
 ];
 const ONBOARDING_SIZE = { width: 402, height: 450 };
 /** How far each strip leans to the right from bottom to top. */

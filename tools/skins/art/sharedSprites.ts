@@ -1,6 +1,6 @@
 import type { SkinDesign, SpriteSources } from "../skin.types";
 import { getPlaceSpriteName, PLACE_ICONS } from "./placeIcons";
-import { createCenteredSvg, createSvg, drawStroke } from "./svg";
+import { BLANK_SPRITE_SIZE, createCenteredSvg, createSvg, drawStroke } from "./svg";
 
 /** Returns a box that stretches around a label while its corners keep their shape. */
 function drawLabelBox(color: string, borderColor: string, radius: number): string {
@@ -20,7 +20,7 @@ export function createSharedSprites(design: SkinDesign): SpriteSources {
   ]);
   return {
     ...Object.fromEntries(placeSprites),
-    blank: createSvg(12, 12, ""),
+    blank: createSvg(BLANK_SPRITE_SIZE, BLANK_SPRITE_SIZE, ""),
     "one-way": createCenteredSvg(16, drawStroke("M-6 0H6M3-3 6 0 3 3", oneWayColor, 1.6)),
     "city-dot": createCenteredSvg(
       10,

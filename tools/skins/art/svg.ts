@@ -1,3 +1,6 @@
+/** The size of the transparent `blank` sprite. */
+export const BLANK_SPRITE_SIZE = 12;
+
 export function createSvg(width: number, height: number, body: string, attributes = ""): string {
   const size = `width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"`;
   return `<svg xmlns="http://www.w3.org/2000/svg" ${size} ${attributes}>${body}</svg>`;

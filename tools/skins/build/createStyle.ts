@@ -9,7 +9,7 @@ import { GLYPH_PATH_TEMPLATE } from "./glyphs";
 import { getLookPaths } from "./lookPaths";
 import type { ResolvedLook } from "./resolveLooks";
 import { SOURCE_IDS } from "../layers/features";
-import { createLabelLayers } from "../layers/labels";
+import { createLocalLabelLayers, createOrientationLabelLayers } from "../layers/labels";
 import { createOverlayLayers } from "../layers/overlays";
 import type { SkinDefinition } from "../skin.types";
 import { WORLD_TILE_MAX_ZOOM, WORLD_TILE_PATH_TEMPLATE } from "../world/worldTiles";
@@ -43,6 +43,7 @@ function createStyle(
 ): StyleSpecification {
   const { baseLayers, labels, overlays } = look.design;
   const fonts = { display: skin.fonts.display.face.name, body: skin.fonts.body.face.name };
+  const overlayLayers = createOverlayLayers(overlays, { ...labels.street, fontName: fonts.body });
   return {
     version: 8,
     name: look.metadata.id,
@@ -52,8 +53,10 @@ function createStyle(
     sources: SOURCES,
     layers: [
       ...baseLayers,
-      ...createLabelLayers(labels, fonts),
-      ...createOverlayLayers(overlays, { ...labels.street, fontName: fonts.body }),
+      ...createLocalLabelLayers(labels, fonts),
+      ...overlayLayers.fog,
+      ...createOrientationLabelLayers(labels, fonts),
+      ...OVERLAY_IDS.filter((id) => id !== "fog").flatMap((id) => overlayLayers[id]),
     ],
   };
 }

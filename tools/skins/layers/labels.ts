@@ -1,6 +1,7 @@
 import type { ExpressionSpecification, LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
 
 import {
+  type FeatureSet,
   hasClass,
   IS_LINE,
   IS_POINT,
@@ -12,7 +13,7 @@ import {
 import { selectWorldFeatures } from "./ground";
 import { createPlaceLayers } from "./places";
 import { createStampLayer } from "./primitives";
-import { createTextLayer, type FontStyle, type SymbolLayout, type TextStyle } from "./text";
+import { createTextLayer, type FontStyle, NAME, type SymbolLayout, type TextStyle } from "./text";
 import { interpolateByZoom } from "./zoomCurves";
 
 export interface LabelDesign {
@@ -30,6 +31,8 @@ export interface LabelDesign {
     /** Top, right, bottom and left. When set, names sit on the `label-background` sprite. */
     backgroundPadding?: [number, number, number, number];
     rotationDegrees?: number;
+    /** Text before and after each name. */
+    affixes?: [prefix: string, suffix: string];
     /** In ems. Defaults to 9. */
     maxWidth?: number;
   };
@@ -128,26 +131,54 @@ function createStreetLabelLayers(design: LabelDesign, street: FontStyle): LayerS
   ];
 }
 
-function createSettlementLayers(design: LabelDesign, fonts: FontNames): LayerSpecification[] {
-  const { backgroundPadding, rotationDegrees, maxWidth = 9, size } = design.district;
-  const district = { ...design.district, fontName: fonts.display };
-  const village = { ...design.street, size: design.street.size * 1.1, fontName: fonts.body };
-  const districtLayout: SymbolLayout = {
-    "text-max-width": maxWidth,
-    "text-rotate": rotationDegrees,
-    "text-variable-anchor": ["center", "right", "left", "top-right"],
-    "text-radial-offset": 1.3,
+/** Returns a layer of names in the district style. */
+function createProminentNameLayer(
+  id: string,
+  features: FeatureSet,
+  design: LabelDesign,
+  fonts: FontNames,
+  layout: SymbolLayout = {},
+): LayerSpecification {
+  const { backgroundPadding, rotationDegrees, affixes, maxWidth = 9 } = design.district;
+  return createTextLayer(
+    id,
+    features,
+    { ...design.district, fontName: fonts.display },
+    {
+      "text-field": affixes ? ["concat", affixes[0], NAME, affixes[1]] : NAME,
+      "text-max-width": maxWidth,
+      "text-rotate": rotationDegrees,
+      "text-variable-anchor": ["center", "right", "left", "top-right"],
+      "text-radial-offset": 1.3,
+      "text-padding": 10,
+      ...(backgroundPadding && {
+        "icon-image": "label-background",
+        "icon-text-fit": "both",
+        "icon-text-fit-padding": backgroundPadding,
+      }),
+      ...layout,
+    },
+  );
+}
+
+/** Returns a layer of names in the street style, which shows until the districts take over. */
+function createPlainNameLayer(
+  id: string,
+  features: FeatureSet,
+  design: LabelDesign,
+  fonts: FontNames,
+): LayerSpecification {
+  const style = { ...design.street, size: design.street.size * 1.1, fontName: fonts.body };
+  return createTextLayer(id, { ...features, maxZoom: DISTRICT_ZOOM }, style, {
     "text-padding": 10,
-    ...(backgroundPadding && {
-      "icon-image": "label-background",
-      "icon-text-fit": "both",
-      "icon-text-fit-padding": backgroundPadding,
-    }),
-  };
-  const villages = selectFeatures("place", 8, [
+    "symbol-sort-key": ["case", hasClass("town", "suburb"), 0, 1],
+  });
+}
+
+function createDistrictLayers(design: LabelDesign, fonts: FontNames): LayerSpecification[] {
+  const suburbs = selectFeatures("place", 11, [
     "any",
-    ["all", hasClass("town"), ["<", ["zoom"], PROMINENT_TOWN_ZOOM]],
-    ["all", hasClass("village", "suburb"), [">=", ["zoom"], 10]],
+    hasClass("suburb"),
     ["all", hasClass("hamlet", "island", "quarter", "neighbourhood"), [">=", ["zoom"], 13]],
   ]);
   const districts = selectFeatures(
@@ -155,21 +186,28 @@ function createSettlementLayers(design: LabelDesign, fonts: FontNames): LayerSpe
     DISTRICT_ZOOM,
     hasClass("village", "suburb", "quarter", "neighbourhood"),
   );
+  return [
+    createPlainNameLayer("suburb-names", suburbs, design, fonts),
+    createProminentNameLayer("district-names", { ...districts, maxZoom: 17 }, design, fonts),
+  ];
+}
+
+function createSettlementLayers(design: LabelDesign, fonts: FontNames): LayerSpecification[] {
+  const { size } = design.district;
+  const isCity = hasClass("city");
+  const towns = selectFeatures("place", 8, [
+    "any",
+    ["all", hasClass("town"), ["<", ["zoom"], PROMINENT_TOWN_ZOOM]],
+    ["all", hasClass("village"), [">=", ["zoom"], 10]],
+  ]);
   const cities = selectFeatures("place", 8, [
     "any",
-    hasClass("city"),
+    isCity,
     ["all", hasClass("town"), [">=", ["zoom"], PROMINENT_TOWN_ZOOM]],
   ]);
-  const isCity = hasClass("city");
-
   return [
-    createTextLayer("village-names", { ...villages, maxZoom: DISTRICT_ZOOM }, village, {
-      "text-padding": 10,
-      "symbol-sort-key": ["case", hasClass("town"), 0, 1],
-    }),
-    createTextLayer("district-names", { ...districts, maxZoom: 17 }, district, districtLayout),
-    createTextLayer("city-names", { ...cities, maxZoom: DISTRICT_ZOOM }, district, {
-      ...districtLayout,
+    createPlainNameLayer("town-names", towns, design, fonts),
+    createProminentNameLayer("city-names", { ...cities, maxZoom: DISTRICT_ZOOM }, design, fonts, {
       // A background is fitted once per tile, so it would not follow a size that varies by zoom.
       "text-size": ["case", isCity, size * 0.95, size * 0.8],
       "symbol-sort-key": ["case", isCity, 0, 1],
@@ -210,8 +248,11 @@ function createWorldLabelLayers(design: LabelDesign, fonts: FontNames): LayerSpe
   ];
 }
 
-/** Returns every label and place icon. A later layer wins a collision. */
-export function createLabelLayers(design: LabelDesign, fonts: FontNames): LayerSpecification[] {
+/** Returns the labels and place icons that the fog covers. A later layer wins a collision. */
+export function createLocalLabelLayers(
+  design: LabelDesign,
+  fonts: FontNames,
+): LayerSpecification[] {
   const street = { ...design.street, fontName: fonts.body };
   const lakes = selectFeatures("water_name", 11, ["all", IS_POINT, ["has", "class"]]);
   const houseNumber = { ...street, size: street.size * 0.85 };
@@ -223,7 +264,14 @@ export function createLabelLayers(design: LabelDesign, fonts: FontNames): LayerS
     createTextLayer("water-names", lakes, { ...street, ...design.water }),
     ...createPlaceLayers({ ...street, size: street.size * 0.95 }),
     ...createStreetLabelLayers(design, street),
-    ...createSettlementLayers(design, fonts),
-    ...createWorldLabelLayers(design, fonts),
+    ...createDistrictLayers(design, fonts),
   ];
+}
+
+/** Returns the names of towns, cities and countries, which stay readable above the fog. */
+export function createOrientationLabelLayers(
+  design: LabelDesign,
+  fonts: FontNames,
+): LayerSpecification[] {
+  return [...createSettlementLayers(design, fonts), ...createWorldLabelLayers(design, fonts)];
 }

@@ -1,6 +1,6 @@
 import type { ExpressionSpecification, LayerSpecification } from "@maplibre/maplibre-gl-style-spec";
 
-import { OVERLAY_IDS, type OverlayId } from "@/src/features/skins/types/overlay.types";
+import type { OverlayId } from "@/src/features/skins/types/overlay.types";
 
 import { type FeatureSet, IS_LINE, IS_POINT, IS_POLYGON } from "./features";
 import {
@@ -13,6 +13,7 @@ import {
 } from "./primitives";
 import { createTextLayer, type FontStyle, type SymbolLayout } from "./text";
 import { interpolateByZoom, scaleByZoom } from "./zoomCurves";
+import { BLANK_SPRITE_SIZE } from "../art/svg";
 
 export interface OverlayDesign {
   /** The route line, bottom first. Strokes follow the "route" zoom curve. */
@@ -71,8 +72,13 @@ function createCasedLineLayers(source: OverlayId, color: string, design: Overlay
 }
 
 /** Returns invisible symbols that keep labels and scenery from being half hidden under a line. */
-function createObstacleLayer(source: OverlayId): LayerSpecification {
-  const stamp = { icon: "blank", spacing: 14, isObstacle: true };
+function createObstacleLayer(source: OverlayId, lineWidth: number): LayerSpecification {
+  const stamp = {
+    icon: "blank",
+    spacing: 14,
+    size: lineWidth / BLANK_SPRITE_SIZE,
+    isObstacle: true,
+  };
   return createStampLayer(`${source}-obstacles`, selectOverlay(source), stamp);
 }
 
@@ -139,13 +145,16 @@ function createPuckLayers({ headingOrbitRadius }: OverlayDesign): LayerSpecifica
   ];
 }
 
-/** Returns the layers of every overlay in draw order. `text` is the skin's street text. */
-export function createOverlayLayers(design: OverlayDesign, text: FontStyle): LayerSpecification[] {
+/** Returns the layers of each overlay. `text` is the skin's street text. */
+export function createOverlayLayers(
+  design: OverlayDesign,
+  text: FontStyle,
+): Record<OverlayId, LayerSpecification[]> {
   const destination: SymbolLayout = {
     "icon-image": "destination",
     "icon-offset": design.destinationOffset,
   };
-  const layersByOverlay: Record<OverlayId, LayerSpecification[]> = {
+  return {
     fog: [
       createFillLayer("fog-fill", selectOverlay("fog", IS_POLYGON), {
         pattern: "fog",
@@ -157,11 +166,11 @@ export function createOverlayLayers(design: OverlayDesign, text: FontStyle): Lay
     track: createCasedLineLayers("track", design.routeColor, design),
     alternatives: [
       ...createCasedLineLayers("alternatives", design.mutedColor, design),
-      createObstacleLayer("alternatives"),
+      createObstacleLayer("alternatives", design.routeWidth * 0.75),
     ],
     route: [
       ...createLineLayers("route", selectOverlay("route"), design.route, "route"),
-      createObstacleLayer("route"),
+      createObstacleLayer("route", design.routeWidth + 4),
     ],
     travelled: [
       createLineLayer("travelled-line", selectOverlay("travelled"), {
@@ -186,5 +195,4 @@ export function createOverlayLayers(design: OverlayDesign, text: FontStyle): Lay
     pin: [createIconLayer("pin-marker", selectOverlay("pin"), destination)],
     puck: createPuckLayers(design),
   };
-  return OVERLAY_IDS.flatMap((overlayId) => layersByOverlay[overlayId]);
 }

@@ -1,0 +1,28 @@
+export const PALETTE = {
+  void: "#03101f",
+  town: "#062747",
+  field: "#041f22",
+  beach: "#0d3760",
+  seaGlow: "#1279ff",
+  shore: "#5ab4ff",
+  river: "#1167b8",
+  parkEdge: "#1cf2b4",
+  volume: "#062747",
+  lowWire: "#0d3760",
+  midWire: "#1a66a3",
+  highWire: "#4fb4f0",
+  service: "#1489b8",
+  roadGlow: "#00b4ff",
+  rail: "#c4fbff",
+  channel: "#04243a",
+  pulse: "#2ee6ff",
+  text: "#dffcff",
+  heading: "#ffffff",
+  routeGlow: "#ff6a00",
+  route: "#ff7a00",
+  routeCore: "#ffe2ad",
+  routeInk: "#03101f",
+  mutedRoute: "#8a7a8f",
+};
+
+export type FuturisticPalette = typeof PALETTE;

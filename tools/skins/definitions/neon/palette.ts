@@ -1,0 +1,26 @@
+export const PALETTE = {
+  night: "#12042b",
+  bloom: "#6a14d6",
+  field: "#0f0c38",
+  beach: "#3a1466",
+  shoreGlow: "#7a3dff",
+  shore: "#b99cff",
+  pierLight: "#ffcf70",
+  service: "#6a2fd0",
+  facade: "#5a1fb0",
+  minorGlow: "#9b3dff",
+  majorGlow: "#ff1fc8",
+  minorTube: "#a85cff",
+  majorTube: "#ff2bd6",
+  tubeCore: "#ffe3fb",
+  rail: "#3dffb0",
+  text: "#ffffff",
+  heading: "#fff4b8",
+  waterText: "#7dffd0",
+  routeGlow: "#00d9ff",
+  route: "#19f5ff",
+  routeCore: "#ffffff",
+  mutedRoute: "#6f7fb8",
+};
+
+export type NeonPalette = typeof PALETTE;
