@@ -2,9 +2,11 @@ import { Tabs } from "expo-router/js-tabs";
 
 import { AppTabBar } from "@/src/components/AppTabBar";
 import { useAchievementToasts } from "@/src/features/journey/hooks/useAchievementToasts";
+import { useRecordingFailureToast } from "@/src/features/journey/hooks/useRecordingFailureToast";
 
 export default function TabsLayout() {
   useAchievementToasts();
+  useRecordingFailureToast();
 
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <AppTabBar {...props} />}>

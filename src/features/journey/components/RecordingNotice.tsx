@@ -1,9 +1,12 @@
 import { Banner } from "@/src/components/common/Banner";
 import { useLocationPermissions, useLocationPipeline } from "@/src/hooks/useLocation";
 import { useSetting } from "@/src/hooks/useSetting";
+import { useStore } from "@/src/hooks/useStore";
 import { useUpdateSettings } from "@/src/hooks/useUpdateSettings";
+import { useServices } from "@/src/services/ServicesContext";
 
 import { JOURNEY_STRINGS } from "../constants/strings";
+import { getRecordingFailure } from "../recording/recorder";
 
 /** Says why nothing is being recorded, and renders nothing while recording works. */
 export function RecordingNotice() {
@@ -11,6 +14,7 @@ export function RecordingNotice() {
   const { requestLocationAccess } = useLocationPipeline();
   const isRecordingOn = useSetting("recordJourney");
   const updateSettings = useUpdateSettings();
+  const hasFailed = useStore(getRecordingFailure(useServices()));
 
   if (!isRecordingOn) {
     return (
@@ -22,6 +26,16 @@ export function RecordingNotice() {
           label: JOURNEY_STRINGS.turnOn,
           onPress: () => updateSettings({ recordJourney: true }),
         }}
+      />
+    );
+  }
+
+  if (hasFailed) {
+    return (
+      <Banner
+        icon="alert-circle"
+        title={JOURNEY_STRINGS.recordingFailedTitle}
+        message={JOURNEY_STRINGS.recordingFailedMessage}
       />
     );
   }

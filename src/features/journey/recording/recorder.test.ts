@@ -6,7 +6,7 @@ import { getLocationPipeline } from "@/src/services/location/locationPipeline";
 import { createJourneyFixture, createWalk, getNoon } from "@/test/support/journeyFixtures";
 import { createDestination, createRoute } from "@/test/support/navigationFixtures";
 
-import { startRecorder } from "./recorder";
+import { getRecordingFailure, startRecorder } from "./recorder";
 
 beforeEach(() => jest.useFakeTimers({ now: getNoon(1) }));
 afterEach(() => jest.useRealTimers());
@@ -87,6 +87,12 @@ describe("settings", () => {
 });
 
 describe("transactions", () => {
+  function failInserts({ database }, table) {
+    return database.executeScript(
+      `CREATE TRIGGER fail BEFORE INSERT ON ${table} BEGIN SELECT RAISE(FAIL, 'disk full'); END`,
+    );
+  }
+
   test("a segment continues after a restart", async () => {
     const walk = createWalk();
     const { services, location } = await launchRecorder();
@@ -104,16 +110,27 @@ describe("transactions", () => {
     async (table) => {
       const { services, location, journey } = await launchRecorder();
       const emptyOverview = await journey.getOverview();
-      await services.database.executeScript(
-        `CREATE TRIGGER fail BEFORE INSERT ON ${table} BEGIN SELECT RAISE(FAIL, 'disk full'); END`,
-      );
+      await failInserts(services, table);
 
-      await expect(location.emitFixes(createWalk())).rejects.toThrow("disk full");
+      await location.emitFixes(createWalk());
 
       expect(await journey.getOverview()).toEqual(emptyOverview);
       expect(await journey.getDaySegments("2026-03-01")).toEqual([]);
     },
   );
+
+  test("a failure is reported until a write succeeds", async () => {
+    const { services, location } = await launchRecorder();
+    const walk = createWalk();
+    await failInserts(services, "recorder_state");
+
+    await location.emitFixes(walk.slice(0, 50));
+    expect(getRecordingFailure(services).getState()).toBe(true);
+
+    await services.database.executeScript("DROP TRIGGER fail");
+    await location.emitFixes(walk.slice(50));
+    expect(getRecordingFailure(services).getState()).toBe(false);
+  });
 
   test("the fog is told of new cells only", async () => {
     const { services, location } = await launchRecorder();

@@ -1,10 +1,11 @@
 import { getNavigationController } from "@/src/features/navigation/controller/navigationController";
 import type { NavigationEvent } from "@/src/features/navigation/types/navigation.types";
 import { getLocationPipeline } from "@/src/services/location/locationPipeline";
+import { memoizePerServices } from "@/src/services/memoizePerServices";
 import type { Fix } from "@/src/services/types/location.types";
 import type { Services } from "@/src/services/types/services.types";
 import type { Settings } from "@/src/services/types/settings.types";
-import type { ReadableStore, Unsubscribe } from "@/src/utils/store";
+import { createStore, type ReadableStore, type Unsubscribe } from "@/src/utils/store";
 
 import { recordBatch } from "./recordBatch";
 import {
@@ -17,6 +18,9 @@ import { getJourneyStore } from "../data/journeyStore";
 import type { JourneyServices } from "../types/journey.types";
 
 type RecorderMode = "off" | "foreground" | "background";
+
+/** True from a failed write of the recorder until its next successful one. */
+export const getRecordingFailure = memoizePerServices(() => createStore(false));
 
 /** Records one non-empty batch of the location pipeline, as one transaction. */
 export function recordFixes(
@@ -32,18 +36,25 @@ export function recordFixes(
   });
 }
 
-async function recordArrival(services: Services, { type, session }: NavigationEvent) {
-  if (type !== "arrived" || !services.settings.getState().recordJourney) return;
+function recordArrival(services: Services, { session }: NavigationEvent): Promise<void> {
   const route = { startedAt: session.startedAt, dayKey: getDayKey(services.clock.getTime()) };
-  await getJourneyStore(services).runWrite((writer) => writer.addCompletedRoute(route));
+  return getJourneyStore(services).runWrite((writer) => writer.addCompletedRoute(route));
 }
 
 /** Records fog and journey for the life of the process, while their settings are on. */
 export function startRecorder(services: Services): void {
   const { database, settings } = services;
   const pipeline = getLocationPipeline(services);
+  const hasFailed = getRecordingFailure(services);
   let mode: RecorderMode = "off";
   let removeConsumer: Unsubscribe | undefined;
+
+  function reportOutcome(write: Promise<void>): Promise<void> {
+    return write.then(
+      () => hasFailed.setState(false),
+      () => hasFailed.setState(true),
+    );
+  }
 
   function getRequiredMode(): RecorderMode {
     const { fogEnabled, recordJourney } = settings.getState();
@@ -56,6 +67,7 @@ export function startRecorder(services: Services): void {
     mode = getRequiredMode();
     removeConsumer?.();
     if (mode === "off") {
+      hasFailed.setState(false);
       // A state that survives a failed delete only joins the next fix to the last segment.
       deleteRecorderState(database).catch(() => undefined);
       return;
@@ -63,7 +75,7 @@ export function startRecorder(services: Services): void {
     removeConsumer = pipeline.addConsumer({
       accuracy: "balanced",
       continuesInBackground: mode === "background",
-      handleFixes: (fixes) => recordFixes(services, fixes),
+      handleFixes: (fixes) => reportOutcome(recordFixes(services, fixes)),
     });
   }
 
@@ -74,5 +86,8 @@ export function startRecorder(services: Services): void {
       updateConsumer();
     }),
   );
-  getNavigationController(services).addEventListener((event) => recordArrival(services, event));
+  getNavigationController(services).addEventListener(async (event) => {
+    if (event.type !== "arrived" || !settings.getState().recordJourney) return;
+    await reportOutcome(recordArrival(services, event));
+  });
 }
