@@ -23,7 +23,6 @@ async function decodeBase64(base64: string): Promise<Uint8Array> {
 }
 
 async function decodeWorldCities(): Promise<PlaceTile> {
-   
   return new PlaceTile(await decodeBase64(require("@/assets/generated/worldCities.json")));
 }
 
