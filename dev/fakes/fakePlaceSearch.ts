@@ -21,5 +21,6 @@ export const fakePlaceSearch: PlaceSearch = {
     return { places, order: "distance", isLimited: false };
   },
   findNearestAddress: async () => "Place du Casino, Monaco",
+  findAreaName: async () => "Monte-Carlo",
   findPlaceAt: async (_position, name) => PLACES.find((place) => place.name === name) ?? null,
 };

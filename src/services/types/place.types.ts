@@ -43,6 +43,8 @@ export interface PlaceSearch {
   searchPlaces: (query: PlaceQuery, options?: PlaceSearchOptions) => Promise<PlaceResults>;
   /** Resolves with the nearest address or street, or with null when none is near. */
   findNearestAddress: (position: LatLon) => Promise<string | null>;
+  /** Resolves with the neighborhood or town around `position`, or with null when none is known. */
+  findAreaName: (position: LatLon) => Promise<string | null>;
   /** Resolves with the indexed place that a map icon at `position` stands for, or with null. */
   findPlaceAt: (position: LatLon, name: string) => Promise<Place | null>;
 }

@@ -205,6 +205,37 @@ describe("findNearestAddress", () => {
   });
 });
 
+describe("findAreaName", () => {
+  const street = createIndexedPlace("Mill Lane", {
+    category: "street",
+    shape: [
+      [
+        [9, 47],
+        [9.001, 47],
+      ],
+    ],
+  });
+  street.place.address = "Ashby";
+
+  async function findAreaName(indexedPlaces) {
+    return createSearchOver(await createPlacesBuild(indexedPlaces)).findAreaName(CENTER);
+  }
+
+  it("returns a neighborhood that is near", async () => {
+    const neighborhood = createIndexedPlace("Old Town", { category: "neighborhood", eastM: 900 });
+    expect(await findAreaName([street, neighborhood])).toBe("Old Town");
+  });
+
+  it("returns the town of the nearest street when no neighborhood is near", async () => {
+    const neighborhood = createIndexedPlace("Old Town", { category: "neighborhood", eastM: 3000 });
+    expect(await findAreaName([street, neighborhood])).toBe("Ashby");
+  });
+
+  it("returns null far from both", async () => {
+    expect(await findAreaName([])).toBeNull();
+  });
+});
+
 describe("findPlaceAt", () => {
   const places = [
     createIndexedPlace("Spar Express"),

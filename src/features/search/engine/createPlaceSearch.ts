@@ -11,7 +11,7 @@ import type {
 import type { LatLon } from "@/src/types/geo.types";
 
 import { createTileCache } from "./createTileCache";
-import { findAddressAt, findNamedPlaceAt } from "./findByPosition";
+import { findAddressAt, findAreaNameAt, findNamedPlaceAt } from "./findByPosition";
 import { encodePlaceTile, PlaceTile } from "./format/placeTile";
 import { loadWorldCities } from "./loadWorldCities";
 import { isUnreachableError, PyramidReader } from "./PyramidReader";
@@ -116,6 +116,7 @@ export function createPlaceSearch({
   return {
     searchPlaces,
     findNearestAddress: (position) => findInBuilds((reader) => findAddressAt(reader, position)),
+    findAreaName: (position) => findInBuilds((reader) => findAreaNameAt(reader, position)),
     findPlaceAt: (position, name) =>
       findInBuilds((reader) => findNamedPlaceAt(reader, position, name.slice(0, MAX_TEXT_LENGTH))),
   };

@@ -59,6 +59,7 @@ export async function findByName(
   const candidates = new CandidateList<NameCandidate>(CANDIDATE_COUNT);
   let bestTextScore = 0;
   let matchCountWithAllWords = 0;
+  let hasGoodMatch = false;
 
   const getResults = () =>
     candidates
@@ -71,7 +72,7 @@ export async function findByName(
     shouldRead({ priority, distanceM }, readByteCount) {
       if (distanceM > radiusM) return false;
       if (priority <= NEAR_TILE_PRIORITY || readByteCount < MIN_TRAVERSAL_BYTES) return true;
-      return bestTextScore < GOOD_TEXT_SCORE && matchCountWithAllWords < CANDIDATE_COUNT;
+      return !hasGoodMatch && matchCountWithAllWords < CANDIDATE_COUNT;
     },
     onTile: (tile) =>
       matchEntries(tile, queryWords, (entryIndex, match) => {
@@ -81,6 +82,7 @@ export async function findByName(
         if (distanceM > radiusM || (distanceM > FAR_DISTANCE_M && isLooseMatch(match))) return;
 
         bestTextScore = Math.max(bestTextScore, match.score);
+        hasGoodMatch ||= match.score >= GOOD_TEXT_SCORE || match.isQualified;
         if (match.hasAllWords) matchCountWithAllWords++;
         const score = baseScore + PROXIMITY_WEIGHT * getProximity(distanceM);
         candidates.add({ tile, entryIndex, score, match });

@@ -13,6 +13,7 @@ const MAX_HOUSE_DISTANCE_M = 40;
 /** A house is stored as a point, and its walls are about this far from it. */
 const HOUSE_RADIUS_M = 12;
 const MAX_STREET_DISTANCE_M = 200;
+const MAX_NEIGHBORHOOD_DISTANCE_M = 1_500;
 const STREET_CANDIDATE_COUNT = 200;
 /** The display tiles and the index can put the label of a large area this far apart. */
 const MAX_ICON_OFFSET_M = 300;
@@ -22,18 +23,16 @@ interface NearbyPlace {
   distanceM: number;
 }
 
-async function findNearestHouse(
+async function findNearestOfCategory(
   reader: PyramidReader,
   center: LatLon,
+  categoryId: string,
+  radiusM: number,
 ): Promise<NearbyPlace | null> {
-  const [house] = await findNearest(reader, {
-    selectEntries: createCategorySelector(["address"]),
-    center,
-    count: 1,
-    radiusM: MAX_HOUSE_DISTANCE_M,
-  });
-  if (!house) return null;
-  const { place } = house.tile.readRecord(house.entryIndex);
+  const selectEntries = createCategorySelector([categoryId]);
+  const [nearest] = await findNearest(reader, { selectEntries, center, count: 1, radiusM });
+  if (!nearest) return null;
+  const { place } = nearest.tile.readRecord(nearest.entryIndex);
   return { place, distanceM: getDistanceM(center, place) };
 }
 
@@ -62,7 +61,7 @@ export async function findAddressAt(
   reader: PyramidReader,
   position: LatLon,
 ): Promise<string | null> {
-  const house = await findNearestHouse(reader, position);
+  const house = await findNearestOfCategory(reader, position, "address", MAX_HOUSE_DISTANCE_M);
   const street = await findNearestStreet(reader, position);
   const isOnOtherStreet =
     house &&
@@ -71,6 +70,21 @@ export async function findAddressAt(
     street.distanceM + HOUSE_RADIUS_M < house.distanceM;
   const nearest = isOnOtherStreet ? street : (house ?? street);
   return nearest && [nearest.place.name, nearest.place.address].filter(Boolean).join(", ");
+}
+
+/** Resolves with the nearest neighborhood, or else with the town of the nearest street. */
+export async function findAreaNameAt(
+  reader: PyramidReader,
+  position: LatLon,
+): Promise<string | null> {
+  const neighborhood = await findNearestOfCategory(
+    reader,
+    position,
+    "neighborhood",
+    MAX_NEIGHBORHOOD_DISTANCE_M,
+  );
+  if (neighborhood) return neighborhood.place.name;
+  return (await findNearestStreet(reader, position))?.place.address || null;
 }
 
 /** Resolves with the place nearest to `position` that has `name` as one of its names. */

@@ -80,12 +80,16 @@ async function searchCategory(
   );
 }
 
+function isInTown({ tile, entryIndex }: Candidate, town: TownReading): boolean {
+  return getDistanceM(town.center, tile.getPosition(entryIndex)) <= town.radiusM;
+}
+
 /** Returns the places that have the town and the category in their name: "Victoria Hotel". */
 function getNamesakes(candidates: readonly NameCandidate[], town: TownReading): NameCandidate[] {
   return candidates
-    .filter(({ tile, entryIndex, match }) => {
-      const isInTown = getDistanceM(town.center, tile.getPosition(entryIndex)) <= town.radiusM;
-      return match.isInName && (match.isWholeName || match.startsName || isInTown);
+    .filter((candidate) => {
+      const { isInName, isWholeName, startsName } = candidate.match;
+      return isInName && (isWholeName || startsName || isInTown(candidate, town));
     })
     .slice(0, MAX_NAMESAKE_COUNT);
 }
@@ -103,6 +107,9 @@ async function searchName(
   });
   const hasExactName = candidates.some(({ match }) => match.score >= EXACT_TEXT_SCORE);
 
+  const isAnsweredIn = (town: TownReading) =>
+    candidates.some((item) => item.match.isQualified && isInTown(item, town));
+
   const townCandidates: Candidate[] = [];
   for (const town of await findTowns(reader, words, center)) {
     const categoryIds = parseCategoryIds(town.remainingWords);
@@ -116,7 +123,7 @@ async function searchName(
       if (members.length > 0) {
         return rankByRelevance([...getNamesakes(candidates, town), ...members]);
       }
-    } else if (!hasExactName) {
+    } else if (!hasExactName && !isAnsweredIn(town)) {
       const { remainingWords, radiusM, quality } = town;
       const found = await findByName(reader, {
         words: remainingWords,

@@ -13,6 +13,7 @@ const ADDRESS_ROLES = (1 << TERM_ROLES.houseNumber) | (1 << TERM_ROLES.street);
 /** A match may ignore one word in a query, if that word has at most this share of the weight. */
 const MAX_UNMATCHED_SHARE = 0.4;
 const UNMATCHED_WORD_FACTOR = 0.75;
+const MIN_QUALIFIED_QUALITY = 0.76;
 
 // The parts of a text score, which add up to 1.
 const BASE_WEIGHT = 0.6;
@@ -31,6 +32,8 @@ export interface TextMatch {
   startsName: boolean;
   /** Every query word matched, in any role. */
   hasAllWords: boolean;
+  /** Every query word matched closely, and some as the category, the street or the town. */
+  isQualified: boolean;
 }
 
 function sumWeights(words: readonly WordMatches[]): number {
@@ -132,12 +135,13 @@ export function matchEntries(
     const isWholeAddress = isAddress && hasAllWords && coverage === 1;
     const startsName = totals.nameStartFlags[entryIndex] === 1;
     const quality = totals.weightedQualities[entryIndex] / queryWeight;
+    const isQualified = hasAllWords && !isInName && quality >= MIN_QUALIFIED_QUALITY;
     const nameFit =
       BASE_WEIGHT +
       COVERAGE_WEIGHT * coverage +
       (isWholeName || isWholeAddress ? WHOLE_NAME_WEIGHT : 0) +
       (startsName || isWholeAddress ? NAME_START_WEIGHT : 0);
     const score = quality * nameFit * (hasAllWords ? 1 : UNMATCHED_WORD_FACTOR);
-    onMatch(entryIndex, { score, isInName, isWholeName, startsName, hasAllWords });
+    onMatch(entryIndex, { score, isInName, isWholeName, startsName, hasAllWords, isQualified });
   }
 }
