@@ -1,9 +1,41 @@
 import type { ExpoConfig } from "expo/config";
 
 import permissionTexts from "./locales/en.json";
+import widgetConfig from "./src/constant/widget.json";
 
 const APPLICATION_ID = "app.wanderglyph";
 const BRAND_COLOR = "#1A3A6B";
+
+const WIDGET_DESCRIPTION = "A mini-map of where you are, in your current skin.";
+
+/** Each code is the reason that Apple defines for that use of the API. */
+const ACCESSED_API_REASONS = {
+  // The app's own defaults, and the widget's timeline in the app group.
+  NSPrivacyAccessedAPICategoryUserDefaults: ["CA92.1", "1C8F.1"],
+  // Files in the app's containers, and a file that the user has picked.
+  NSPrivacyAccessedAPICategoryFileTimestamp: ["C617.1", "3B52.1"],
+  // Checking for room before a download, and showing the free space.
+  NSPrivacyAccessedAPICategoryDiskSpace: ["E174.1", "85F4.1"],
+  // React Native's timers.
+  NSPrivacyAccessedAPICategorySystemBootTime: ["35F9.1"],
+};
+
+function createAndroidWidget(size: "small" | "medium") {
+  const isSmall = size === "small";
+  return {
+    name: widgetConfig.androidNames[size],
+    label: isSmall ? "Mini-map" : "Wide mini-map",
+    description: WIDGET_DESCRIPTION,
+    previewImage: `./assets/images/widget-${size}.png`,
+    minWidth: isSmall ? "110dp" : "250dp",
+    minHeight: "110dp",
+    targetCellWidth: isSmall ? 2 : 4,
+    targetCellHeight: 2,
+    resizeMode: "horizontal|vertical",
+    // The shortest period that Android allows. The app pushes the updates in between.
+    updatePeriodMillis: 30 * 60_000,
+  };
+}
 
 const config: ExpoConfig = {
   name: "Wanderglyph",
@@ -19,6 +51,15 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     // Voice prompts play while the screen is locked.
     infoPlist: { UIBackgroundModes: ["audio"] },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([type, reasons]) => ({
+        NSPrivacyAccessedAPIType: type,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -29,6 +70,14 @@ const config: ExpoConfig = {
     },
     // expo-task-manager schedules persisted jobs, which Android rejects without this permission.
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    // The template and libraries declare these, or a store SDK would. The app needs none.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "com.google.android.gms.permission.AD_ID",
+    ],
   },
   plugins: [
     "expo-router",
@@ -56,6 +105,30 @@ const config: ExpoConfig = {
     [
       "expo-audio",
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    "./plugins/withBackupExclusion",
+    "./plugins/withWidgetPrivacy",
+    [
+      "expo-widgets",
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widget`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: [
+          {
+            name: widgetConfig.iosName,
+            displayName: "Mini-map",
+            description: WIDGET_DESCRIPTION,
+            ios: {
+              supportedFamilies: ["systemSmall", "systemMedium"],
+              contentMarginsDisabled: true,
+            },
+          },
+        ],
+      },
+    ],
+    [
+      "react-native-android-widget",
+      { widgets: [createAndroidWidget("small"), createAndroidWidget("medium")] },
     ],
   ],
   experiments: { typedRoutes: true },
