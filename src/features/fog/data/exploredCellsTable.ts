@@ -11,6 +11,9 @@ import {
 } from "./cellGrid";
 import { setExploredBits } from "./exploredChunksTable";
 
+/** Enough cells for 100 km² at any latitude below 85°. */
+const MAX_SUMMED_CELL_COUNT = 50_000;
+
 export interface ExploredCell extends GridCell {
   /** Epoch milliseconds. */
   firstSeen: number;
@@ -73,6 +76,23 @@ export async function selectAreaExploredSince(executor: SqlExecutor, ts: number)
     [ts],
   );
   return sumAreaKm2(rows.map((row) => decodeCellId(row.cell_id)));
+}
+
+/** Returns null when the first `MAX_SUMMED_CELL_COUNT` cells add up to less than `areaKm2`. */
+export async function selectTimeAreaWasReached(
+  executor: SqlExecutor,
+  areaKm2: number,
+): Promise<number | null> {
+  const rows = await executor.queryRows<{ cell_id: string; first_seen: number }>(
+    "SELECT * FROM explored_cells ORDER BY first_seen LIMIT ?",
+    [MAX_SUMMED_CELL_COUNT],
+  );
+  let sumKm2 = 0;
+  for (const row of rows) {
+    sumKm2 += getCellAreaKm2(decodeCellId(row.cell_id));
+    if (sumKm2 >= areaKm2) return row.first_seen;
+  }
+  return null;
 }
 
 /** Returns up to `maxCount` cells that follow `previousCell` in geohash order. */

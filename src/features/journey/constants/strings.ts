@@ -26,7 +26,7 @@ export const JOURNEY_STRINGS = {
   recordingOffTitle: "Journey recording is off",
   recordingOffMessage: "New days and streaks are not being saved.",
   recordingFailedTitle: "Your journey isn’t being saved",
-  recordingFailedMessage: "Free up some storage and recording will carry on.",
+  recordingFailedMessage: "Free up some storage to carry on.",
   turnOn: "Turn on",
   locationOffTitle: "Location is off",
   locationOffMessage: "Your journey needs it to record.",

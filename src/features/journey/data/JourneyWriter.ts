@@ -102,8 +102,8 @@ export class JourneyWriter {
     this.areDayMetricsStale = true;
   }
 
-  /** Resolves with null when nothing changed. New achievements are dated `earnedAt`. */
-  async finish(earnedAt: number): Promise<JourneyChange | null> {
+  /** Resolves with null when nothing changed. */
+  async finish(now: number): Promise<JourneyChange | null> {
     const { transaction, newCells } = this;
     const exploredChange = newCells === "all" || newCells.length > 0 ? newCells : null;
     const hasDayChange = this.areDayMetricsStale || this.changedDayKeys.size > 0;
@@ -114,7 +114,7 @@ export class JourneyWriter {
       exploredAreaKm2: (await selectExploredTotals(transaction)).areaKm2,
       ...(this.areDayMetricsStale && getDayMetrics(await selectDays(transaction))),
     };
-    return { exploredChange, ...(await updateAchievements(transaction, metrics, earnedAt)) };
+    return { exploredChange, ...(await updateAchievements(transaction, metrics, now)) };
   }
 
   private async updateDay(dayKey: DayKey): Promise<void> {

@@ -8,7 +8,7 @@ export interface Metrics {
   exploredAreaKm2: number;
 }
 
-interface AchievementRule {
+export interface AchievementRule {
   id: AchievementId;
   metric: keyof Metrics;
   target: number;

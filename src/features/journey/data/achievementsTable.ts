@@ -1,6 +1,7 @@
 import type { SqlExecutor } from "@/src/database/database.types";
 
 import { ACHIEVEMENT_RULES, type Metrics } from "./achievements";
+import { findEarnedAt } from "./findEarnedAt";
 import type { AchievementId, EarnedAchievement } from "../types/journey.types";
 
 export function selectEarnedAchievements(executor: SqlExecutor): Promise<EarnedAchievement[]> {
@@ -23,16 +24,18 @@ export async function upsertEarnedAchievement(
 export async function updateAchievements(
   transaction: SqlExecutor,
   metrics: Partial<Metrics>,
-  earnedAt: number,
+  now: number,
 ): Promise<{ awardedIds: AchievementId[]; revokedIds: AchievementId[] }> {
   const earnedIds = (await selectEarnedAchievements(transaction)).map(({ id }) => id);
   const awardedIds: AchievementId[] = [];
   const revokedIds: AchievementId[] = [];
 
-  for (const { id, metric, target } of ACHIEVEMENT_RULES) {
+  for (const rule of ACHIEVEMENT_RULES) {
+    const { id, metric, target } = rule;
     const progress = metrics[metric];
     if (progress === undefined) continue;
     if (progress >= target && !earnedIds.includes(id)) {
+      const earnedAt = await findEarnedAt(transaction, rule, now);
       await upsertEarnedAchievement(transaction, { id, earnedAt });
       awardedIds.push(id);
     } else if (progress < target && earnedIds.includes(id)) {

@@ -139,6 +139,23 @@ describe("importing", () => {
     expect((await importGpx(CLEAN_GPX)).distanceM).toBeGreaterThan(580);
   });
 
+  test("achievements are dated by the trips that earned them", async () => {
+    const { importGpx, journey, clock } = createJourneyFixture();
+    clock.advanceTime(getNoon(20) - clock.getTime());
+    const walks = [600, 600, 4000, 600, 600, 600, 600, 600].map((distanceM, index) =>
+      createWalk({ distanceM, startTs: getNoon(index + 1) }),
+    );
+
+    await importGpx(formatFile(...walks.map((fixes) => formatSegment(fixes))));
+
+    const earned = (await journey.getOverview()).achievements.filter(({ earnedAt }) => earnedAt);
+    expect(earned.map(({ id, earnedAt }) => [id, new Date(earnedAt).getDate()])).toEqual([
+      ["countries-1", 1],
+      ["streak-7", 7],
+      ["area-1", 3],
+    ]);
+  });
+
   test("reports progress from 0 to 1", async () => {
     const options = createTransferOptions();
 
