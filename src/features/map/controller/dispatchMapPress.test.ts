@@ -2,7 +2,12 @@ import { dispatchMapPress } from "./dispatchMapPress";
 import { createPointFeature } from "../utils/overlayData";
 
 const PRESS = { position: { lat: 43, lon: 7 }, point: { x: 100, y: 200 } };
-const STYLE = { layers: [{ id: "alternative-line", type: "line", source: "alternatives" }] };
+const STYLE = {
+  layers: [
+    { id: "alternative-line", type: "line", source: "alternatives" },
+    { id: "fog-fill", type: "fill", source: "fog" },
+  ],
+};
 
 async function getEmittedEvents(queryFeatures) {
   const emitEvent = jest.fn();
@@ -33,6 +38,20 @@ describe("dispatchMapPress", () => {
     expect(await getEmittedEvents(query)).toEqual([
       ["placePress", { lat: 43.0001, lon: 7, name: "Café" }],
     ]);
+  });
+
+  it("ignores a place icon under solid fog", async () => {
+    const fog = { properties: { opacity: 1 } };
+    const query = createQuery({ "fog-fill": [fog], "places-major": [nearPlace] });
+
+    expect(await getEmittedEvents(query)).toEqual([["backgroundPress", PRESS.position]]);
+  });
+
+  it("emits a place icon under thin fog", async () => {
+    const fog = { properties: { opacity: 0.3 } };
+    const query = createQuery({ "fog-fill": [fog], "places-major": [nearPlace] });
+
+    expect(await getEmittedEvents(query)).toEqual([["placePress", expect.anything()]]);
   });
 
   it("emits a background press when nothing is hit", async () => {

@@ -13,6 +13,7 @@ import type { MapPlace } from "../types/map.types";
 const PRESSABLE_OVERLAY_IDS: readonly OverlayId[] = ["results", "routeLabels", "alternatives"];
 /** Extends an icon of about 24 points to a touch target of 44. */
 const HIT_SLOP = 10;
+const FOG_HIT_SLOP = 1;
 
 function getSourceLayerIds(style: StyleSpecification, sourceId: string): string[] {
   return style.layers
@@ -26,7 +27,7 @@ function toMapPlaces({ geometry, properties }: Feature): MapPlace[] {
   return [{ ...toLatLon([lon, lat]), name: getPlaceFeatureName(properties) || undefined }];
 }
 
-/** Emits one event for `press`: on an overlay, on the nearest place icon, or on the background. */
+/** Emits one event for `press`: on an overlay, on the nearest visible place icon, or on the background. */
 export async function dispatchMapPress(
   { position, point }: MapPress,
   view: Pick<MapViewHandle, "queryFeatures">,
@@ -34,12 +35,12 @@ export async function dispatchMapPress(
   emitEvent: MapController["binding"]["emitEvent"],
 ): Promise<void> {
   // A query rejects while the native style reloads, which counts as hitting nothing.
-  const queryLayers = (layerIds: string[]) =>
+  const queryLayers = (layerIds: string[], hitSlop = HIT_SLOP) =>
     view
       .queryFeatures(
         [
-          { x: point.x - HIT_SLOP, y: point.y - HIT_SLOP },
-          { x: point.x + HIT_SLOP, y: point.y + HIT_SLOP },
+          { x: point.x - hitSlop, y: point.y - hitSlop },
+          { x: point.x + hitSlop, y: point.y + hitSlop },
         ],
         layerIds,
       )
@@ -50,6 +51,11 @@ export async function dispatchMapPress(
     const [feature] = await queryLayers(getSourceLayerIds(style, overlayId));
     if (feature) return emitEvent("overlayPress", { overlayId, feature });
   }
+
+  // A query also returns the icons that other layers cover.
+  const fogFeatures = await queryLayers(getSourceLayerIds(style, "fog"), FOG_HIT_SLOP);
+  const isUnderSolidFog = fogFeatures.some(({ properties }) => properties?.opacity === 1);
+  if (isUnderSolidFog) return emitEvent("backgroundPress", position);
 
   const [nearestPlace] = (await queryLayers([...PLACE_LAYER_IDS]))
     .flatMap(toMapPlaces)
