@@ -3,11 +3,12 @@ import Svg, { Circle, Path } from "react-native-svg";
 
 import { Icon } from "@/src/components/common/Icon";
 import { FONT_FAMILIES, RADII } from "@/src/constant/theme";
+import { useSetting } from "@/src/hooks/useSetting";
 import { useTheme } from "@/src/hooks/useTheme";
 
 import { BADGE_DESIGNS } from "../constants/badges";
-import { ACHIEVEMENT_STRINGS } from "../constants/strings";
 import type { AchievementId } from "../types/journey.types";
+import { getAchievementStrings } from "../utils/achievementDisplay";
 
 /** The drawing's own width. Its origin is the center. */
 export const BADGE_SIZE = 98;
@@ -33,7 +34,7 @@ interface Props {
 export function AchievementBadge({ id, isLocked, size }: Props) {
   const { colors } = useTheme();
   const { icon, fill, content, rotationDegrees } = BADGE_DESIGNS[id];
-  const { caption } = ACHIEVEMENT_STRINGS[id];
+  const { caption } = getAchievementStrings(id, useSetting("units"));
   const contentColor = colors[isLocked ? "onBadgeLocked" : content];
   const scale = size / BADGE_SIZE;
   const radius = BADGE_SIZE / 2;

@@ -4,11 +4,17 @@ import { AppText } from "@/src/components/common/AppText";
 import { Icon } from "@/src/components/common/Icon";
 import { ProgressBar } from "@/src/components/common/ProgressBar";
 import { SPACING } from "@/src/constant/theme";
+import { useSetting } from "@/src/hooks/useSetting";
 import { useTheme } from "@/src/hooks/useTheme";
+import type { Units } from "@/src/services/types/settings.types";
 
 import { ACHIEVEMENT_STRINGS, JOURNEY_STRINGS } from "../constants/strings";
 import type { Achievement, DayKey } from "../types/journey.types";
-import { formatProgress, getProgressFraction } from "../utils/achievementDisplay";
+import {
+  formatProgress,
+  getAchievementStrings,
+  getProgressFraction,
+} from "../utils/achievementDisplay";
 import { formatShortDate } from "../utils/dayLabels";
 
 interface Props {
@@ -17,11 +23,15 @@ interface Props {
   align: "left" | "center";
 }
 
-export function getAchievementLabel(achievement: Achievement, todayKey: DayKey): string {
-  const { title, goal } = ACHIEVEMENT_STRINGS[achievement.id];
+export function getAchievementLabel(
+  achievement: Achievement,
+  todayKey: DayKey,
+  units: Units,
+): string {
+  const { title, goal } = getAchievementStrings(achievement.id, units);
   const status =
     achievement.earnedAt === null
-      ? JOURNEY_STRINGS.lockedWithProgress(formatProgress(achievement))
+      ? JOURNEY_STRINGS.lockedWithProgress(formatProgress(achievement, units))
       : JOURNEY_STRINGS.earnedOn(formatShortDate(achievement.earnedAt, todayKey));
   return `${title}. ${goal}. ${status}`;
 }
@@ -29,6 +39,7 @@ export function getAchievementLabel(achievement: Achievement, todayKey: DayKey):
 /** The date on which `achievement` was earned, or the progress toward it. */
 export function AchievementStatus({ achievement, todayKey, align }: Props) {
   const { colors } = useTheme();
+  const units = useSetting("units");
 
   if (achievement.earnedAt === null) {
     return (
@@ -38,7 +49,7 @@ export function AchievementStatus({ achievement, todayKey, align }: Props) {
           accessibilityLabel={ACHIEVEMENT_STRINGS[achievement.id].title}
         />
         <AppText variant="caption" weight="medium" color="textSecondary" align={align}>
-          {formatProgress(achievement)}
+          {formatProgress(achievement, units)}
         </AppText>
       </View>
     );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/src/components/common/AppText";
 import { Tag } from "@/src/components/common/Tag";
 import { SPACING } from "@/src/constant/theme";
+import { useSetting } from "@/src/hooks/useSetting";
 
 import { AchievementBadge, BADGE_SIZE } from "./AchievementBadge";
 import { AchievementStatus, getAchievementLabel } from "./AchievementStatus";
@@ -23,6 +24,7 @@ interface Props {
 
 export function AchievementsSection({ achievements, todayKey }: Props) {
   const router = useRouter();
+  const units = useSetting("units");
   const { cellWidth, artworkSize } = useGridMetrics(BADGE_SIZE);
 
   return (
@@ -37,7 +39,7 @@ export function AchievementsSection({ achievements, todayKey }: Props) {
           <View
             key={achievement.id}
             accessible
-            aria-label={getAchievementLabel(achievement, todayKey)}
+            aria-label={getAchievementLabel(achievement, todayKey, units)}
             style={[styles.cell, { width: cellWidth }]}
           >
             <AchievementBadge

@@ -129,6 +129,10 @@ export const TRANSFER_STRINGS = {
   unchanged: "Nothing was changed.",
 };
 
+export function formatAreaGoal(area: string): string {
+  return `Lift the fog from ${area}`;
+}
+
 /** `caption` is the handwriting on the badge. */
 export const ACHIEVEMENT_STRINGS = {
   "first-navigation": {
@@ -142,7 +146,7 @@ export const ACHIEVEMENT_STRINGS = {
   "countries-25": { title: "Globetrotter", caption: "25 countries", goal: "Visit 25 countries" },
   "streak-7": { title: "Week streak", caption: "7 days", goal: "Keep a streak for 7 days" },
   "streak-30": { title: "Month streak", caption: "30 days", goal: "Keep a streak for 30 days" },
-  "area-1": { title: "Pathfinder", caption: "1 km²", goal: "Lift the fog from 1 km²" },
-  "area-10": { title: "Fog lifter", caption: "10 km²", goal: "Lift the fog from 10 km²" },
-  "area-100": { title: "Cartographer", caption: "100 km²", goal: "Lift the fog from 100 km²" },
+  "area-1": { title: "Pathfinder", caption: "1 km²", goal: formatAreaGoal("1 km²") },
+  "area-10": { title: "Fog lifter", caption: "10 km²", goal: formatAreaGoal("10 km²") },
+  "area-100": { title: "Cartographer", caption: "100 km²", goal: formatAreaGoal("100 km²") },
 };

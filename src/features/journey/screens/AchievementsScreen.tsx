@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/src/components/common/AppText";
 import { RowGroup } from "@/src/components/common/RowGroup";
 import { SPACING } from "@/src/constant/theme";
+import { useSetting } from "@/src/hooks/useSetting";
 
 import { AchievementBadge } from "../components/AchievementBadge";
 import { AchievementStatus, getAchievementLabel } from "../components/AchievementStatus";
@@ -10,7 +11,11 @@ import { OverviewDetailScreen } from "../components/OverviewDetailScreen";
 import { SectionHeader } from "../components/SectionHeader";
 import { ACHIEVEMENT_STRINGS, JOURNEY_STRINGS } from "../constants/strings";
 import type { Achievement, DayKey } from "../types/journey.types";
-import { formatEarnedCount, partitionAchievements } from "../utils/achievementDisplay";
+import {
+  formatEarnedCount,
+  getAchievementStrings,
+  partitionAchievements,
+} from "../utils/achievementDisplay";
 
 const ROW_BADGE_SIZE = 84;
 
@@ -48,6 +53,7 @@ interface AchievementGroupProps {
 }
 
 function AchievementGroup({ title, note, achievements, todayKey }: AchievementGroupProps) {
+  const units = useSetting("units");
   if (achievements.length === 0) return null;
 
   return (
@@ -58,7 +64,7 @@ function AchievementGroup({ title, note, achievements, todayKey }: AchievementGr
           <View
             key={achievement.id}
             accessible
-            aria-label={getAchievementLabel(achievement, todayKey)}
+            aria-label={getAchievementLabel(achievement, todayKey, units)}
             style={styles.row}
           >
             <AchievementBadge
@@ -69,7 +75,7 @@ function AchievementGroup({ title, note, achievements, todayKey }: AchievementGr
             <View style={styles.text}>
               <AppText weight="bold">{ACHIEVEMENT_STRINGS[achievement.id].title}</AppText>
               <AppText variant="small" color="textSecondary">
-                {ACHIEVEMENT_STRINGS[achievement.id].goal}
+                {getAchievementStrings(achievement.id, units).goal}
               </AppText>
               <AchievementStatus achievement={achievement} todayKey={todayKey} align="left" />
             </View>
