@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SPACING } from "@/src/constant/theme";
+import { useDoubleTapGuard } from "@/src/hooks/useDoubleTapGuard";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 import type { IconName } from "@/src/types/icon.types";
 
@@ -24,6 +25,7 @@ interface Props {
 /** A centered modal card, visible while mounted. */
 export function Dialog({ title, message, icon, iconTone = "tint", children, onDismiss }: Props) {
   const styles = useStyles();
+  const scrimPressHandlers = useDoubleTapGuard(onDismiss);
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg };
 
@@ -40,7 +42,7 @@ export function Dialog({ title, message, icon, iconTone = "tint", children, onDi
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onDismiss}
+          {...scrimPressHandlers}
           style={StyleSheet.absoluteFill}
         />
         <View onAccessibilityEscape={onDismiss} style={[styles.card, margins]}>

@@ -3,6 +3,7 @@ import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "rea
 
 import { Icon } from "@/src/components/common/Icon";
 import { OPACITIES, RADII, SIZES } from "@/src/constant/theme";
+import { useDoubleTapGuard } from "@/src/hooks/useDoubleTapGuard";
 import type { IconName } from "@/src/types/icon.types";
 
 import { getSurfaceStyle, useControlTheme } from "../hooks/useControlTheme";
@@ -22,13 +23,22 @@ interface Props {
 }
 
 /** A round button that floats over the map. */
-export function SkinnedButton({ icon, isActive, isDisabled, style, ...pressableProps }: Props) {
+export function SkinnedButton({
+  icon,
+  isActive,
+  isDisabled,
+  style,
+  onPress,
+  ...pressableProps
+}: Props) {
   const theme = useControlTheme();
+  const pressHandlers = useDoubleTapGuard(onPress);
   const iconColor = isActive ? theme.activeTextColor : theme.textColor;
 
   return (
     <Pressable
       {...pressableProps}
+      {...pressHandlers}
       accessibilityRole="button"
       aria-selected={isActive}
       disabled={isDisabled}
