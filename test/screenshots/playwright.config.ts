@@ -1,11 +1,12 @@
 import { defineConfig } from "@playwright/test";
 
 import e2eConfig from "../../playwright.config";
+import type { DeviceOptions } from "../e2e/support/fixtures";
 
 const LARGE_PHONE = { width: 402, height: 874 };
 const SMALL_PHONE = { width: 320, height: 568 };
 
-export default defineConfig({
+export default defineConfig<DeviceOptions>({
   ...e2eConfig,
   testDir: ".",
   testMatch: "*.shots.ts",
@@ -16,5 +17,6 @@ export default defineConfig({
     { name: "dark", use: { viewport: LARGE_PHONE, colorScheme: "dark" } },
     { name: "small", use: { viewport: SMALL_PHONE, colorScheme: "light" } },
     { name: "small-dark", use: { viewport: SMALL_PHONE, colorScheme: "dark" } },
+    { name: "large-text", use: { viewport: LARGE_PHONE, colorScheme: "light", fontScale: 2 } },
   ],
 });

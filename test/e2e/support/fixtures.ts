@@ -5,6 +5,8 @@ import type { SimulatedPermission } from "@/dev/location/createSimulatedLocation
 import type { Settings } from "@/src/services/types/settings.types";
 import type { LatLon } from "@/src/types/geo.types";
 
+import { emulateFontScale } from "./emulateFontScale";
+
 export { expect };
 
 export interface OpenAppOptions {
@@ -14,6 +16,11 @@ export interface OpenAppOptions {
   permission?: SimulatedPermission;
   position?: LatLon;
   devOptions?: Partial<DevOptions>;
+}
+
+export interface DeviceOptions {
+  /** The system font scale: 2 is 200%. */
+  fontScale: number;
 }
 
 const LARGE_PHONE_INSETS = { top: 62, bottom: 34 };
@@ -56,12 +63,17 @@ async function loadApp(page: Page, options: OpenAppOptions) {
   await page.goto(`${process.env.E2E_PREVIEW_URL}${path}`);
 }
 
-export const test = base.extend<{ openApp: (options?: OpenAppOptions) => Promise<void> }>({
+export const test = base.extend<
+  DeviceOptions & { openApp: (options?: OpenAppOptions) => Promise<void> }
+>({
+  fontScale: [1, { option: true }],
+
   /** Fails the test when the page throws an uncaught error. */
-  async openApp({ page }, provideFixture) {
+  async openApp({ page, fontScale }, provideFixture) {
     const pageErrors: Error[] = [];
     page.on("pageerror", (error) => pageErrors.push(error));
     await emulateSafeAreaInsets(page);
+    if (fontScale !== 1) await emulateFontScale(page, fontScale);
 
     await provideFixture((options = {}) => loadApp(page, options));
 
