@@ -133,14 +133,15 @@ function createPuckLayers({ headingOrbitRadius }: OverlayDesign): LayerSpecifica
     ];
   }
   return [
+    createIconLayer("puck-marker", selectOverlay("puck"), {
+      "icon-image": "puck",
+      "icon-size": PUCK_SIZE,
+    }),
+    // On top, because on a tilted map an upright puck stands in front of the ground ahead of it.
     createIconLayer("puck-heading", selectOverlay("puck", HAS_HEADING), {
       ...turning,
       "icon-image": "heading",
       "icon-offset": [0, -headingOrbitRadius],
-    }),
-    createIconLayer("puck-marker", selectOverlay("puck"), {
-      "icon-image": "puck",
-      "icon-size": PUCK_SIZE,
     }),
   ];
 }
