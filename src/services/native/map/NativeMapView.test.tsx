@@ -124,6 +124,22 @@ describe("styles", () => {
     );
   });
 
+  it("passes a numeric icon-padding as the array that Android requires", async () => {
+    const layer = {
+      id: "chevrons",
+      type: "symbol",
+      source: "route",
+      layout: { "icon-padding": 2 },
+    };
+
+    await renderMap(createStyle([layer]));
+
+    expect(getNativeView("MLRNLayer", "chevrons").props.reactStyle.iconPadding.stylevalue).toEqual({
+      type: "array",
+      value: Array(4).fill({ type: "number", value: 2 }),
+    });
+  });
+
   it("keeps overlay data and the camera across a switch", async () => {
     const { props, setStyle } = await renderMap();
     act(() => props.overlays.route.setState(POINT));

@@ -34,13 +34,26 @@ function createAnchorLayer(sourceId: string): LayerSpecification {
   return { id: getAnchorId(sourceId), type: "background", layout: { visibility: "none" } };
 }
 
+/** Android's `Layer` reads a constant "icon-padding" as an array, and crashes on a number. */
+function expandIconPadding(layer: LayerSpecification): LayerSpecification {
+  if (layer.type !== "symbol") return layer;
+  const padding = layer.layout?.["icon-padding"];
+  if (typeof padding !== "number") return layer;
+  return {
+    ...layer,
+    layout: { ...layer.layout, "icon-padding": [padding, padding, padding, padding] },
+  };
+}
+
 function defineOverlay(style: StyleSpecification, sourceId: string): OverlayDefinition {
   const source = style.sources[sourceId];
   if (source?.type !== "geojson") {
     throw new Error(`Style "${style.name}" has no GeoJSON source with the id "${sourceId}".`);
   }
   const { buffer, lineMetrics, maxzoom, tolerance } = source;
-  const layers = style.layers.filter((layer) => getSourceId(layer) === sourceId);
+  const layers = style.layers
+    .filter((layer) => getSourceId(layer) === sourceId)
+    .map(expandIconPadding);
   return {
     sourceId,
     sourceOptions: { buffer, lineMetrics, maxzoom, tolerance },
@@ -63,7 +76,7 @@ export function splitStyle(style: StyleSpecification, sourceIds: readonly string
   const baseLayers = style.layers.flatMap((layer) => {
     const overlay = overlays.find(({ sourceId }) => sourceId === getSourceId(layer));
     if (!overlay) return [layer];
-    return layer === overlay.layers[0] ? [createAnchorLayer(overlay.sourceId)] : [];
+    return layer.id === overlay.layers[0].id ? [createAnchorLayer(overlay.sourceId)] : [];
   });
   // The previous style's layers can be added back before React replaces them, so an overlay
   // without layers needs its anchor too.
