@@ -1,7 +1,5 @@
-import { useEffect } from "react";
-import { BackHandler, Platform } from "react-native";
-
 import { requestConfirmation } from "@/src/components/common/confirmation";
+import { useAndroidBackButton } from "@/src/hooks/useAndroidBackButton";
 
 import { useNavigationController } from "./useNavigationController";
 import { NAVIGATION_STRINGS } from "../constants/strings";
@@ -26,13 +24,5 @@ async function confirmEnd({ trip, session, endNavigation }: NavigationController
 /** Makes Android's back button end the navigation, after a confirmation while guiding. */
 export function useBackConfirmation(): void {
   const navigation = useNavigationController();
-
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      void confirmEnd(navigation);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [navigation]);
+  useAndroidBackButton(() => void confirmEnd(navigation));
 }

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { AccessibilityInfo, BackHandler, Platform } from "react-native";
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
 
 import { getMainMap } from "@/src/features/map/hooks/useMainMap";
 import { getLocationPipeline } from "@/src/services/location/locationPipeline";
@@ -21,6 +21,7 @@ const INSTANT = { timeScale: Infinity };
 const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const pressButton = (name) =>
   act(async () => fireEvent.press(screen.getByRole("button", { name })));
+const pressBackButton = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 
 async function renderNavigation({ route = ROUTE, ...options } = {}) {
   const environment = await renderApp(options);
@@ -126,13 +127,21 @@ it("returns to the map on End", async () => {
 
 if (Platform.OS === "android") {
   it("asks before the back button ends the navigation", async () => {
-    const addListener = jest.spyOn(BackHandler, "addEventListener");
     const { controller } = await renderNavigation();
-    const [, handleBackPress] = addListener.mock.calls.at(-1);
 
-    await act(async () => handleBackPress());
+    await pressBackButton();
     expect(controller.session.getState().state).toBe("navigating");
     await pressButton("End trip");
     expect(controller.session.getState()).toBeNull();
+  });
+
+  it("lets the back button close a screen that was pushed over the navigation", async () => {
+    await renderNavigation();
+    await pressButton("Change skin");
+    await act(async () => router.navigate("/paywall"));
+
+    await pressBackButton();
+
+    expect(screen).toHavePathname("/navigation");
   });
 }

@@ -1,10 +1,11 @@
-import { router, useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback, useEffect } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { router } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Sheet } from "@/src/components/common/Sheet";
 import { SheetHeader } from "@/src/components/common/SheetHeader";
 import { showErrorToast, showToast } from "@/src/components/common/toast";
+import { useAndroidBackButton } from "@/src/hooks/useAndroidBackButton";
 import { useEntitlement } from "@/src/hooks/useEntitlement";
 import { useStore } from "@/src/hooks/useStore";
 import { useServices } from "@/src/services/ServicesContext";
@@ -21,7 +22,6 @@ interface Props {
   /** Floats over the map above the sheet. */
   accessory: ReactNode;
   onHeightChange: (height: number) => void;
-  /** Must be memoized. */
   onClose: () => void;
 }
 
@@ -41,16 +41,7 @@ export function SkinPickerSheet({ accessory, onHeightChange, onClose }: Props) {
     if (isOnline) void library.refreshCatalog();
   }, [library, isOnline]);
 
-  // The sheet stays open under Paywall, which must keep the back button for itself.
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useAndroidBackButton(onClose);
 
   async function selectSkin({ id, name }: SkinEntry) {
     const outcome = await library.selectSkin(id);
