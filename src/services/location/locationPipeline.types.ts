@@ -22,7 +22,7 @@ export interface LocationPipeline {
   refreshPermissions: () => Promise<void>;
   requestForegroundPermission: () => Promise<LocationPermissions>;
   requestBackgroundPermission: () => Promise<LocationPermissions>;
-  /** Shows the system prompt if it was never shown, and opens system settings otherwise. */
+  /** Shows the system prompt if the system still allows it, and opens system settings otherwise. */
   requestLocationAccess: () => Promise<void>;
   /** Updates run while permission is granted and at least one consumer needs them. */
   addConsumer: (consumer: LocationConsumer) => Unsubscribe;

@@ -11,7 +11,11 @@ import { createNativeSpeech } from "./speech";
 
 jest.mock("expo-audio", () => ({ setAudioModeAsync: jest.fn(), setIsAudioActiveAsync: jest.fn() }));
 jest.mock("expo-speech", () => ({ speak: jest.fn(), stop: jest.fn() }));
-jest.mock("expo-task-manager", () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
+jest.mock("expo-task-manager", () => ({
+  defineTask: jest.fn(),
+  getTaskOptionsAsync: jest.fn(),
+  isTaskRegisteredAsync: jest.fn(),
+}));
 jest.mock("expo-location", () => ({
   Accuracy: { High: 4, BestForNavigation: 6 },
   ActivityType: { Other: 1 },
@@ -25,6 +29,7 @@ jest.mock("expo-location", () => ({
 
 const GRANTED = { status: "granted", granted: true };
 const GUIDANCE = { accuracy: "navigation", continuesInBackground: true };
+const RECORDING = { accuracy: "balanced", continuesInBackground: true };
 const PUCK = { accuracy: "balanced", continuesInBackground: false };
 
 beforeEach(() => {
@@ -50,6 +55,15 @@ describe("createNativeLocationProvider", () => {
     expect((await createNativeLocationProvider().getPermissions()).foreground).toBe("denied");
   });
 
+  it.each([
+    [true, "undetermined"],
+    [false, "denied"],
+  ])("reports a denial with canAskAgain %s as %s", async (canAskAgain, expectedStatus) => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "denied", canAskAgain });
+
+    expect((await createNativeLocationProvider().getPermissions()).foreground).toBe(expectedStatus);
+  });
+
   it("starts background updates with a foreground service and without automatic pauses", async () => {
     await createNativeLocationProvider().startUpdates(GUIDANCE);
 
@@ -66,6 +80,28 @@ describe("createNativeLocationProvider", () => {
     await createNativeLocationProvider().startUpdates(GUIDANCE);
 
     expect(Location.startLocationUpdatesAsync.mock.calls[0][1].foregroundService).toBeUndefined();
+  });
+
+  it("does not restart the registered task on a headless launch", async () => {
+    AppState.currentState = "background";
+    TaskManager.getTaskOptionsAsync.mockResolvedValueOnce({ accuracy: Location.Accuracy.High });
+
+    await createNativeLocationProvider().startUpdates(RECORDING);
+
+    expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
+  it("lowers the task's accuracy after an arrival in the background", async () => {
+    AppState.currentState = "background";
+    TaskManager.getTaskOptionsAsync.mockResolvedValueOnce({
+      accuracy: Location.Accuracy.BestForNavigation,
+    });
+
+    await createNativeLocationProvider().startUpdates(RECORDING);
+
+    expect(Location.startLocationUpdatesAsync.mock.calls[0][1].accuracy).toBe(
+      Location.Accuracy.High,
+    );
   });
 
   it("removes the foreground watcher when the task takes over", async () => {

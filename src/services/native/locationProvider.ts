@@ -7,6 +7,7 @@ import type {
   LocationPermissions,
   LocationProvider,
   LocationUpdateOptions,
+  PermissionStatus,
 } from "@/src/services/types/location.types";
 
 type Accuracy = LocationUpdateOptions["accuracy"];
@@ -44,6 +45,14 @@ function toFix({ coords, timestamp }: Location.LocationObject): Fix {
   };
 }
 
+/** Android reports "denied" once an "Only this time" grant expires, but can still prompt. */
+function getForegroundStatus({
+  status,
+  canAskAgain,
+}: Location.PermissionResponse): PermissionStatus {
+  return status === "denied" && canAskAgain ? "undetermined" : status;
+}
+
 async function getPermissions(): Promise<LocationPermissions> {
   const [foreground, background, isServiceEnabled] = await Promise.all([
     Location.getForegroundPermissionsAsync(),
@@ -52,7 +61,8 @@ async function getPermissions(): Promise<LocationPermissions> {
   ]);
   return {
     // Android keeps reporting "granted" while location is switched off for the whole phone.
-    foreground: foreground.granted && !isServiceEnabled ? "denied" : foreground.status,
+    foreground:
+      foreground.granted && !isServiceEnabled ? "denied" : getForegroundStatus(foreground),
     background: background.status,
     isPrecise: foreground.ios?.accuracy !== "reduced" && foreground.android?.accuracy !== "coarse",
   };
@@ -66,9 +76,18 @@ async function openSystemSettings(): Promise<void> {
   }
 }
 
-function startTask(accuracy: Accuracy): Promise<void> {
+async function isTaskRegisteredWith(accuracy: Accuracy): Promise<boolean> {
+  const options = await TaskManager.getTaskOptionsAsync<Location.LocationOptions | null>(TASK_NAME);
+  return options?.accuracy === ACCURACY_OPTIONS[accuracy].accuracy;
+}
+
+async function startTask(accuracy: Accuracy): Promise<void> {
+  // Android ends a headless launch 2 s after its last fix. Registering again restarts the updates,
+  // whose first fix would cause the next launch, even on a phone at rest.
+  if (AppState.currentState === "background" && (await isTaskRegisteredWith(accuracy))) return;
+
   const isNavigating = accuracy === "navigation";
-  return Location.startLocationUpdatesAsync(TASK_NAME, {
+  await Location.startLocationUpdatesAsync(TASK_NAME, {
     ...ACCURACY_OPTIONS[accuracy],
     activityType: Location.ActivityType.Other,
     pausesUpdatesAutomatically: false,

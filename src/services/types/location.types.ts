@@ -8,6 +8,7 @@ export interface Fix extends LatLon {
   headingDegrees?: number;
 }
 
+/** "undetermined" means that the system can show its prompt; "denied" needs system settings. */
 export type PermissionStatus = "undetermined" | "granted" | "denied";
 
 export interface LocationPermissions {
