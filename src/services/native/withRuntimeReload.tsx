@@ -1,0 +1,35 @@
+import { reloadAppAsync } from "expo";
+import { getCalendars } from "expo-localization";
+import { type ComponentType, useEffect } from "react";
+import { AppState } from "react-native";
+
+const getTimeZone = () => getCalendars()[0].timeZone;
+
+/**
+ * Background location keeps one JS runtime alive for days, and two faults then last until it is
+ * replaced. A reload loses no data: the journey and the trip are stored, as for a killed process.
+ *
+ * - Hermes caches the UTC offset, so arrival times and day keys ignore a change of time zone.
+ * - expo-speech shuts its engine down with Android's activity, and never starts it again.
+ */
+export function withRuntimeReload(Root: ComponentType): ComponentType {
+  const initialTimeZone = getTimeZone();
+  let hasMounted = false;
+
+  AppState.addEventListener("change", (status) => {
+    if (status === "active" && getTimeZone() !== initialTimeZone) {
+      void reloadAppAsync("The time zone changed");
+    }
+  });
+
+  function handleMount(): void {
+    // The root mounts once per activity.
+    if (hasMounted) void reloadAppAsync("The activity was recreated");
+    hasMounted = true;
+  }
+
+  return function ReloadingRoot() {
+    useEffect(handleMount, []);
+    return <Root />;
+  };
+}
