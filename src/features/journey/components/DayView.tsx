@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { Stack, useRouter } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +13,9 @@ import { DaySheet } from "./DaySheet";
 import { DAY_STRINGS } from "../constants/strings";
 import { useDayMap } from "../hooks/useDayMap";
 import type { JourneyOverview, TrackPoint } from "../types/journey.types";
+
+/** From iOS 26 a swipe anywhere goes back, which would take the map's drags to the right. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface Props {
   overview: JourneyOverview;
@@ -37,6 +40,7 @@ export function DayView({ overview: { days, todayKey }, dayIndex, segments }: Pr
 
   return (
     <View style={styles.screen}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <SkinnedMap map={map} isFlat />
       <View style={[styles.controls, { marginTop: insets.top + SPACING.sm }]}>
         <SkinnedButton
