@@ -1,17 +1,48 @@
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
-const MISSING_INTL_MEMBERS = [
-  "DisplayNames",
-  "DurationFormat",
-  "ListFormat",
-  "PluralRules",
-  "RelativeTimeFormat",
-  "Segmenter",
+const MISSING_STATIC_MEMBERS = {
+  Array: ["fromAsync"],
+  Intl: [
+    "DisplayNames",
+    "DurationFormat",
+    "ListFormat",
+    "Locale",
+    "PluralRules",
+    "RelativeTimeFormat",
+    "Segmenter",
+  ],
+  Map: ["groupBy"],
+  Math: ["f16round", "sumPrecise"],
+  Object: ["groupBy"],
+  Promise: ["try"],
+  RegExp: ["escape"],
+  Uint8Array: ["fromBase64", "fromHex"],
+  // React Native's AbortController is a polyfill of the first specification.
+  AbortSignal: ["abort"],
+  signal: ["reason", "throwIfAborted"],
+};
+const MISSING_METHODS = ["getOrInsert", "getOrInsertComputed", "toBase64", "toHex", "toSorted"];
+const MISSING_GLOBALS = [
+  "Atomics",
+  "CompressionStream",
+  "crypto",
+  "DecompressionStream",
+  "FinalizationRegistry",
+  "Float16Array",
+  "Iterator",
+  "SharedArrayBuffer",
+  "Temporal",
+  "WebAssembly",
+  "Worker",
 ];
-const MISSING_GLOBALS = ["CompressionStream", "DecompressionStream", "WebAssembly", "Worker"];
+/** Matches `map.values().filter(…)`, but not `Object.values(object).filter(…)`. */
+const ITERATOR_HELPER_SELECTORS = [
+  "MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!='next']",
+  "MemberExpression[object.callee.property.name='matchAll'][property.name!='next']",
+];
 const BROWSER_AND_NODE_GLOBALS = ["Buffer", "document", "localStorage", "navigator", "window"];
-const HERMES_MESSAGE = "Hermes does not implement it.";
+const HERMES_MESSAGE = "Hermes and React Native do not implement it.";
 
 module.exports = defineConfig([
   globalIgnores([
@@ -85,12 +116,14 @@ module.exports = defineConfig([
       ],
       "no-restricted-properties": [
         "error",
-        { property: "toSorted", message: HERMES_MESSAGE },
-        ...MISSING_INTL_MEMBERS.map((property) => ({
-          object: "Intl",
-          property,
-          message: HERMES_MESSAGE,
-        })),
+        ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+        ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+        ),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        ...ITERATOR_HELPER_SELECTORS.map((selector) => ({ selector, message: HERMES_MESSAGE })),
       ],
     },
   },
