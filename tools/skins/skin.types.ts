@@ -30,7 +30,7 @@ type ControlColors = Omit<ControlTheme, "displayFont" | "bodyFont">;
 type OptionalControlKey = Extract<keyof ControlColors, `${"banner" | "warning" | "end"}${string}`>;
 
 /** The banner defaults to the surface colors, warnings to amber and the End button to red. */
-export type ControlDesign = Omit<ControlColors, OptionalControlKey> &
+type ControlDesign = Omit<ControlColors, OptionalControlKey> &
   Partial<Pick<ControlColors, OptionalControlKey>>;
 
 export interface LookDefinition<SkinPalette extends Palette = Palette> {

@@ -166,7 +166,7 @@ describe.each(glyphStacks)("glyph stack $name", ({ template }) => {
   });
 });
 
-test("all skin assets stay within 25 MB", () => {
+test("the bundled skin assets stay within 25 MB", () => {
   const totalBytes = [OUTPUT_DIRECTORY, THUMBNAIL_DIRECTORY]
     .flatMap((directory) => readdirSync(directory, { recursive: true, withFileTypes: true }))
     .filter((entry) => entry.isFile())

@@ -83,7 +83,7 @@ function selectWays(minZoom: number, filter: ExpressionSpecification): FeatureSe
   return selectFeatures("transportation", minZoom, ["all", IS_LINE, filter]);
 }
 
-export const MAJOR_ROAD_CLASSES = ["motorway", "trunk", "primary", "secondary", "tertiary"];
+const MAJOR_ROAD_CLASSES = ["motorway", "trunk", "primary", "secondary", "tertiary"];
 export const ROAD_CLASSES = [...MAJOR_ROAD_CLASSES, "minor"];
 
 const ALL_ROADS = selectWays(STREET_ZOOM, hasClass(...ROAD_CLASSES));

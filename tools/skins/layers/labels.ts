@@ -43,7 +43,7 @@ export interface LabelDesign {
   oneWayColor: string;
 }
 
-export interface FontNames {
+interface FontNames {
   display: string;
   body: string;
 }

@@ -1,6 +1,6 @@
 import type { StyleSpecification } from "@maplibre/maplibre-gl-style-spec";
 
-export interface StyleBaseUrls {
+interface StyleBaseUrls {
   /** Base URL of the map data directory, without a trailing slash. */
   mapDataUrl: string;
   /** Base URL of the bundled skin assets, without a trailing slash. */
