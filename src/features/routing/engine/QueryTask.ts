@@ -1,8 +1,11 @@
 import { RouteError } from "@/src/services/routeError";
 import { createTimeSlicer } from "@/src/utils/timeSlicer";
 
-/** Leaves room within a 16 ms frame for the work between two checks. */
-const SLICE_DURATION_MS = 8;
+/**
+ * React Native resumes a yielded task on the next frame, so a short slice wastes the rest of the
+ * frame. This one leaves room within 16 ms for the work between two checks.
+ */
+const SLICE_DURATION_MS = 12;
 
 /** The life cycle of one route query: time slicing, cancellation and the timeout. */
 export class QueryTask {
