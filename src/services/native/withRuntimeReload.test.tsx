@@ -9,12 +9,17 @@ jest.mock("expo", () => ({ reloadAppAsync: jest.fn() }));
 jest.mock("expo-localization", () => ({ getCalendars: jest.fn() }));
 
 const setTimeZone = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
-const setAppState = (status) => AppState.addEventListener.mock.lastCall[1](status);
+
+function setAppState(status) {
+  AppState.currentState = status;
+  AppState.addEventListener.mock.lastCall[1](status);
+}
 
 let Root;
 
 beforeEach(() => {
   jest.clearAllMocks();
+  AppState.currentState = "active";
   setTimeZone("Europe/London");
   Root = withRuntimeReload(() => null);
 });
@@ -30,6 +35,17 @@ it("reloads when a new activity mounts the root again", () => {
   render(<Root />).unmount();
 
   render(<Root />);
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+it("waits for the new activity to resume before it reloads", () => {
+  render(<Root />).unmount();
+  setAppState("background");
+  render(<Root />);
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+
+  setAppState("active");
 
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });

@@ -14,19 +14,22 @@ const getTimeZone = () => getCalendars()[0].timeZone;
  */
 export function withRuntimeReload(Root: ComponentType): ComponentType {
   const initialTimeZone = getTimeZone();
-  let hasMounted = false;
+  /** The root mounts once per activity. */
+  let mountCount = 0;
 
-  AppState.addEventListener("change", (status) => {
-    if (status === "active" && getTimeZone() !== initialTimeZone) {
-      void reloadAppAsync("The time zone changed");
-    }
-  });
+  function reloadIfStale(): void {
+    // Android can reload only from a resumed activity, and the root may mount before that.
+    if (AppState.currentState !== "active") return;
+    if (mountCount > 1) void reloadAppAsync("The activity was recreated");
+    else if (getTimeZone() !== initialTimeZone) void reloadAppAsync("The time zone changed");
+  }
 
   function handleMount(): void {
-    // The root mounts once per activity.
-    if (hasMounted) void reloadAppAsync("The activity was recreated");
-    hasMounted = true;
+    mountCount++;
+    reloadIfStale();
   }
+
+  AppState.addEventListener("change", reloadIfStale);
 
   return function ReloadingRoot() {
     useEffect(handleMount, []);
