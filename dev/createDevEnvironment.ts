@@ -36,11 +36,15 @@ export interface DevEnvironment {
 /* eslint-disable @typescript-eslint/no-require-imports -- each module throws on the other platform */
 function createPlatformAdapters(mapDataUrl: string, isOnline: () => boolean): PlatformAdapters {
   if (Platform.OS === "web") {
-    const browser: typeof import("./browser/createBrowserAdapters") = require("./browser/createBrowserAdapters");
-    return browser.createBrowserAdapters(mapDataUrl, isOnline);
+    const {
+      createBrowserAdapters,
+    }: typeof import("./browser/createBrowserAdapters") = require("./browser/createBrowserAdapters");
+    return createBrowserAdapters(mapDataUrl, isOnline);
   }
-  const native: typeof import("@/src/services/native/createNativeAdapters") = require("@/src/services/native/createNativeAdapters");
-  return native.createNativeAdapters(mapDataUrl);
+  const {
+    createNativeAdapters,
+  }: typeof import("@/src/services/native/createNativeAdapters") = require("@/src/services/native/createNativeAdapters");
+  return createNativeAdapters(mapDataUrl);
 }
 /* eslint-enable @typescript-eslint/no-require-imports */
 

@@ -59,6 +59,7 @@ export interface BundledLook extends Look {
   loadThumbnail: () => AssetModule;
 }
 
+/** @public The generated, git-ignored `assets/skins` module imports it. */
 export interface BundledSkin extends Skin {
   looks: BundledLook[];
 }
