@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/src/components/NotFoundScreen";
+export { NotFoundScreen as default } from "@/src/features/startup/screens/NotFoundScreen";

@@ -1,8 +1,8 @@
 import { Tabs } from "expo-router/js-tabs";
 
-import { AppTabBar } from "@/src/components/AppTabBar";
 import { useAchievementToasts } from "@/src/features/journey/hooks/useAchievementToasts";
 import { useRecordingFailureToast } from "@/src/features/journey/hooks/useRecordingFailureToast";
+import { AppTabBar } from "@/src/features/startup/components/AppTabBar";
 
 export default function TabsLayout() {
   useAchievementToasts();

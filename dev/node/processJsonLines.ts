@@ -2,9 +2,11 @@ import { createInterface } from "node:readline";
 
 import { z } from "zod";
 
-function getErrorMessage(error: unknown): string {
+import { getErrorMessage } from "@/src/utils/getErrorMessage";
+
+function formatError(error: unknown): string {
   if (error instanceof z.ZodError) return z.prettifyError(error);
-  return error instanceof Error ? error.message : String(error);
+  return getErrorMessage(error);
 }
 
 /**
@@ -21,7 +23,7 @@ export async function processJsonLines<Input>(
     try {
       console.log(JSON.stringify(await handleInput(inputSchema.parse(JSON.parse(json)))));
     } catch (error) {
-      console.log(JSON.stringify({ error: getErrorMessage(error) }));
+      console.log(JSON.stringify({ error: formatError(error) }));
     }
   }
 }

@@ -2,6 +2,7 @@ import { cpSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { getErrorMessage } from "@/src/utils/getErrorMessage";
 import { runCommand } from "@/tools/shared/runCommand";
 import { runExpo } from "@/tools/shared/runExpo";
 
@@ -32,7 +33,7 @@ async function runChecks(checks: Record<string, () => unknown>): Promise<void> {
       console.log(`ok    ${name}`);
     } catch (error) {
       failureCount++;
-      console.error(`FAIL  ${name}\n${error instanceof Error ? error.message : error}`);
+      console.error(`FAIL  ${name}\n${getErrorMessage(error)}`);
     }
   }
   if (failureCount > 0) throw new Error(`${failureCount} of the native project checks failed`);

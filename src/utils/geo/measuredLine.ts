@@ -8,6 +8,7 @@ import {
   toCoordinate,
   toLatLon,
 } from "./spherical";
+import { clamp } from "../clamp";
 
 /** A line with linear referencing: an offset is a distance along it from its first vertex. */
 export interface MeasuredLine {
@@ -53,7 +54,7 @@ export function getPositionAt(line: MeasuredLine, offsetM: number): LatLon {
   const startM = line.vertexOffsetsM[index];
   const segmentLengthM = line.vertexOffsetsM[index + 1] - startM;
   const fraction = segmentLengthM === 0 ? 0 : (offsetM - startM) / segmentLengthM;
-  const clampedFraction = Math.min(1, Math.max(0, fraction));
+  const clampedFraction = clamp(fraction, 0, 1);
   return interpolatePosition(line.vertices[index], line.vertices[index + 1], clampedFraction);
 }
 

@@ -1,5 +1,7 @@
 import type { Coordinate, LatLon } from "@/src/types/geo.types";
 
+import { clamp } from "../clamp";
+
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
@@ -83,7 +85,7 @@ export function projectOntoSegment(
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
   const lineFraction =
     squaredLength === 0 ? 0 : -(startX * deltaX + startY * deltaY) / squaredLength;
-  const fraction = Math.min(1, Math.max(0, lineFraction));
+  const fraction = clamp(lineFraction, 0, 1);
   const nearestX = startX + deltaX * fraction;
   const nearestY = startY + deltaY * fraction;
   const distanceM = Math.sqrt(nearestX * nearestX + nearestY * nearestY) * METERS_PER_DEGREE;

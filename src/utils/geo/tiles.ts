@@ -1,8 +1,9 @@
 import type { Bounds, LatLon, TileId } from "@/src/types/geo.types";
 
 import { RADIANS_PER_DEGREE } from "./spherical";
+import { clamp } from "../clamp";
 
-export const MAX_MERCATOR_LATITUDE = 85.051128;
+const MAX_MERCATOR_LATITUDE = 85.051128;
 
 /** Converts a longitude to Web Mercator x: 0 at -180, 1 at 180. */
 export function toMercatorX(lon: number): number {
@@ -11,7 +12,7 @@ export function toMercatorX(lon: number): number {
 
 /** Converts a latitude to Web Mercator y: 0 at the north edge, 1 at the south edge. */
 export function toMercatorY(lat: number): number {
-  const clampedLat = Math.min(MAX_MERCATOR_LATITUDE, Math.max(-MAX_MERCATOR_LATITUDE, lat));
+  const clampedLat = clamp(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE);
   return 0.5 - Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
 }
 

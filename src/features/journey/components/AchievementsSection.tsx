@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
+import { SectionHeader } from "@/src/components/common/SectionHeader";
 import { Tag } from "@/src/components/common/Tag";
 import { SPACING } from "@/src/constant/theme";
 import { useSetting } from "@/src/hooks/useSetting";
@@ -9,7 +10,6 @@ import { useSetting } from "@/src/hooks/useSetting";
 import { AchievementBadge, BADGE_SIZE } from "./AchievementBadge";
 import { AchievementStatus, getAchievementLabel } from "./AchievementStatus";
 import { GridCard } from "./GridCard";
-import { SectionHeader } from "./SectionHeader";
 import { ACHIEVEMENT_STRINGS, JOURNEY_STRINGS } from "../constants/strings";
 import { useGridMetrics } from "../hooks/useGridMetrics";
 import type { Achievement, DayKey } from "../types/journey.types";

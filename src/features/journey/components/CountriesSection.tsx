@@ -1,10 +1,11 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 
+import { SectionHeader } from "@/src/components/common/SectionHeader";
+
 import { BlankStamp } from "./BlankStamp";
 import { CountryStamp, STAMP_SIZE } from "./CountryStamp";
 import { GridCard } from "./GridCard";
-import { SectionHeader } from "./SectionHeader";
 import { JOURNEY_STRINGS } from "../constants/strings";
 import { useGridMetrics } from "../hooks/useGridMetrics";
 import type { VisitedCountry } from "../types/journey.types";

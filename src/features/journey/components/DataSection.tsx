@@ -2,9 +2,9 @@ import { View } from "react-native";
 
 import { Row } from "@/src/components/common/Row";
 import { RowGroup } from "@/src/components/common/RowGroup";
+import { SectionHeader } from "@/src/components/common/SectionHeader";
 import { useServices } from "@/src/services/ServicesContext";
 
-import { SectionHeader } from "./SectionHeader";
 import { TRANSFER_STRINGS } from "../constants/strings";
 import type { TransferControls } from "../hooks/useTransfer";
 import { getJourneyTransfers } from "../transfer/journeyTransfers";

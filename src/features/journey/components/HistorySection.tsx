@@ -2,9 +2,9 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { RowGroup } from "@/src/components/common/RowGroup";
+import { SectionHeader } from "@/src/components/common/SectionHeader";
 
 import { DayRow } from "./DayRow";
-import { SectionHeader } from "./SectionHeader";
 import { JOURNEY_STRINGS } from "../constants/strings";
 import type { DayKey, JourneyDay } from "../types/journey.types";
 

@@ -11,8 +11,6 @@ export const JOURNEY_STRINGS = {
   emptyMessage: (distance: string) =>
     `The fog lifts as you go. Cover ${distance} today to start your first streak.`,
   openMap: "Open the map",
-  seeAll: "See all",
-  seeAllLabel: (section: string) => `See all ${section.toLowerCase()}`,
 
   explored: "Explored",
   travelled: "Travelled",

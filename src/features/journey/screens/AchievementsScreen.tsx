@@ -2,13 +2,13 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
 import { RowGroup } from "@/src/components/common/RowGroup";
+import { SectionHeader } from "@/src/components/common/SectionHeader";
 import { SPACING } from "@/src/constant/theme";
 import { useSetting } from "@/src/hooks/useSetting";
 
 import { AchievementBadge } from "../components/AchievementBadge";
 import { AchievementStatus, getAchievementLabel } from "../components/AchievementStatus";
 import { OverviewDetailScreen } from "../components/OverviewDetailScreen";
-import { SectionHeader } from "../components/SectionHeader";
 import { ACHIEVEMENT_STRINGS, JOURNEY_STRINGS } from "../constants/strings";
 import type { Achievement, DayKey } from "../types/journey.types";
 import {

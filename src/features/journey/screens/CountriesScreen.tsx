@@ -1,13 +1,13 @@
 import { FlatList, StyleSheet } from "react-native";
 
+import { ListCardItem } from "@/src/components/common/ListCardItem";
 import { Row } from "@/src/components/common/Row";
+import { SectionHeader } from "@/src/components/common/SectionHeader";
 import { EmptyView } from "@/src/components/common/StateViews";
 import { SPACING } from "@/src/constant/theme";
 
 import { CountryStamp } from "../components/CountryStamp";
-import { ListCardItem } from "../components/ListCardItem";
 import { OverviewDetailScreen } from "../components/OverviewDetailScreen";
-import { SectionHeader } from "../components/SectionHeader";
 import { JOURNEY_STRINGS } from "../constants/strings";
 import { formatFirstVisit } from "../utils/dayLabels";
 

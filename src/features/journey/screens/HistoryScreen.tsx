@@ -1,14 +1,14 @@
 import { SectionList, View } from "react-native";
 
+import { ListCardItem } from "@/src/components/common/ListCardItem";
+import { SectionHeader } from "@/src/components/common/SectionHeader";
 import { EmptyView } from "@/src/components/common/StateViews";
 import { useSetting } from "@/src/hooks/useSetting";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 import { formatDistance } from "@/src/utils/format";
 
 import { DayRow } from "../components/DayRow";
-import { ListCardItem } from "../components/ListCardItem";
 import { OverviewDetailScreen } from "../components/OverviewDetailScreen";
-import { SectionHeader } from "../components/SectionHeader";
 import { JOURNEY_STRINGS } from "../constants/strings";
 import { formatDayKey } from "../utils/dayLabels";
 import { groupDaysByMonth, type HistoryMonth } from "../utils/historyMonths";

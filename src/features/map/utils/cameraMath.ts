@@ -1,14 +1,15 @@
 import type { MapCamera, MapPadding } from "@/src/services/types/mapView.types";
 import type { Bounds, LatLon } from "@/src/types/geo.types";
+import { clamp } from "@/src/utils/clamp";
 import { getBoundsCenter, getLongitudeSpan } from "@/src/utils/geo/bounds";
-import { getDistanceM, RADIANS_PER_DEGREE } from "@/src/utils/geo/spherical";
+import { getDistanceM } from "@/src/utils/geo/spherical";
+import { fromMercatorY, toMercatorY } from "@/src/utils/geo/tiles";
 
 import { MIN_ZOOM } from "../constants/camera";
 import type { MapSize } from "../types/map.types";
 
 /** MapLibre's world width at zoom 0, in points. */
 const WORLD_SIZE = 512;
-const MAX_LATITUDE = 85.051129;
 /** The smallest width and height that bounds are fitted into, however large the padding is. */
 const MIN_FIT_SIZE = 48;
 
@@ -20,16 +21,6 @@ export const PITCH_TOLERANCE_DEGREES = 0.5;
 const ZOOM_TOLERANCE = 0.05;
 const CENTER_TOLERANCE_M = 5;
 
-/** Returns the Web Mercator y of `lat`, in world heights north of the equator. */
-function projectLatitude(lat: number): number {
-  const clampedLat = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
-  return Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
-}
-
-function unprojectLatitude(y: number): number {
-  return Math.atan(Math.sinh(y * 2 * Math.PI)) / RADIANS_PER_DEGREE;
-}
-
 /** Returns the north-up camera that shows all of `bounds` inside `padding`. */
 export function getCameraForBounds(
   bounds: Bounds,
@@ -37,19 +28,19 @@ export function getCameraForBounds(
   padding: MapPadding,
   maxZoom: number,
 ): { center: LatLon; zoom: number } {
-  const southY = projectLatitude(bounds[1]);
-  const northY = projectLatitude(bounds[3]);
+  const southY = toMercatorY(bounds[1]);
+  const northY = toMercatorY(bounds[3]);
   const width = Math.max(MIN_FIT_SIZE, size.width - padding.left - padding.right);
   const height = Math.max(MIN_FIT_SIZE, size.height - padding.top - padding.bottom);
-  const worldSize = Math.min(width / (getLongitudeSpan(bounds) / 360), height / (northY - southY));
+  const worldSize = Math.min(width / (getLongitudeSpan(bounds) / 360), height / (southY - northY));
 
   return {
-    center: { lat: unprojectLatitude((southY + northY) / 2), lon: getBoundsCenter(bounds).lon },
-    zoom: Math.max(MIN_ZOOM, Math.min(maxZoom, Math.log2(worldSize / WORLD_SIZE))),
+    center: { lat: fromMercatorY((southY + northY) / 2), lon: getBoundsCenter(bounds).lon },
+    zoom: clamp(Math.log2(worldSize / WORLD_SIZE), MIN_ZOOM, maxZoom),
   };
 }
 
-/** Extends the bottom padding to `coveredHeight`, and gives up top padding if no room is left. */
+/** Extends the bottom padding to `coveredHeight`, and reduces the top padding to keep `MIN_FIT_SIZE`. */
 export function addCoveredHeight(
   padding: MapPadding,
   coveredHeight: number,
@@ -63,7 +54,7 @@ export function addCoveredHeight(
 /** Returns the pitch of a 3D skin: 0 up to zoom 15, then rising to 60 degrees with an ease-out. */
 export function getPitchForZoom(zoom: number): number {
   const progress = (zoom - TILT_START_ZOOM) / (TILT_END_ZOOM - TILT_START_ZOOM);
-  return MAX_PITCH * Math.sin((Math.max(0, Math.min(1, progress)) * Math.PI) / 2);
+  return MAX_PITCH * Math.sin((clamp(progress, 0, 1) * Math.PI) / 2);
 }
 
 /** Compares center, zoom and pitch, allowing for the rounding of the native map. */

@@ -1,5 +1,6 @@
 /** The transitions of a `NavSession` that fixes and elapsed time cause. */
 import type { Fix } from "@/src/services/types/location.types";
+import { clamp } from "@/src/utils/clamp";
 import { findProjections, type LineProjection } from "@/src/utils/geo/measuredLine";
 import { getDistanceM, projectOntoSegment } from "@/src/utils/geo/spherical";
 
@@ -42,7 +43,7 @@ function withoutPrompts(session: NavSession): GuidanceResult {
 }
 
 function moveProgress(session: NavSession, offsetM: number, { line }: MeasuredRoute): NavSession {
-  const progressM = Math.min(line.lengthM, Math.max(0, offsetM));
+  const progressM = clamp(offsetM, 0, line.lengthM);
   const regressionM = session.progressM - progressM;
   if (regressionM >= 0 && regressionM < MIN_REGRESSION_M) return session;
   const lastPrompt = regressionM > PROMPT_RESET_DISTANCE_M ? null : session.lastPrompt;

@@ -2,10 +2,10 @@ import { useState } from "react";
 import { SectionList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ListCardItem } from "@/src/components/common/ListCardItem";
 import { Screen } from "@/src/components/common/Screen";
+import { SectionHeader } from "@/src/components/common/SectionHeader";
 import { SPACING } from "@/src/constant/theme";
-import { ListCardItem } from "@/src/features/journey/components/ListCardItem";
-import { SectionHeader } from "@/src/features/journey/components/SectionHeader";
 
 import { CreditRow } from "../components/CreditRow";
 import { DATA_CREDITS } from "../constants/dataCredits";

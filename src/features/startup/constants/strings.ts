@@ -6,3 +6,17 @@ export const STARTUP_STRINGS = {
   crashMessage:
     "This screen couldn’t be shown. Your journey, saved places and offline maps are safe.",
 };
+
+export const TAB_STRINGS = {
+  map: "Map",
+  journey: "Journey",
+  offline: "Offline",
+  settings: "Settings",
+};
+
+export const NOT_FOUND_STRINGS = {
+  title: "Page not found",
+  heading: "This link leads off the map",
+  message: "The page may have moved, or the link may be incomplete.",
+  openMap: "Open the map",
+};

@@ -1,14 +1,14 @@
 import { usePathname } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 
-import { TAB_STRINGS } from "@/src/constant/strings";
+import { TabBar, type TabBarAppearance, type TabBarItem } from "@/src/components/common/TabBar";
 import { FONT_FAMILIES, type Theme } from "@/src/constant/theme";
 import { getSurfaceStyle, useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
 import { useSkinPicker } from "@/src/features/skins/hooks/useSkinPicker";
 import type { ControlTheme } from "@/src/features/skins/types/skin.types";
 import { useTheme } from "@/src/hooks/useTheme";
 
-import { TabBar, type TabBarAppearance, type TabBarItem } from "./common/TabBar";
+import { TAB_STRINGS } from "../constants/strings";
 
 const MAP_ROUTE_NAME = "(map)";
 const LABEL_FONT_SIZE = 11;

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/src/components/common/AppText";
-import { Icon } from "@/src/components/common/Icon";
-import { Touchable } from "@/src/components/common/Touchable";
+import { COMMON_STRINGS } from "@/src/constant/strings";
 import { SIZES, SPACING } from "@/src/constant/theme";
 
-import { JOURNEY_STRINGS } from "../constants/strings";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
 
 interface Props {
   title: string;
@@ -33,12 +33,12 @@ export function SectionHeader({ title, badge, note, onSeeAll }: Props) {
       )}
       {onSeeAll && (
         <Touchable
-          aria-label={JOURNEY_STRINGS.seeAllLabel(title)}
+          aria-label={COMMON_STRINGS.seeAllLabel(title)}
           onPress={onSeeAll}
           style={styles.link}
         >
           <AppText variant="small" weight="bold" color="primary">
-            {JOURNEY_STRINGS.seeAll}
+            {COMMON_STRINGS.seeAll}
           </AppText>
           <Icon name="chevron-forward" size={16} />
         </Touchable>

@@ -1,9 +1,9 @@
 import { useRouter } from "expo-router";
 
-import { NOT_FOUND_STRINGS } from "@/src/constant/strings";
+import { Screen } from "@/src/components/common/Screen";
+import { EmptyView } from "@/src/components/common/StateViews";
 
-import { Screen } from "./common/Screen";
-import { EmptyView } from "./common/StateViews";
+import { NOT_FOUND_STRINGS } from "../constants/strings";
 
 export function NotFoundScreen() {
   const router = useRouter();

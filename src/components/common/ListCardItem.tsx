@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Divider } from "@/src/components/common/Divider";
 import { RADII } from "@/src/constant/theme";
 import { createThemedStyles } from "@/src/hooks/useTheme";
+
+import { Divider } from "./Divider";
 
 interface Props {
   index: number;
