@@ -32,9 +32,12 @@ test("offline regions", async ({ page, openApp }) => {
   await page.evaluate((durationMs) => wanderglyph.clock.advanceTime(durationMs), 100 * DAY_MS);
   await downloadRegion(page, "Port Hercule", [7.42, 43.732, 7.43, 43.738]);
 
-  await page.route("**/tiles/14/*/*.pbf", (route) => route.fulfill({ status: 403 }));
+  // The selector's request succeeds, and the download's do not.
+  await page.route("**/manifest.json", (route) => route.abort());
+  await page.route("**/manifest.json", (route) => route.continue(), { times: 1 });
   await addRegion(page, "Larvotto", [7.43, 43.742, 7.455, 43.76]);
-  await expect(getRegionCard(page, "Larvotto")).toContainText("failed", { timeout: 30_000 });
+  await expect(getRegionCard(page, "Larvotto")).toContainText("failed");
+  await page.unroute("**/manifest.json");
   await page.route("**/tiles/14/*/*.pbf", () => undefined);
   await addRegion(page, "Côte d’Azur", [7.39, 43.71, 7.46, 43.76]);
   await page.getByRole("button", { name: "Pause Côte d’Azur" }).click();

@@ -47,11 +47,11 @@ export function SelectionSummary({ bounds, estimate, problem, freeSpace }: Props
 
   return (
     <View style={styles.summary}>
-      <View accessible testID="estimated-size">
-        <AppText variant="overline" color="textSecondary">
-          {SELECTOR_STRINGS.estimatedSize}
-        </AppText>
-        <View style={styles.size}>
+      <AppText variant="overline" color="textSecondary">
+        {SELECTOR_STRINGS.estimatedSize}
+      </AppText>
+      <View style={styles.row}>
+        <View style={styles.size} testID="estimated-size">
           {estimate.status === "loading" ? (
             <ActivityIndicator color={colors.primary} />
           ) : (
@@ -66,39 +66,35 @@ export function SelectionSummary({ bounds, estimate, problem, freeSpace }: Props
             />
           )}
         </View>
-      </View>
-      <View style={styles.details}>
-        <View style={styles.area}>
-          <Icon
-            name={problem ? "alert-circle" : "checkmark-circle"}
-            size={16}
-            color={colors[statusColor]}
-          />
-          <AppText weight="bold" color={statusColor} align="right" style={styles.areaText}>
-            {SELECTOR_STRINGS.selected(formatArea(getAreaKm2(bounds), units))}
+        <View style={styles.details}>
+          <View style={styles.area}>
+            <Icon
+              name={problem ? "alert-circle" : "checkmark-circle"}
+              size={16}
+              color={colors[statusColor]}
+            />
+            <AppText weight="bold" color={statusColor} align="right" style={styles.areaText}>
+              {SELECTOR_STRINGS.selected(formatArea(getAreaKm2(bounds), units))}
+            </AppText>
+          </View>
+          <AppText
+            aria-live="polite"
+            variant="small"
+            align="right"
+            weight={problem ? "bold" : undefined}
+            color={problem || estimate.status === "failed" ? "danger" : "textSecondary"}
+          >
+            {getNote()}
           </AppText>
         </View>
-        <AppText
-          aria-live="polite"
-          variant="small"
-          align="right"
-          weight={problem ? "bold" : undefined}
-          color={problem || estimate.status === "failed" ? "danger" : "textSecondary"}
-        >
-          {getNote()}
-        </AppText>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: "row",
-    alignItems: "flex-end",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.xs,
-  },
+  summary: { paddingHorizontal: SPACING.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   size: {
     minHeight: TYPOGRAPHY.statistic.lineHeight,
     alignItems: "flex-start",

@@ -243,7 +243,7 @@ describe("a failed download", () => {
       "unreachable",
       isStreetTilePath,
       answerWith(403),
-      { timings: { packErrorTimeoutMs: 50 } },
+      { timings: { packErrorTimeoutMs: 50, packStallTimeoutMs: 2_000 } },
     ],
     [
       "the pack stalls on its last tiles",

@@ -12,6 +12,6 @@ export interface DownloadTimings {
   packStallTimeoutMs: number;
   /** The same, once the pack has reported a failed request. */
   packErrorTimeoutMs: number;
-  /** The shortest time between two progress updates. */
+  /** The shortest time between two progress updates of under one percent. */
   progressIntervalMs: number;
 }

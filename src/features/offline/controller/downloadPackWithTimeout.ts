@@ -21,6 +21,7 @@ export async function downloadPackWithTimeout(options: PackDownloadOptions): Pro
   let failure: unknown;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastResourceCount = 0;
+  let hasError = false;
   let hasErrorSinceProgress = false;
 
   function abortPack() {
@@ -33,9 +34,10 @@ export async function downloadPackWithTimeout(options: PackDownloadOptions): Pro
     abortPack();
   }
 
-  function restartTimer(timeoutMs: number, reason: "stalled" | "unreachable") {
+  function restartTimer(timeoutMs: number) {
     clearTimeout(timer);
     if (abortController.signal.aborted) return;
+    const reason = hasError ? "unreachable" : "stalled";
     const message = `The pack of region ${regionId} made no progress for ${timeoutMs} ms`;
     timer = setTimeout(() => fail(new DownloadError(reason, message)), timeoutMs);
   }
@@ -44,7 +46,7 @@ export async function downloadPackWithTimeout(options: PackDownloadOptions): Pro
     if (completedResourceCount === lastResourceCount) return;
     lastResourceCount = completedResourceCount;
     hasErrorSinceProgress = false;
-    restartTimer(timings.packStallTimeoutMs, "stalled");
+    restartTimer(timings.packStallTimeoutMs);
     try {
       onProgress(completedTileSize);
     } catch (error) {
@@ -53,13 +55,14 @@ export async function downloadPackWithTimeout(options: PackDownloadOptions): Pro
   }
 
   function handleError() {
-    if (!hasErrorSinceProgress) restartTimer(timings.packErrorTimeoutMs, "unreachable");
+    hasError = true;
+    if (!hasErrorSinceProgress) restartTimer(timings.packErrorTimeoutMs);
     hasErrorSinceProgress = true;
   }
 
   if (signal.aborted) throw new Error("The download was aborted");
   signal.addEventListener("abort", abortPack);
-  restartTimer(timings.packStallTimeoutMs, "stalled");
+  restartTimer(timings.packStallTimeoutMs);
   try {
     return await offlinePacks.downloadPack({
       regionId,

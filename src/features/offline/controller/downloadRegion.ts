@@ -117,9 +117,11 @@ function createProgressReporter(options: RegionDownloadOptions): ReportProgress 
 
   return (downloadedSize) => {
     const now = services.clock.getTime();
-    if (Math.abs(now - reportedAt) < timings.progressIntervalMs) return;
+    const { downloadedSize: previousSize, totalSize } = regions.findRegion(region.id) ?? region;
+    const isDue = Math.abs(now - reportedAt) >= timings.progressIntervalMs;
+    const addsOnePercent = downloadedSize - previousSize >= totalSize / 100;
+    if (!isDue && !addsOnePercent) return;
     reportedAt = now;
-    const previousSize = regions.findRegion(region.id)?.downloadedSize ?? 0;
     if (downloadedSize > previousSize) regions.changeRegion(region.id, { downloadedSize });
     assertFreeSpace(services);
   };
