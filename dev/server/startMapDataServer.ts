@@ -16,7 +16,7 @@ interface MapDataServerOptions {
   middleware?: (request: IncomingMessage, response: ServerResponse, next: () => void) => void;
 }
 
-export interface MapDataServer {
+interface MapDataServer {
   port: number;
   /** The loopback address, without a trailing slash. */
   url: string;

@@ -17,7 +17,7 @@ interface ManifestProviderOptions {
   clock: Clock;
 }
 
-export interface ManifestProvider {
+interface ManifestProvider {
   /** Resolves with at least one manifest, most recently hosted first. */
   getManifests: () => Promise<Manifest[]>;
   /** Asks the host now, and resolves with its manifest. */

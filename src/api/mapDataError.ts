@@ -1,4 +1,4 @@
-export type MapDataErrorCode = "unreachable" | "corrupt" | "unsupportedVersion";
+type MapDataErrorCode = "unreachable" | "corrupt" | "unsupportedVersion";
 
 export class MapDataError extends Error {
   readonly code: MapDataErrorCode;

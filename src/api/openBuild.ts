@@ -12,7 +12,7 @@ import { getDataTilePath, getIndexShardPath, type IndexedLayer } from "./formats
 const MAX_DECODED_SHARD_COUNT = 24;
 
 /** Resolves with bytes that match the digest of `file`. */
-export type ReadVerifiedFile = (file: MapDataFile, signal?: AbortSignal) => Promise<Uint8Array>;
+type ReadVerifiedFile = (file: MapDataFile, signal?: AbortSignal) => Promise<Uint8Array>;
 
 /** Resolves tile ids to files through the index of `manifest`. */
 export function openBuild(

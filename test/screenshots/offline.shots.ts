@@ -77,7 +77,7 @@ test("region selector", async ({ page, openApp }) => {
   await dragCorner(page, "Top left corner", { x: 50, y: 60 });
   await nameField.fill("");
   await setFreeSpace(page, 320_000_000);
-  await page.getByText("Not enough room").waitFor();
+  await page.getByText("No room").waitFor();
   await captureScreen(page, "region-selector-no-room");
 });
 

@@ -8,7 +8,7 @@ import { createMapDataWriter } from "@/tools/data/createMapDataWriter";
 const DATA_ZOOMS = { routing: [9, 13], places: [0, 12] };
 const DISPLAY_ZOOMS = Array.from({ length: 15 }, (_, zoom) => zoom);
 
-export function listDataTiles(bounds) {
+function listDataTiles(bounds) {
   return Object.entries(DATA_ZOOMS).flatMap(([layer, zooms]) =>
     zooms.flatMap((zoom) => getTilesInBounds(bounds, zoom)).map((tile) => ({ ...tile, layer })),
   );
@@ -25,7 +25,7 @@ export function listDisplayUrls(bounds) {
 }
 
 /** Too short to compress, so a pack stores it at this size. */
-export function createTileBytes(tile, edition) {
+function createTileBytes(tile, edition) {
   return new TextEncoder().encode(`${edition}:${getTileKey(tile)}`);
 }
 

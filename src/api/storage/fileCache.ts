@@ -13,7 +13,7 @@ interface FileCacheOptions {
   maxSize: number;
 }
 
-export interface FileCache {
+interface FileCache {
   /** Resolves with null when the file is absent or fails its checksum. */
   readFile: (file: MapDataFile) => Promise<Uint8Array | null>;
   writeFile: (buildId: string, path: string, bytes: Uint8Array) => Promise<void>;

@@ -88,7 +88,7 @@ export const SELECTOR_STRINGS = {
     areaTooLarge: (area: string) => `Too large: the limit is ${area}`,
     sizeTooLarge: (size: string) => `Too large: the limit is ${size}`,
     outsideMapData: "There is no map data here",
-    noRoom: (size: string) => `Not enough room: free up ${size}`,
+    noRoom: (size: string) => `No room: free up ${size}`,
   },
   sizeUnavailable: "The size appears once you’re online",
   hostUnavailable: "Map source unreachable",

@@ -13,7 +13,7 @@ interface SchedulerOptions {
   onRegionReady: (region: Region) => void;
 }
 
-export interface DownloadScheduler {
+interface DownloadScheduler {
   activity: ReadableStore<DownloadActivity>;
   /** Starts the oldest pending region, unless a download is running or something blocks it. */
   startNextDownload: () => void;

@@ -3,7 +3,7 @@ import { MapDataError } from "@/src/api/mapDataError";
 
 import type { FailureReason } from "../types/region.types";
 
-export type StopReason = FailureReason | "lowStorage";
+type StopReason = FailureReason | "lowStorage";
 
 export class DownloadError extends Error {
   readonly reason: StopReason;

@@ -7,7 +7,7 @@ import type { Region, RegionState } from "../types/region.types";
 
 export type RegionAction = "pause" | "resume" | "retry" | "update";
 
-export interface RegionDescription {
+interface RegionDescription {
   status: string;
   captions: string[];
   /** 0 to 1; null when the row has no progress bar. */

@@ -19,7 +19,7 @@ const MIN_CROP_RATIO = 0.2;
 const MAX_PATH_LENGTH = 20_000;
 
 /** The up to four display tiles that show a whole region. */
-export interface RegionOverview {
+interface RegionOverview {
   bounds: Bounds;
   /** The square around `bounds`, in tile units. */
   square: { left: number; top: number; side: number };
