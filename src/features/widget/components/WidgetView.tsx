@@ -10,7 +10,6 @@ import type {
   WidgetSize,
 } from "@/src/services/types/homeWidget.types";
 
-
 interface Props<Content = WidgetContent> {
   content: Content;
   size: WidgetSize;

@@ -59,12 +59,6 @@ function getCenter({ lat, lon }: LatLon, puckOffset: { x: number; y: number }): 
   };
 }
 
-async function findAreaName({ placeSearch }: Services, position: LatLon): Promise<string> {
-  // The name is optional, so unreachable place tiles count as having none.
-  const address = await placeSearch.findNearestAddress(position).catch(() => null);
-  return address?.split(", ").at(-1) ?? "";
-}
-
 /** Renders `scene` at each widget size. It may never settle, so the caller aborts `signal`. */
 export async function renderWidgetMap(
   services: Services,
@@ -89,7 +83,8 @@ export async function renderWidgetMap(
 
   // One at a time, so that the second image reads its tiles from the cache.
   const dataUris = { medium: await renderImage("medium"), small: await renderImage("small") };
-  const areaName = await findAreaName(services, position);
+  // The name is optional, so unreachable place tiles count as having none.
+  const areaName = (await services.placeSearch.findAreaName(position).catch(() => null)) ?? "";
   const { surfaceColor, textColor, borderColor, borderWidth } = look.controls;
   return {
     kind: "map",
