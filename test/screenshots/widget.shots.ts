@@ -53,8 +53,12 @@ test("widget without tiles", async ({ page, openApp }) => {
 });
 
 test("widget while drawing", async ({ page, openApp }) => {
-  await page.route(`${process.env.E2E_MAP_DATA_URL}/**`, () => undefined);
-  await openApp(HELP);
+  await openApp({ path: "/settings" });
+  await page.getByRole("heading", { name: "Settings" }).waitFor();
+  await page.evaluate(() => {
+    wanderglyph.services.homeWidget.renderSnapshot = () => new Promise(() => undefined);
+    wanderglyph.router.push("/widget-help");
+  });
   await page.getByText("Drawing your map…").waitFor();
   await captureScreen(page, "widget-drawing");
 });

@@ -8,7 +8,7 @@ export const WIDGET_STRINGS = {
     `Map of ${areaName || "your surroundings"} in the ${skinName} skin`,
 
   helpTitle: "Widget",
-  helpSummary: "Your corner of the map, on your home screen",
+  helpSummary: "Your mini-map, on your home screen",
   drawingMap: "Drawing your map…",
   drawingFailedTitle: "Couldn’t draw the map",
   drawingFailedMessage: "Check your connection, or download this area for offline use.",

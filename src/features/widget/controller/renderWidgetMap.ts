@@ -52,6 +52,14 @@ function fillSources(
   return { ...style, sources: Object.fromEntries(sources) };
 }
 
+/** The widget names the area itself, and a district's label would cover much of the image. */
+function removePlaceLabels(style: StyleSpecification): StyleSpecification {
+  const layers = style.layers.filter(
+    (layer) => layer.type !== "symbol" || layer["source-layer"] !== "place",
+  );
+  return { ...style, layers };
+}
+
 function getCenter({ lat, lon }: LatLon, puckOffset: { x: number; y: number }): LatLon {
   return {
     lat: fromMercatorY(toMercatorY(lat) - puckOffset.y / WORLD_SIZE),
@@ -66,7 +74,7 @@ export async function renderWidgetMap(
   { skin, look }: ActiveLook,
   signal: AbortSignal,
 ): Promise<RenderedMap> {
-  const style = fillSources(getLookStyle(services, look), {
+  const style = fillSources(removePlaceLabels(getLookStyle(services, look)), {
     puck: createPuckFeature(position),
     fog: hasFog ? await traceFog(services, position) : null,
   });
