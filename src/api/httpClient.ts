@@ -9,6 +9,8 @@ export function createHttpClient(mapDataUrl: string): AxiosInstance {
     allowAbsoluteUrls: false,
     timeout: REQUEST_TIMEOUT_MS,
     responseType: "arraybuffer",
+    // React Native sends cookies by default.
+    withCredentials: false,
     transitional: { clarifyTimeoutError: true },
   });
 }
