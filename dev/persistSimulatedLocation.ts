@@ -8,7 +8,7 @@ type StoredState = Partial<
   Pick<SimulatedLocationState, "position" | "permission" | "backgroundPermission">
 >;
 
-/** Makes the position and the permissions of `location` survive a reload, as a phone's do. */
+/** Persists the position and the permissions of `location` across a reload, as a phone does. */
 export function persistSimulatedLocation(
   location: SimulatedLocation,
   storage: KeyValueStorage,

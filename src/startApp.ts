@@ -10,7 +10,7 @@ import type { Services } from "./services/types/services.types";
  * scope, because a background launch delivers fixes and mounts no component.
  */
 export function startApp(services: Services): void {
-  getLocationPipeline(services).deferUntil(services.settings.waitUntilLoaded());
+  getLocationPipeline(services).deferFixesUntil(services.settings.waitUntilLoaded());
   getNavigationController(services);
   startRecorder(services);
   void startAnalytics(services);

@@ -28,7 +28,7 @@ export interface FakeBillingStore extends BillingStore {
 }
 
 interface Options {
-  /** Holds the store account, so that it survives a restart. */
+  /** Holds the store account, so that it persists across a restart. */
   keyValueStorage: KeyValueStorage;
   clock: Clock;
   isOnline: ReadableStore<boolean>;

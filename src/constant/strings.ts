@@ -5,6 +5,6 @@ export const COMMON_STRINGS = {
   loading: "Loading…",
   retry: "Retry",
   seeAll: "See all",
-  seeAllLabel: (section: string) => `See all ${section.toLowerCase()}`,
+  formatSeeAllLabel: (section: string) => `See all ${section.toLowerCase()}`,
   settingNotSaved: "That setting could not be saved. Try again.",
 };

@@ -20,7 +20,7 @@ test("runTransaction rolls back when the task rejects", async () => {
   expect(await database.queryRows("SELECT * FROM items")).toEqual([]);
 });
 
-test("a concurrent statement survives the rollback of a transaction", async () => {
+test("a concurrent statement is not undone by the rollback of a transaction", async () => {
   const database = await createDatabaseWithTable();
 
   await Promise.allSettled([

@@ -17,7 +17,8 @@ function configureConnection(connection: SqlExecutor): Promise<void> {
 
 /**
  * With a write-ahead log a commit needs no fsync, which otherwise dominates recording a fix. A
- * commit still survives a killed process. Deleted rows stay in the log until a `TRUNCATE` checkpoint.
+ * commit is still durable when the process ends. Deleted rows stay in the log until a `TRUNCATE`
+ * checkpoint.
  */
 function enableWriteAheadLog(connection: SqlExecutor): Promise<void> {
   return connection.executeScript(
@@ -27,7 +28,7 @@ function enableWriteAheadLog(connection: SqlExecutor): Promise<void> {
 
 /** Opens and migrates the connection on first use. A failed attempt is repeated on the next use. */
 export function createDatabase(openConnection: () => Promise<SqlExecutor>): Database {
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   let connection: SqlExecutor | undefined;
   let isMigrated = false;
 
@@ -43,7 +44,7 @@ export function createDatabase(openConnection: () => Promise<SqlExecutor>): Data
   }
 
   function runExclusively<Result>(task: (executor: SqlExecutor) => Promise<Result>) {
-    return enqueue(async () => task(await getConnection()));
+    return enqueueTask(async () => task(await getConnection()));
   }
 
   return {

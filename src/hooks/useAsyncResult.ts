@@ -26,13 +26,13 @@ export function useAsyncResult<Value>(
   useEffect(() => {
     if (!load) return;
     const abortController = new AbortController();
-    const settle = (result: AsyncResult<Value>) => {
+    const storeResult = (result: AsyncResult<Value>) => {
       if (!abortController.signal.aborted) setSettlement({ load, attemptIndex, result });
     };
 
     load(abortController.signal).then(
-      (value) => settle({ status: "ready", value }),
-      (error: unknown) => settle({ status: "failed", error }),
+      (value) => storeResult({ status: "ready", value }),
+      (error: unknown) => storeResult({ status: "failed", error }),
     );
     return () => abortController.abort();
   }, [load, attemptIndex]);

@@ -41,7 +41,7 @@ function createSettingsSchema(defaults: Settings) {
 
 export function createSettingsStore(storage: KeyValueStorage, defaults: Settings): SettingsStore {
   const store = createStore(defaults);
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   let isLoaded = false;
   let changesBeforeLoad: Partial<Settings> = {};
 
@@ -56,11 +56,11 @@ export function createSettingsStore(storage: KeyValueStorage, defaults: Settings
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    waitUntilLoaded: () => enqueue(loadSettings),
+    waitUntilLoaded: () => enqueueTask(loadSettings),
     updateSettings(changes) {
       if (!isLoaded) changesBeforeLoad = { ...changesBeforeLoad, ...changes };
       store.setState({ ...store.getState(), ...changes });
-      return enqueue(async () => {
+      return enqueueTask(async () => {
         await loadSettings();
         await storage.setItem(STORAGE_KEY, JSON.stringify(store.getState()));
       });

@@ -11,7 +11,7 @@ test.beforeEach(async ({ page, openApp }) => {
   await page.getByLabel("Open dev panel").click();
 });
 
-test("the dev panel loads a demo journey that survives a restart", async ({ page }) => {
+test("the dev panel loads a demo journey that persists across a restart", async ({ page }) => {
   await page.getByRole("button", { name: "Load a demo journey" }).click();
   await expect.poll(async () => (await getOverview(page)).days.length).toBeGreaterThan(100);
 

@@ -22,8 +22,8 @@ jest.mock("expo-linking", () => ({
 const { place: CASINO, description: CASINO_DESCRIPTION } = MONACO_LANDMARKS[0];
 const USER_POSITION = { lat: 43.73429, lon: 7.41957 };
 
-async function press(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function pressControl(name, role = "button") {
+  fireEvent.pressControl(screen.getByRole(role, { name }));
   await advanceTime();
 }
 
@@ -63,7 +63,7 @@ describe("Search", () => {
     const searchPlaces = jest.fn(fakePlaceSearch.searchPlaces);
     await openSearch({ searchPlaces });
 
-    await press("Fuel");
+    await pressControl("Fuel");
 
     expect(searchPlaces.mock.calls[0][0].text).toBe("Fuel");
   });
@@ -72,7 +72,7 @@ describe("Search", () => {
     const searchPlaces = jest.fn(fakePlaceSearch.searchPlaces);
     await openSearch({ searchPlaces });
 
-    await press("Food");
+    await pressControl("Food");
 
     expect(searchPlaces.mock.calls[0][0].center).toMatchObject(USER_POSITION);
   });
@@ -92,7 +92,7 @@ describe("Search", () => {
     await typeText("casino");
     expect(screen.getByText("Search unavailable, try again")).toBeVisible();
 
-    await press("Retry");
+    await pressControl("Retry");
 
     expect(screen.getByText(CASINO.name)).toBeVisible();
   });
@@ -100,9 +100,9 @@ describe("Search", () => {
   test("the text and results are kept after a visit to a place", async () => {
     await openSearch();
     await typeText("casino");
-    await press(/^Casino de Monte Carlo/);
+    await pressControl(/^Casino de Monte Carlo/);
 
-    await press("Close");
+    await pressControl("Close");
 
     expect(screen.getByDisplayValue("casino")).toBeVisible();
     expect(screen.getByText(CASINO.name)).toBeVisible();
@@ -112,12 +112,12 @@ describe("Search", () => {
     await openSearch();
     await typeText("casino");
     fireEvent(screen.getByLabelText("Search places"), "submitEditing");
-    await press("Back");
+    await pressControl("Back");
     act(() => router.push("/search"));
     await advanceTime();
     expect(screen.getByText("casino")).toBeVisible();
 
-    await press("Clear recent searches");
+    await pressControl("Clear recent searches");
 
     expect(screen.queryByText("casino")).toBeNull();
   });
@@ -126,7 +126,7 @@ describe("Search", () => {
     const { services } = await openSearch();
     await typeText("casino");
 
-    await press("Show on map");
+    await pressControl("Show on map");
 
     const pins = getMainMap(services).overlays.results.getState().features;
     expect(pins).toHaveLength(screen.getAllByTestId("place-row").length);
@@ -137,7 +137,7 @@ describe("Search", () => {
       const addListener = jest.spyOn(BackHandler, "addEventListener");
       await openSearch();
       await typeText("casino");
-      await press("Show on map");
+      await pressControl("Show on map");
 
       const [, onBackPress] = addListener.mock.calls.at(-1);
       act(() => void onBackPress());
@@ -165,7 +165,7 @@ describe("Place Sheet", () => {
     const website = "https://example.org/a%20b?next=%2Fc&d=1#e";
     await openPlace(toPlaceParams({ ...CASINO, website }));
 
-    await press("Website: example.org", "link");
+    await pressControl("Website: example.org", "link");
 
     expect(openURL).toHaveBeenLastCalledWith(website);
   });
@@ -180,7 +180,7 @@ describe("Place Sheet", () => {
   test("a saved pin is listed in Search", async () => {
     await openPlace({ lat: 43.7384, lon: 7.4246 });
 
-    await press("Save");
+    await pressControl("Save");
     act(() => router.replace("/search"));
     await advanceTime();
 
@@ -191,7 +191,7 @@ describe("Place Sheet", () => {
     const { services } = await openPlace(toPlaceParams(CASINO));
     jest.spyOn(services.database, "executeStatement").mockRejectedValue(new Error("disk full"));
 
-    await press("Save");
+    await pressControl("Save");
 
     expect(screen.getByText(/Couldn’t update your saved places/)).toBeOnTheScreen();
   });
@@ -253,8 +253,8 @@ describe("Route Preview", () => {
     const { services } = await openPreview(findTwoRoutes);
     const startNavigation = jest.spyOn(getNavigationController(services), "startNavigation");
 
-    await press(/^9 min, 1\.4 km · arrive .*, via Street 1, \+3 min$/, "radio");
-    await press("Start");
+    await pressControl(/^9 min, 1\.4 km · arrive .*, via Street 1, \+3 min$/, "radio");
+    await pressControl("Start");
 
     expect(startNavigation).toHaveBeenCalledWith(
       expect.objectContaining({ id: "route-1" }),
@@ -266,7 +266,7 @@ describe("Route Preview", () => {
     const findRoutes = jest.fn(() => new Promise(() => {}));
     await openPreview(findRoutes);
 
-    await press("Cycle", "radio");
+    await pressControl("Cycle", "radio");
 
     const calls = findRoutes.mock.calls.map(([{ mode }, { signal }]) => [mode, signal.aborted]);
     expect(calls).toEqual([
@@ -281,7 +281,7 @@ describe("Route Preview", () => {
 
     for (const [index, [code, { title }]] of Object.entries(ROUTE_ERROR_STRINGS).entries()) {
       findRoutes.mockRejectedValue(code === "unexpected" ? new Error() : new RouteError(code, ""));
-      await press(index % 2 === 0 ? "Walk" : "Drive", "radio");
+      await pressControl(index % 2 === 0 ? "Walk" : "Drive", "radio");
 
       expect(screen.getByText(title)).toBeVisible();
       expect(screen.getByRole("button", { name: "Start" })).toBeDisabled();
@@ -324,7 +324,7 @@ describe("Route Preview", () => {
     fireEvent(screen.getByTestId("fake-map"), "layout", { nativeEvent: { layout } });
     act(() => getMainMap(services).moveCamera({ center: USER_POSITION }));
 
-    await press("Route from here");
+    await pressControl("Route from here");
 
     expect(findRoutes.mock.calls.map(([request]) => request.origin)).toEqual([USER_POSITION]);
   });

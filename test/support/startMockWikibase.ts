@@ -62,7 +62,7 @@ function getImageInfos(titles, files, origin) {
  * `intercept` to a function that returns `{status, headers, body}` to replace a response.
  */
 export async function startMockWikibase({ entities = {}, files = {} }) {
-  function respond(url) {
+  function createResponse(url) {
     if (url.pathname.startsWith("/thumb/")) {
       const { bytes } = files[decodeURIComponent(url.pathname.slice("/thumb/".length))];
       return { headers: { "Content-Type": "image/jpeg" }, body: bytes };
@@ -78,7 +78,7 @@ export async function startMockWikibase({ entities = {}, files = {} }) {
   const server = createServer((request, response) => {
     const url = new URL(request.url, mock.apiUrl);
     mock.requests.push({ url, headers: request.headers });
-    const { status = 200, headers, body } = mock.intercept(url) ?? respond(url);
+    const { status = 200, headers, body } = mock.intercept(url) ?? createResponse(url);
     response.writeHead(status, headers).end(body);
   });
   await once(server.listen(0, "127.0.0.1"), "listening");

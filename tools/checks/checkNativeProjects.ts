@@ -15,7 +15,7 @@ const COPIED_ENTRIES = ["app.config.ts", "package.json"];
 const LINKED_ENTRIES = ["assets", "locales", "node_modules", "plugins", "src"];
 
 /** Prebuilds a copy of the project, which leaves an existing ios/ and android/ untouched. */
-async function prebuildInto(outputDirectory: string): Promise<void> {
+async function runPrebuild(outputDirectory: string): Promise<void> {
   for (const entry of COPIED_ENTRIES) {
     cpSync(path.join(PROJECT_DIRECTORY, entry), path.join(outputDirectory, entry));
   }
@@ -42,7 +42,7 @@ async function runChecks(checks: Record<string, () => unknown>): Promise<void> {
 runCommand(async () => {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), "wanderglyph-prebuild-"));
   try {
-    await prebuildInto(outputDirectory);
+    await runPrebuild(outputDirectory);
     await runChecks({
       ...getIosChecks(outputDirectory),
       ...(await getAndroidChecks(outputDirectory, PROJECT_DIRECTORY)),

@@ -30,7 +30,7 @@ function readFiles(directory) {
 
 const writeNewBuild = async (stagingDirectory) => writeFiles(stagingDirectory, NEW_BUILD);
 
-async function failHalfway(stagingDirectory) {
+async function rejectAfterPartialWrite(stagingDirectory) {
   writeFiles(stagingDirectory, NEW_BUILD);
   throw new Error("build failed");
 }
@@ -60,14 +60,18 @@ test("removes the staging directory of a killed build", async () => {
 test("a failure leaves no new directory", async () => {
   const directory = path.join(createTemporaryDirectory(), "output");
 
-  await expect(writeOutputDirectory(directory, failHalfway)).rejects.toThrow("build failed");
+  await expect(writeOutputDirectory(directory, rejectAfterPartialWrite)).rejects.toThrow(
+    "build failed",
+  );
   expect(existsSync(directory)).toBe(false);
 });
 
 test("a failure leaves the previous build intact", async () => {
   const directory = writeFiles(createTemporaryDirectory(), OLD_BUILD);
 
-  await expect(writeOutputDirectory(directory, failHalfway)).rejects.toThrow("build failed");
+  await expect(writeOutputDirectory(directory, rejectAfterPartialWrite)).rejects.toThrow(
+    "build failed",
+  );
   expect(readFiles(directory)).toEqual(OLD_BUILD);
 });
 

@@ -56,8 +56,8 @@ function getStripClipPath(index: number, stripCount: number): string {
   const getEdge = (edgeIndex: number) => (edgeIndex * width) / stripCount;
   const left = index === 0 ? -width : getEdge(index) + STRIP_GAP / 2;
   const right = index === stripCount - 1 ? width * 2 : getEdge(index + 1) - STRIP_GAP / 2;
-  const lean = STRIP_SLANT / 2;
-  return `polygon(${left + lean}px 0,${right + lean}px 0,${right - lean}px 100%,${left - lean}px 100%)`;
+  const slantOffset = STRIP_SLANT / 2;
+  return `polygon(${left + slantOffset}px 0,${right + slantOffset}px 0,${right - slantOffset}px 100%,${left - slantOffset}px 100%)`;
 }
 
 async function writeOnboardingImage(renderer: Renderer): Promise<void> {

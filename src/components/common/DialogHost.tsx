@@ -10,7 +10,7 @@ export function DialogHost() {
   const confirmation = useStore(pendingConfirmation);
   if (!confirmation) return null;
 
-  const { cancelLabel = COMMON_STRINGS.cancel, isDestructive, settle } = confirmation;
+  const { cancelLabel = COMMON_STRINGS.cancel, isDestructive, resolveConfirmation } = confirmation;
 
   return (
     <Dialog
@@ -18,15 +18,15 @@ export function DialogHost() {
       message={confirmation.message}
       icon={confirmation.icon}
       iconTone={isDestructive ? "danger" : "tint"}
-      onDismiss={() => settle(false)}
+      onDismiss={() => resolveConfirmation(false)}
     >
       <Button
         label={confirmation.confirmLabel}
         variant={isDestructive ? "danger" : "primary"}
-        onPress={() => settle(true)}
+        onPress={() => resolveConfirmation(true)}
       />
       {cancelLabel !== null && (
-        <Button label={cancelLabel} variant="plain" onPress={() => settle(false)} />
+        <Button label={cancelLabel} variant="plain" onPress={() => resolveConfirmation(false)} />
       )}
     </Dialog>
   );

@@ -33,7 +33,7 @@ export function SectionHeader({ title, badge, note, onSeeAll }: Props) {
       )}
       {onSeeAll && (
         <Touchable
-          aria-label={COMMON_STRINGS.seeAllLabel(title)}
+          aria-label={COMMON_STRINGS.formatSeeAllLabel(title)}
           onPress={onSeeAll}
           style={styles.link}
         >

@@ -12,7 +12,7 @@ interface ConfirmationOptions {
 }
 
 interface PendingConfirmation extends ConfirmationOptions {
-  settle: (isConfirmed: boolean) => void;
+  resolveConfirmation: (isConfirmed: boolean) => void;
 }
 
 export const pendingConfirmation = createStore<PendingConfirmation | null>(null);
@@ -22,12 +22,12 @@ export const pendingConfirmation = createStore<PendingConfirmation | null>(null)
  * the open one to false, so a double tap runs the confirmed action once.
  */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
-  pendingConfirmation.getState()?.settle(false);
+  pendingConfirmation.getState()?.resolveConfirmation(false);
 
   return new Promise((resolve) => {
     pendingConfirmation.setState({
       ...options,
-      settle(isConfirmed) {
+      resolveConfirmation(isConfirmed) {
         pendingConfirmation.setState(null);
         resolve(isConfirmed);
       },

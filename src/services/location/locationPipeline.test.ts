@@ -197,7 +197,9 @@ describe("delivery", () => {
   it("waits for a deferred registration", async () => {
     const { pipeline, emitFixes } = await createFixture();
     const handleFixes = jest.fn();
-    pipeline.deferUntil(flushPromises().then(() => pipeline.addConsumer({ ...PUCK, handleFixes })));
+    pipeline.deferFixesUntil(
+      flushPromises().then(() => pipeline.addConsumer({ ...PUCK, handleFixes })),
+    );
 
     await emitFixes([createFix(1)]);
 

@@ -40,7 +40,7 @@ export function createLocationPipeline({
   const enqueueOptionChange = createSerialQueue();
   const enqueueDelivery = createSerialQueue();
   let pendingRegistrations: Promise<unknown> = Promise.resolve();
-  /** Undefined while unknown: a background task may have survived the previous process. */
+  /** Undefined while unknown: a background task may remain from the previous process. */
   let appliedOptionsJson: string | undefined;
 
   async function applyOptions(): Promise<void> {
@@ -130,7 +130,7 @@ export function createLocationPipeline({
         scheduleOptionChange();
       };
     },
-    deferUntil(registration) {
+    deferFixesUntil(registration) {
       pendingRegistrations = Promise.allSettled([pendingRegistrations, registration]);
     },
   };

@@ -30,5 +30,5 @@ export interface LocationPipeline {
    * Postpones deliveries and option changes until `registration` settles. On a headless launch
    * the first batch arrives before consumers have loaded their stored state.
    */
-  deferUntil: (registration: Promise<unknown>) => void;
+  deferFixesUntil: (registration: Promise<unknown>) => void;
 }

@@ -25,12 +25,12 @@ async function setAudioSessionActive(isActive: boolean): Promise<void> {
 }
 
 export function createNativeSpeech(): Speech {
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   const pendingUtterances = new Set<symbol>();
 
   /** A rejection, e.g. of the session during a phone call, must not affect later calls. */
   function enqueueCall(call: () => Promise<void>): void {
-    enqueue(call).catch(() => undefined);
+    enqueueTask(call).catch(() => undefined);
   }
 
   function releaseIdleSession(): void {

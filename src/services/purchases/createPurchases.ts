@@ -25,7 +25,7 @@ interface Dependencies {
 /** Keeps the store's last answer, so that Pro works without a connection. */
 export function createPurchases({ billingStore, keyValueStorage, clock }: Dependencies): Purchases {
   // An answer to an earlier request must not overwrite a later purchase.
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
 
   async function storeOwnedPlan(ownedPlan: OwnedPlan | null): Promise<Entitlement> {
     const entitlement: Entitlement = {
@@ -41,8 +41,8 @@ export function createPurchases({ billingStore, keyValueStorage, clock }: Depend
   return {
     getProducts: () => billingStore.getProducts(),
     buyProduct: (productId) =>
-      enqueue(() => billingStore.buyProduct(productId).then(storeOwnedPlan)),
-    restorePurchases: () => enqueue(() => billingStore.getOwnedPlan().then(storeOwnedPlan)),
+      enqueueTask(() => billingStore.buyProduct(productId).then(storeOwnedPlan)),
+    restorePurchases: () => enqueueTask(() => billingStore.getOwnedPlan().then(storeOwnedPlan)),
     async getCurrentEntitlement() {
       try {
         return entitlementSchema.parse(

@@ -32,7 +32,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe("buyProduct", () => {
-  it("grants a lifetime plan that survives an offline restart", async () => {
+  it("grants a lifetime plan that persists across an offline restart", async () => {
     const { deviceStatus, launchApp } = setUpDevice();
     expect(await (await launchApp()).buyProduct("pro.lifetime")).toBe("purchased");
 

@@ -71,7 +71,7 @@ export interface SegmentProjection {
   distanceM: number;
 }
 
-/** Projects `position` onto a segment in the equirectangular plane centred on `position`. */
+/** Projects `position` onto a segment in the equirectangular plane centered on `position`. */
 export function projectOntoSegment(
   position: LatLon,
   start: LatLon,

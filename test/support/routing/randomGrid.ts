@@ -2,7 +2,7 @@ import type { LatLon } from "@/src/types/geo.types";
 import { offsetPosition } from "@/src/utils/geo/spherical";
 import type { OsmElement, OsmNode, OsmWay } from "@/tools/data/osm/osm.types";
 
-import { createSeededRandom } from "./seededRandom";
+import { createSeededRandom } from "../seededRandom";
 
 /** A corner of four tiles at every routing zoom, so that each grid spans several tiles. */
 const GRID_CENTER: LatLon = { lat: 0, lon: 0 };

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from "node:timers/promises";
+import { setTimeout as waitForDelay } from "node:timers/promises";
 
 import { z } from "zod";
 
@@ -67,7 +67,7 @@ function parseJson(bytes: Buffer): unknown {
 
 /** A client that follows MediaWiki's API etiquette, provided that its calls are made in series. */
 export function createMediaWikiClient(options: MediaWikiOptions): MediaWikiClient {
-  const { apiUrl, contact, reportProgress, wait = sleep } = options;
+  const { apiUrl, contact, reportProgress, wait = waitForDelay } = options;
   const userAgent = `WanderglyphDataBuildBot/1.0${contact ? ` (${contact})` : ""}`;
 
   async function fetchBytes(url: URL): Promise<{ response: Response; bytes: Buffer }> {

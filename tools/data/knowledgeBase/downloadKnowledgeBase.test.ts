@@ -85,7 +85,7 @@ describe("entries", () => {
     expect((await downloadEntry("Q5")).thumbnail.author).toBe("Ann & Bo");
   });
 
-  it("survive an id that fails its whole batch", async () => {
+  it("are downloaded despite an id that fails its whole batch", async () => {
     const readEntry = await downloadKnowledgeBase(["Q99999999999", "Q2"], options);
     expect(readEntry("Q2").description).toBe("Museum");
   });

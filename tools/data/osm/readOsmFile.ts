@@ -4,6 +4,8 @@ import { inflateSync } from "node:zlib";
 import { parse, type OSMOptions } from "osm-pbf-parser-node";
 import { PbfReader } from "pbf";
 
+import { getErrorMessage } from "@/src/utils/getErrorMessage";
+
 import type { OsmElement, OsmVisitor } from "./osm.types";
 
 // Limits and field numbers of the OSM PBF format (fileformat.proto).
@@ -101,7 +103,7 @@ export async function readOsmFile(path: string, visitor: OsmVisitor): Promise<vo
     try {
       elements = parse(decompressBlob(bytes), withTags) as OsmElement[];
     } catch (cause) {
-      const reason = cause instanceof Error ? cause.message : String(cause);
+      const reason = getErrorMessage(cause);
       throw new Error(`extract ${path} has an unreadable block at byte ${offset}: ${reason}`, {
         cause,
       });

@@ -77,7 +77,7 @@ export class LocalityIndex {
     let minWeightedDistance = Infinity;
     for (const settlement of this.settlements.getItemsAt(position)) {
       const distanceM = getDistanceM(position, settlement);
-      // A larger settlement reaches farther, but not so far that it absorbs its neighbors.
+      // The radius grows with the settlement's size, but stays short of its neighbors.
       const weightedDistance = distanceM / Math.sqrt(settlement.radiusM);
       if (distanceM <= settlement.radiusM && weightedDistance < minWeightedDistance) {
         [bestName, minWeightedDistance] = [settlement.name, weightedDistance];

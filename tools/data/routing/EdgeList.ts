@@ -17,7 +17,7 @@ import {
 import { BlobColumnBuilder } from "./BlobColumnBuilder";
 import { GrowableArray } from "../osm/GrowableArray";
 
-/** A bearing points at the spot this far along the edge, which evens out mapping noise. */
+/** A bearing is measured to the point this far along the edge, which smooths mapping noise. */
 const BEARING_DISTANCE_M = 15;
 
 function measureBearing(line: readonly Coordinate[]): number {

@@ -33,7 +33,7 @@ export class CachedOutput {
     }
   }
 
-  /** Writes `files`. An unchanged file keeps its timestamp, so file watchers stay quiet. */
+  /** Writes `files`. An unchanged file keeps its timestamp, so it triggers no file watcher. */
   writeFiles(subdirectory: string, files: OutputFiles): void {
     for (const [relativePath, content] of Object.entries(files)) {
       const filePath = path.join(this.directory, subdirectory, relativePath);

@@ -72,7 +72,7 @@ export const SPORTS_GROUNDS = selectFeatures(
   STREET_ZOOM,
   hasClass("pitch", "stadium", "playground", "cemetery"),
 );
-/** Stands in for the buildings until they appear. */
+/** Replaces the buildings below their minimum zoom. */
 export const BUILT_UP_AREAS: FeatureSet = {
   ...selectFeatures("landuse", 8, hasClass("residential", "commercial", "retail", "industrial")),
   maxZoom: 14,

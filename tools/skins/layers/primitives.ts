@@ -57,7 +57,7 @@ export interface Stamp extends ZoomRange {
   followsLine?: boolean;
   /** Lays an upright icon flat on a tilted map. */
   isFlat?: boolean;
-  /** Makes the icon give way to other symbols within this distance; otherwise it always draws. */
+  /** Hides the icon when another symbol is within this distance; otherwise it always draws. */
   collisionPadding?: number;
   /** With no `collisionPadding`: hides the colliding symbols of lower layers. */
   isObstacle?: boolean;

@@ -14,7 +14,7 @@ export function interpolateByZoom(
  * Factors on a size that is given for zoom 15.5.
  *
  * - `detail`: outlines and thin lines
- * - `way`: things with a width on the ground, such as piers and service roads
+ * - `way`: features with a width on the ground, such as piers and service roads
  * - `route`: overlays, which stay prominent at every zoom
  */
 const SCALE_FACTORS = {

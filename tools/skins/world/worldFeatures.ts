@@ -8,6 +8,8 @@ import type {
 } from "geojson";
 import { feature as toFeature, mesh } from "topojson-client";
 
+import { clamp } from "@/src/utils/clamp";
+
 type Topology = Parameters<typeof mesh>[0];
 type CountryCollection = Extract<Parameters<typeof mesh>[1], { type: "GeometryCollection" }>;
 
@@ -115,7 +117,7 @@ function createCountryLabel(country: Feature): Feature {
     .sort((a, b) => b.area - a.area);
   const lon = findWidestSpanCenter(mainland.ring, mainland.centroidLat);
   // Each zoom level has room for a country of a quarter of the area.
-  const minZoom = Math.min(Math.max(Math.round(5 - Math.log2(mainland.area) / 2), 2), 6);
+  const minZoom = clamp(Math.round(5 - Math.log2(mainland.area) / 2), 2, 6);
   const wrappedLon = ((lon + 540) % 360) - 180;
   return createLabel(country.properties?.name, [wrappedLon, mainland.centroidLat], minZoom);
 }

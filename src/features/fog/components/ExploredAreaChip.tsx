@@ -52,7 +52,9 @@ export function ExploredAreaChip() {
       style={[styles.chip, getSurfaceStyle(theme)]}
     >
       <Icon name="footsteps" size={16} color={theme.textColor} />
-      <SkinnedText size={13}>{FOG_STRINGS.explored(formatArea(areaKm2, units))}</SkinnedText>
+      <SkinnedText size={13}>
+        {FOG_STRINGS.formatExploredArea(formatArea(areaKm2, units))}
+      </SkinnedText>
     </Touchable>
   );
 }

@@ -11,7 +11,7 @@ import { getExploredCells } from "../data/exploredCells";
 import { startFogUpdates } from "../geometry/startFogUpdates";
 import { useIsFogVisible } from "../hooks/useIsFogVisible";
 
-/** Lets a new user see the fog before being asked for the permission that lifts it. */
+/** Delays the background location prompt until a new user has seen the fog. */
 const BACKGROUND_OFFER_DELAY_MS = 5000;
 
 /** Draws the fog on the main map. It is thin under search results, a place and a route. */

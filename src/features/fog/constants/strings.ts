@@ -1,4 +1,4 @@
 export const FOG_STRINGS = {
   toggle: "Fog of war",
-  explored: (area: string) => `${area} explored`,
+  formatExploredArea: (area: string) => `${area} explored`,
 };

@@ -1,6 +1,8 @@
 import { contours } from "d3-contour";
 import type { Position } from "geojson";
 
+import { clamp } from "@/src/utils/clamp";
+
 import { CHUNK_INTERVAL_COUNT, type ChunkId, createProjection } from "./chunkLayout";
 import { CHUNK_SAMPLE_COUNT, sampleDensity } from "./sampleDensity";
 
@@ -38,10 +40,10 @@ function areOnSameBorder(first: Position, second: Position): boolean {
  * Clamping moves those parts onto the border, where they meet the neighboring chunk exactly.
  */
 function clipRing(ring: Position[]): Position[] {
-  const clamp = (value: number) => Math.min(LAST, Math.max(0, value - 0.5));
+  const toSampleUnits = (value: number) => clamp(value - 0.5, 0, LAST);
   const clippedRing: Position[] = [];
   for (const [x, y] of ring) {
-    const point = [clamp(x), clamp(y)];
+    const point = [toSampleUnits(x), toSampleUnits(y)];
     const count = clippedRing.length;
     const continuesBorder =
       count >= 2 &&

@@ -31,8 +31,8 @@ export function getAchievementLabel(
   const { title, goal } = getAchievementStrings(achievement.id, units);
   const status =
     achievement.earnedAt === null
-      ? JOURNEY_STRINGS.lockedWithProgress(formatProgress(achievement, units))
-      : JOURNEY_STRINGS.earnedOn(formatShortDate(achievement.earnedAt, todayKey));
+      ? JOURNEY_STRINGS.formatLockedProgress(formatProgress(achievement, units))
+      : JOURNEY_STRINGS.formatEarnedDate(formatShortDate(achievement.earnedAt, todayKey));
   return `${title}. ${goal}. ${status}`;
 }
 

@@ -7,7 +7,7 @@ interface Props {
   size: number;
 }
 
-/** The outline of a stamp still to collect. It completes a row of `CountryStamp`s. */
+/** The outline of an unearned stamp. It completes a row of `CountryStamp`s. */
 export function BlankStamp({ size }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();

@@ -54,7 +54,7 @@ export function CalendarHeatmap({ days, todayKey }: Props) {
     <View
       accessible
       role="img"
-      aria-label={JOURNEY_STRINGS.calendarLabel(activeDayCount, weekCount)}
+      aria-label={JOURNEY_STRINGS.formatCalendarLabel(activeDayCount, weekCount)}
       // A hidden tab reports an empty layout.
       onLayout={({ nativeEvent }) =>
         nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)

@@ -37,7 +37,7 @@ export function DataSection({ overview: { lastBackupAt, todayKey }, transfer }: 
           caption={
             lastBackupAt === null
               ? TRANSFER_STRINGS.neverBackedUp
-              : TRANSFER_STRINGS.lastBackup(formatShortDate(lastBackupAt, todayKey))
+              : TRANSFER_STRINGS.formatLastBackup(formatShortDate(lastBackupAt, todayKey))
           }
           {...getRowProps("exportBackup")}
         />

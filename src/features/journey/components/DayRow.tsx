@@ -22,7 +22,7 @@ export function DayRow({ day: { dayKey, distanceM, routeCount, countryCodes }, t
   const distance = getDistanceQuantity(distanceM, useSetting("units"));
   const title = formatDayTitle(dayKey, todayKey);
   const details = [
-    JOURNEY_STRINGS.routeCount(routeCount),
+    JOURNEY_STRINGS.formatRouteCount(routeCount),
     countryCodes.map(getCountryName).join(", "),
   ].filter(Boolean);
 

@@ -56,7 +56,7 @@ export function DaySheet({ day, segments, todayKey, onHeightChange }: Props) {
     const isConfirmed = await requestConfirmation({
       icon: "trash",
       title: DAY_STRINGS.deleteTitle,
-      message: DAY_STRINGS.deleteMessage(formatDayKey(dayKey, "d MMMM yyyy")),
+      message: DAY_STRINGS.formatDeleteMessage(formatDayKey(dayKey, "d MMMM yyyy")),
       confirmLabel: DAY_STRINGS.deleteDay,
       isDestructive: true,
     });
@@ -120,7 +120,7 @@ export function DaySheet({ day, segments, todayKey, onHeightChange }: Props) {
           />
         )}
         <ArrivalStat
-          label={DAY_STRINGS.routes(routeCount)}
+          label={DAY_STRINGS.formatRoutesUnit(routeCount)}
           quantity={{ value: formatNumber(routeCount), unit: "" }}
         />
       </View>

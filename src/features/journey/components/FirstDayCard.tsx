@@ -18,7 +18,7 @@ export function FirstDayCard() {
       <EmptyView
         icon="footsteps"
         title={JOURNEY_STRINGS.emptyTitle}
-        message={JOURNEY_STRINGS.emptyMessage(streakDistance)}
+        message={JOURNEY_STRINGS.formatEmptyMessage(streakDistance)}
         action={{
           label: JOURNEY_STRINGS.openMap,
           icon: "map",

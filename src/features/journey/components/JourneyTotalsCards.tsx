@@ -50,7 +50,7 @@ export function JourneyTotalsCards({ totals, countryCount }: Props) {
         <StatTile
           icon="earth"
           iconColor="inkBlue"
-          label={JOURNEY_STRINGS.countriesUnit(countryCount)}
+          label={JOURNEY_STRINGS.formatCountriesUnit(countryCount)}
           quantity={{ value: formatNumber(countryCount), unit: "" }}
         />
         <StatTile
@@ -71,7 +71,7 @@ export function JourneyTotalsCards({ totals, countryCount }: Props) {
 }
 
 function getDaysQuantity(dayCount: number): Quantity {
-  return { value: formatNumber(dayCount), unit: JOURNEY_STRINGS.daysUnit(dayCount) };
+  return { value: formatNumber(dayCount), unit: JOURNEY_STRINGS.formatDaysUnit(dayCount) };
 }
 
 interface StatTileProps {

@@ -27,7 +27,9 @@ export function StreakCard({ overview: { days, todayKey, totals } }: Props) {
     STREAK_MIN_DISTANCE_M - (days.find((day) => day.dayKey === todayKey)?.distanceM ?? 0);
   const isDone = remainingM <= 0;
   const formatHint =
-    totals.currentStreak > 0 ? JOURNEY_STRINGS.streakToKeep : JOURNEY_STRINGS.streakToStart;
+    totals.currentStreak > 0
+      ? JOURNEY_STRINGS.formatStreakToKeep
+      : JOURNEY_STRINGS.formatStreakToStart;
 
   return (
     <Card style={styles.card}>

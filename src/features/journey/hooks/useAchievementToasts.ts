@@ -30,7 +30,7 @@ export function useAchievementToasts(): void {
       message:
         ids.length === 1
           ? JOURNEY_STRINGS.achievementEarned
-          : JOURNEY_STRINGS.achievementsEarned(ids.length),
+          : JOURNEY_STRINGS.formatAchievementsEarned(ids.length),
       detail: ids.map((id) => ACHIEVEMENT_STRINGS[id].title).join(", "),
     });
   }, [ids, hasNews, isForeground, isNavigating, journey]);

@@ -20,7 +20,7 @@ export function getImpliedSpeedMps(from: Fix, to: Fix): number {
   return getDistanceM(from, to) / ((to.ts - from.ts) / 1000);
 }
 
-/** What two consecutive fixes say about each other. */
+/** The relation between two consecutive fixes. */
 type Evidence = "confirming" | "contradicting" | "none";
 
 function getEvidence(from: Fix | undefined, to: Fix | undefined): Evidence {

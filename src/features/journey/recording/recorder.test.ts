@@ -167,7 +167,7 @@ describe("navigations", () => {
   // prettier-ignore
   const route = createRoute([[0, 0], [0, 300]]);
 
-  async function navigate(distanceM, settings = {}) {
+  async function simulateNavigation(distanceM, settings = {}) {
     const { services, location, journey } = await launchRecorder({ settings });
     const navigation = getNavigationController(services);
     await location.setPosition(route.request.origin);
@@ -179,17 +179,17 @@ describe("navigations", () => {
   }
 
   test("an arrival counts as a route and earns the first navigation", async () => {
-    const { days, achievements } = await navigate(Infinity);
+    const { days, achievements } = await simulateNavigation(Infinity);
 
     expect(days[0].routeCount).toBe(1);
     expect(achievements[0]).toMatchObject({ id: "first-navigation", earnedAt: expect.any(Number) });
   });
 
   test("a navigation that is ended early does not count", async () => {
-    expect((await navigate(100)).days[0].routeCount).toBe(0);
+    expect((await simulateNavigation(100)).days[0].routeCount).toBe(0);
   });
 
   test("an arrival is not recorded while journey recording is off", async () => {
-    expect((await navigate(Infinity, { recordJourney: false })).days).toEqual([]);
+    expect((await simulateNavigation(Infinity, { recordJourney: false })).days).toEqual([]);
   });
 });

@@ -68,7 +68,7 @@ export function startRecorder(services: Services): void {
     removeConsumer?.();
     if (mode === "off") {
       hasFailed.setState(false);
-      // A state that survives a failed delete only joins the next fix to the last segment.
+      // A state that remains after a failed delete only joins the next fix to the last segment.
       deleteRecorderState(database).catch(() => undefined);
       return;
     }
@@ -79,7 +79,7 @@ export function startRecorder(services: Services): void {
     });
   }
 
-  pipeline.deferUntil(
+  pipeline.deferFixesUntil(
     settings.waitUntilLoaded().then(() => {
       settings.subscribe(updateConsumer);
       pipeline.permissions.subscribe(updateConsumer);

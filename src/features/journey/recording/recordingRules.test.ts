@@ -12,7 +12,7 @@ import {
   PARIS,
   TURIN,
 } from "@/test/support/journeyFixtures";
-import { createSeededRandom } from "@/test/support/routing/seededRandom";
+import { createSeededRandom } from "@/test/support/seededRandom";
 import { setTimeZone } from "@/test/support/setTimeZone";
 
 const MINUTE_MS = 60_000;
@@ -274,7 +274,7 @@ describe("time zones", () => {
     expect(await getDayKeys(fixture)).toEqual(["2026-03-02"]);
   });
 
-  test("a streak survives daylight saving that starts at midnight", async () => {
+  test("a streak continues across daylight saving that starts at midnight", async () => {
     setTimeZone("America/Santiago");
     const startTimes = [7, 8, 9].map((day) => new Date(2024, 8, day).getTime());
     expect(new Date(startTimes[1]).getHours()).toBe(1);
@@ -315,7 +315,7 @@ describe("a flight from Turin over France to London", () => {
     expect(await getCellCount()).toBe(0);
   });
 
-  test("a few fixes in the air, hours from any other, count for nothing", async () => {
+  test("a few fixes in the air, hours from any other, add no country", async () => {
     const flight = createFlight(10_000, getNoon(1) + 5 * HOUR_MS).slice(200, 204);
 
     const fixture = await recordBatches([...departure, ...flight, ...arrival]);

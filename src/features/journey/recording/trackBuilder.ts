@@ -99,8 +99,13 @@ function appendPoint(update: TrackUpdate, state: TrackState, point: TrackPoint):
   state.lastPoint = point;
 }
 
-/** Holds points back until the phone has left the scatter around `state.lastPoint`. */
-function holdPoint(update: TrackUpdate, state: TrackState, fix: Fix, point: TrackPoint): void {
+/** Buffers points until the position has left the scatter radius around `state.lastPoint`. */
+function addPendingPoint(
+  update: TrackUpdate,
+  state: TrackState,
+  fix: Fix,
+  point: TrackPoint,
+): void {
   const { lastPoint } = state;
   const distanceM = getDistanceM(lastPoint, point);
   const pendingPoints = state.pendingPoints.filter(
@@ -123,10 +128,10 @@ function advanceTrack(update: TrackUpdate, state: TrackState, fix: Fix): void {
   const { previousPoint, lastPoint } = state;
   const point = toTrackPoint(fix, getImpliedSpeedMps(state.lastFix, fix));
   if (!previousPoint) {
-    holdPoint(update, state, fix, point);
+    addPendingPoint(update, state, fix, point);
   } else if (getDistanceM(lastPoint, point) >= MIN_POINT_SPACING_M) {
     if (isOnward(previousPoint, lastPoint, point)) appendPoint(update, state, point);
-    else holdPoint(update, state, fix, point);
+    else addPendingPoint(update, state, fix, point);
   }
   state.lastFix = fix;
 }

@@ -26,7 +26,7 @@ export function CountriesScreen() {
           ListHeaderComponent={
             countries.length > 0 ? (
               <SectionHeader
-                title={JOURNEY_STRINGS.visitedCount(countries.length)}
+                title={JOURNEY_STRINGS.formatVisitedCount(countries.length)}
                 note={JOURNEY_STRINGS.byFirstVisit}
               />
             ) : null
@@ -38,7 +38,7 @@ export function CountriesScreen() {
                 <Row
                   leading={<CountryStamp {...country} index={index} size={ROW_STAMP_SIZE} />}
                   title={country.name}
-                  caption={`${formatFirstVisit(country)}\n${JOURNEY_STRINGS.dayCount(dayCount)}`}
+                  caption={`${formatFirstVisit(country)}\n${JOURNEY_STRINGS.formatDayCount(dayCount)}`}
                   style={styles.row}
                 />
               </ListCardItem>

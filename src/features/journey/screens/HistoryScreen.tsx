@@ -52,7 +52,7 @@ function MonthHeader({ month }: { month: HistoryMonth }) {
     <View style={styles.monthHeader}>
       <SectionHeader
         title={formatDayKey(month.data[0].dayKey, "MMMM yyyy")}
-        note={`${JOURNEY_STRINGS.dayCount(month.data.length)} · ${distance}`}
+        note={`${JOURNEY_STRINGS.formatDayCount(month.data.length)} · ${distance}`}
       />
     </View>
   );

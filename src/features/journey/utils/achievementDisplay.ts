@@ -28,7 +28,7 @@ export function formatProgress({ id, progress, target }: Achievement, units: Uni
   const displayedTarget = Number(getImperialTarget(id, units)?.value ?? target);
   const stepsPerUnit = displayedTarget < 1 ? 100 : 10;
   const stepCount = Math.floor(progress * (displayedTarget / target) * stepsPerUnit);
-  return JOURNEY_STRINGS.fraction(String(stepCount / stepsPerUnit), String(displayedTarget));
+  return JOURNEY_STRINGS.formatFraction(String(stepCount / stepsPerUnit), String(displayedTarget));
 }
 
 /** Returns the earned achievements, newest first, and the locked ones, nearest to their target first. */
@@ -58,5 +58,5 @@ export function selectFeaturedAchievements(
 
 export function formatEarnedCount(achievements: Achievement[]): string {
   const { earned } = partitionAchievements(achievements);
-  return JOURNEY_STRINGS.fraction(String(earned.length), String(achievements.length));
+  return JOURNEY_STRINGS.formatFraction(String(earned.length), String(achievements.length));
 }

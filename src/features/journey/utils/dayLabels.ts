@@ -36,5 +36,5 @@ export function formatShortDate(timestamp: number, todayKey: DayKey): string {
 }
 
 export function formatFirstVisit({ firstVisitDayKey }: VisitedCountry): string {
-  return JOURNEY_STRINGS.firstVisit(formatDayKey(firstVisitDayKey, "d MMM yyyy"));
+  return JOURNEY_STRINGS.formatFirstVisit(formatDayKey(firstVisitDayKey, "d MMM yyyy"));
 }

@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 
 export function playAchievementHaptic(): void {
-  // The toast or the ticket carries the news on a device that cannot vibrate.
+  // A rejection is ignored: the toast or the ticket still reports the achievement.
   notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
 }

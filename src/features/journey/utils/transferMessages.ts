@@ -10,13 +10,15 @@ export type TransferKind = keyof JourneyTransfers;
 export function describeImport(summary: ImportSummary, units: Units): string {
   const { dayCount, distanceM, exploredAreaKm2, savedPlaceCount } = summary;
   const items = [
-    dayCount > 0 && JOURNEY_STRINGS.dayCount(dayCount),
-    distanceM > 0 && TRANSFER_STRINGS.addedTravel(formatDistance(distanceM, units)),
-    exploredAreaKm2 > 0 && TRANSFER_STRINGS.addedArea(formatArea(exploredAreaKm2, units)),
-    savedPlaceCount > 0 && TRANSFER_STRINGS.addedSavedPlaces(savedPlaceCount),
+    dayCount > 0 && JOURNEY_STRINGS.formatDayCount(dayCount),
+    distanceM > 0 && TRANSFER_STRINGS.formatAddedTravel(formatDistance(distanceM, units)),
+    exploredAreaKm2 > 0 && TRANSFER_STRINGS.formatAddedArea(formatArea(exploredAreaKm2, units)),
+    savedPlaceCount > 0 && TRANSFER_STRINGS.formatAddedSavedPlaces(savedPlaceCount),
   ].filter(Boolean);
 
-  return items.length > 0 ? TRANSFER_STRINGS.added(items.join(", ")) : TRANSFER_STRINGS.nothingNew;
+  return items.length > 0
+    ? TRANSFER_STRINGS.formatAddedItems(items.join(", "))
+    : TRANSFER_STRINGS.nothingNew;
 }
 
 function describeCause(kind: TransferKind, error: unknown): string {
@@ -26,7 +28,7 @@ function describeCause(kind: TransferKind, error: unknown): string {
     case "wrongType":
       return kind === "importGpx" ? TRANSFER_STRINGS.notGpx : TRANSFER_STRINGS.notBackup;
     case "tooLarge":
-      return TRANSFER_STRINGS.tooLarge(formatBytes(error.maxByteCount ?? 0));
+      return TRANSFER_STRINGS.formatSizeLimitError(formatBytes(error.maxByteCount ?? 0));
     default:
       return TRANSFER_STRINGS[error.code];
   }

@@ -22,7 +22,7 @@ export function RecenterButton({ follower, isLocationOff }: Props) {
   const isFollowing = useStore(follower.isFollowing);
 
   function handlePress() {
-    follower.recenter();
+    follower.recenterCamera();
     if (!lastFix.getState()) showToast({ message: MAP_STRINGS.findingLocation, icon: "locate" });
   }
 

@@ -19,8 +19,8 @@ function setUpFollower(initialFix = MONACO) {
   });
   const lastFix = createStore(initialFix);
   const follower = createLocationFollower(map, lastFix);
-  const deactivate = follower.activate();
-  return { map, lastFix, follower, deactivate, getCamera: map.viewport.getState };
+  const stopFollowing = follower.startFollowing();
+  return { map, lastFix, follower, stopFollowing, getCamera: map.viewport.getState };
 }
 
 describe("createLocationFollower", () => {
@@ -52,35 +52,35 @@ describe("createLocationFollower", () => {
     map.binding.handleGestureStart();
     map.moveCamera({ center: DISTANT, zoom: 8, bearing: 45 });
 
-    follower.recenter();
+    follower.recenterCamera();
 
     expect(getCamera()).toMatchObject({ center: MONACO, zoom: STREET_ZOOM, bearing: 0 });
   });
 
   it("leaves the camera alone while inactive", () => {
-    const { lastFix, deactivate, getCamera } = setUpFollower();
-    deactivate();
+    const { lastFix, stopFollowing, getCamera } = setUpFollower();
+    stopFollowing();
     lastFix.setState(NEARBY);
     expect(getCamera().center).toEqual(MONACO);
   });
 
   it("stays where another screen moved the camera", () => {
-    const { map, lastFix, follower, deactivate, getCamera } = setUpFollower();
-    deactivate();
+    const { map, lastFix, follower, stopFollowing, getCamera } = setUpFollower();
+    stopFollowing();
     map.moveCamera({ center: DISTANT });
 
-    follower.activate();
+    follower.startFollowing();
     lastFix.setState(NEARBY);
 
     expect(getCamera().center).toEqual(DISTANT);
   });
 
   it("resumes north up when another screen left the camera on the user", () => {
-    const { map, follower, deactivate, getCamera } = setUpFollower();
-    deactivate();
+    const { map, follower, stopFollowing, getCamera } = setUpFollower();
+    stopFollowing();
     map.moveCamera({ center: NEARBY, bearing: 120 });
 
-    follower.activate();
+    follower.startFollowing();
 
     expect(getCamera()).toMatchObject({ center: MONACO, bearing: 0 });
   });

@@ -9,16 +9,16 @@ import { STREET_ZOOM, WORLD_CAMERA } from "../constants/camera";
 const MIN_KEPT_ZOOM = 14;
 /** Following resumes when another screen leaves the camera this close to the user. */
 const RESUME_DISTANCE_M = 75;
-/** Beyond this distance an eased pan would be a blur, so the camera flies or jumps. */
+/** Beyond this distance an eased pan is too fast, so the move uses "fly" or no animation. */
 const MAX_PAN_DISTANCE_M = 2000;
 const FLIGHT_DURATION_MS = 1200;
 
 export interface LocationFollower {
   isFollowing: ReadableStore<boolean>;
   /** Lets the follower move the camera until the returned function is called. */
-  activate: () => Unsubscribe;
+  startFollowing: () => Unsubscribe;
   /** Moves to the user, north up, and follows them. Without a fix it waits for the first one. */
-  recenter: () => void;
+  recenterCamera: () => void;
 }
 
 /** Keeps the camera on the user's position until they move the map. */
@@ -50,7 +50,7 @@ export function createLocationFollower(
     followedPosition = fix;
   }
 
-  function recenter() {
+  function recenterCamera() {
     const fix = lastFix.getState();
     isFollowing.setState(true);
     followedPosition = fix;
@@ -69,14 +69,14 @@ export function createLocationFollower(
   function resumeFollowing() {
     const fix = lastFix.getState();
     if (!fix || !followedPosition) handleFixChange();
-    else if (getCameraDistanceM(fix) <= RESUME_DISTANCE_M) recenter();
+    else if (getCameraDistanceM(fix) <= RESUME_DISTANCE_M) recenterCamera();
     else isFollowing.setState(false);
   }
 
   return {
     isFollowing,
-    recenter,
-    activate() {
+    recenterCamera,
+    startFollowing() {
       resumeFollowing();
       const unsubscribers = [
         lastFix.subscribe(handleFixChange),

@@ -27,7 +27,7 @@ describe("createOverlayStore", () => {
     const claim = overlay.acquireClaim(firstPoint);
     overlay.setDefaultData(secondPoint);
 
-    claim.release();
+    claim.releaseClaim();
 
     expect(overlay.getState()).toBe(secondPoint);
   });
@@ -37,7 +37,7 @@ describe("createOverlayStore", () => {
     const olderClaim = overlay.acquireClaim(firstPoint);
     overlay.acquireClaim(secondPoint);
 
-    olderClaim.release();
+    olderClaim.releaseClaim();
 
     expect(overlay.getState()).toBe(secondPoint);
   });

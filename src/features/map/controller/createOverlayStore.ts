@@ -8,7 +8,7 @@ const NO_FEATURES = createFeatureCollection([]);
 
 export interface OverlayClaim {
   setData: (data: GeoJSON | null) => void;
-  release: () => void;
+  releaseClaim: () => void;
 }
 
 /** The data of one overlay: that of the newest claim, or the default data without a claim. */
@@ -44,7 +44,7 @@ export function createOverlayStore(): OverlayStore {
           entry.data = data;
           publishData();
         },
-        release() {
+        releaseClaim() {
           entries = entries.filter((otherEntry) => otherEntry !== entry);
           publishData();
         },

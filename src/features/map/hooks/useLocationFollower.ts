@@ -17,6 +17,6 @@ const getLocationFollower = memoizePerServices((services) =>
 /** Keeps the main map on the user's position while the caller is mounted. */
 export function useLocationFollower(): LocationFollower {
   const follower = getLocationFollower(useServices());
-  useEffect(() => follower.activate(), [follower]);
+  useEffect(() => follower.startFollowing(), [follower]);
   return follower;
 }

@@ -17,7 +17,7 @@ export function useMapOverlayWriter(overlayId: OverlayId): OverlayClaim["setData
   useLayoutEffect(() => {
     const claim = overlay.acquireClaim(overlay.getState());
     claimRef.current = claim;
-    return claim.release;
+    return claim.releaseClaim;
   }, [overlay]);
 
   return useCallback((data) => claimRef.current?.setData(data), []);

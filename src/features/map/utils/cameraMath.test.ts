@@ -12,14 +12,14 @@ function getMercatorY(lat) {
 describe("getCameraForBounds", () => {
   it("fills the padded area along one axis and overflows neither", () => {
     const padding = { top: 100, right: 20, bottom: 400, left: 20 };
-    const degrees = (min, max) => fc.double({ min, max, noNaN: true });
+    const createDegreesArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
 
     fc.assert(
       fc.property(
-        degrees(-170, 150),
-        degrees(-70, 50),
-        degrees(0.01, 20),
-        degrees(0.01, 20),
+        createDegreesArbitrary(-170, 150),
+        createDegreesArbitrary(-70, 50),
+        createDegreesArbitrary(0.01, 20),
+        createDegreesArbitrary(0.01, 20),
         (west, south, lonSpan, latSpan) => {
           const north = south + latSpan;
           const bounds = [west, south, west + lonSpan, north];

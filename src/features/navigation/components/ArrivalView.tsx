@@ -56,7 +56,7 @@ export function ArrivalView({
   const { route, destination, originName } = trip;
   const { distanceM, durationS } = getTripTotals(session);
   const side = route.steps.at(-1)?.arrivalSide;
-  const sideText = side ? NAVIGATION_STRINGS.arrivalSide(side) : destination.name;
+  const sideText = side ? NAVIGATION_STRINGS.formatArrivalSide(side) : destination.name;
   const announcement = `${NAVIGATION_STRINGS.arrivedTitle} ${sideText}`;
   const date = format(session.startedAt, "EEE\u00A0d\u00A0MMMM");
 
@@ -99,7 +99,7 @@ export function ArrivalView({
       >
         <SheetHeader title={destination.name}>
           <AppText color="textSecondary">
-            {NAVIGATION_STRINGS.tripCaption(route.request.mode, originName, date)}
+            {NAVIGATION_STRINGS.formatTripCaption(route.request.mode, originName, date)}
           </AppText>
         </SheetHeader>
         <View style={styles.row}>

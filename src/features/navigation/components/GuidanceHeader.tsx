@@ -27,7 +27,7 @@ export function GuidanceHeader({ trip, onLayout }: Props) {
   const notice = session && getGuidanceNotice(session, permissions);
 
   useAnnouncement(notice?.title, notice?.title ?? null);
-  // With the voice on, the screen reader would talk over the same words.
+  // With `voice` on, the screen reader would duplicate the spoken prompt.
   useAnnouncement(prompt, prompt && !isVoiceOn ? prompt.text : null);
 
   if (!session) return null;

@@ -33,7 +33,7 @@ export function ManeuverBanner({ step, distanceM, destinationName }: Props) {
       accessibilityLabel={
         isNow
           ? step.instruction
-          : NAVIGATION_STRINGS.maneuverLabel(formatQuantity(distance), step.instruction)
+          : NAVIGATION_STRINGS.formatManeuverLabel(formatQuantity(distance), step.instruction)
       }
       tileSize={sizes.tile}
       renderIcon={(color) => <ManeuverArrow step={step} size={sizes.arrow} color={color} />}

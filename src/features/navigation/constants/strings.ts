@@ -12,8 +12,8 @@ export const NAVIGATION_STRINGS = {
 
   now: "Now",
   then: "Then",
-  roundaboutExit: (exitNumber: number, name: string) => `Exit ${exitNumber} · ${name}`,
-  maneuverLabel: (distance: string, instruction: string) => `In ${distance}: ${instruction}`,
+  formatRoundaboutExit: (exitNumber: number, name: string) => `Exit ${exitNumber} · ${name}`,
+  formatManeuverLabel: (distance: string, instruction: string) => `In ${distance}: ${instruction}`,
   timeLeft: "left",
   distanceLeft: "to go",
   arrivalTime: "arrival",
@@ -31,7 +31,7 @@ export const NAVIGATION_STRINGS = {
   reroutingTitle: "Rerouting…",
   reroutingMessage: "Finding a new way from here",
   noConnectionTitle: "No connection – follow the line",
-  retryCountdown: (seconds: number) => `Trying again in ${seconds} s`,
+  formatRetryCountdown: (seconds: number) => `Trying again in ${seconds} s`,
   retrying: "Trying again…",
   locationOffTitle: "Location is off",
   preciseLocationOffTitle: "Precise location is off",
@@ -39,13 +39,14 @@ export const NAVIGATION_STRINGS = {
   openSettings: "Settings",
 
   confirmEndTitle: "End navigation?",
-  confirmEndMessage: (destinationName: string) => `You’re still on your way to ${destinationName}.`,
+  formatConfirmEndMessage: (destinationName: string) =>
+    `You’re still on your way to ${destinationName}.`,
   confirmEnd: "End trip",
   confirmEndCancel: "Keep going",
 
   arrivedTitle: "You have arrived!",
-  arrivalSide: (side: Side) => `It’s on your ${side}`,
-  tripCaption: (mode: TravelMode, originName: string, date: string) =>
+  formatArrivalSide: (side: Side) => `It’s on your ${side}`,
+  formatTripCaption: (mode: TravelMode, originName: string, date: string) =>
     `${TRAVELLED_VERBS[mode]}${originName ? ` from ${originName}` : ""} · ${date}`,
   distance: "Distance",
   time: "Time",
@@ -61,18 +62,18 @@ export const BACKGROUND_LOCATION_STRINGS = {
 } as const;
 
 export const VOICE_STRINGS = {
-  now: (instruction: string) => `${instruction}.`,
-  sequence: (instruction: string, clause: string) => `${instruction}, then ${clause}.`,
-  prepare: (distance: string, clause: string) => `In ${distance}, ${clause}.`,
-  continueFor: (distance: string) => `Continue for ${distance}.`,
+  formatNowPrompt: (instruction: string) => `${instruction}.`,
+  formatSequencePrompt: (instruction: string, clause: string) => `${instruction}, then ${clause}.`,
+  formatPreparePrompt: (distance: string, clause: string) => `In ${distance}, ${clause}.`,
+  formatContinuePrompt: (distance: string) => `Continue for ${distance}.`,
   arriveClause: "you will arrive at your destination",
-  arrived: (side?: Side) => `You have arrived.${side ? ` It’s on your ${side}.` : ""}`,
+  formatArrivalPrompt: (side?: Side) => `You have arrived.${side ? ` It’s on your ${side}.` : ""}`,
   rerouting: "Rerouting.",
   noConnection: "No connection. Follow the line.",
 
-  meters: (count: number) => `${count} metres`,
-  kilometers: (count: number) => (count === 1 ? "1 kilometre" : `${count} kilometres`),
-  feet: (count: number) => `${count} feet`,
+  formatMeters: (count: number) => `${count} metres`,
+  formatKilometers: (count: number) => (count === 1 ? "1 kilometre" : `${count} kilometres`),
+  formatFeet: (count: number) => `${count} feet`,
   quarterMiles: ["a quarter of a mile", "half a mile", "three quarters of a mile"],
-  miles: (count: number) => (count === 1 ? "1 mile" : `${count} miles`),
+  formatMiles: (count: number) => (count === 1 ? "1 mile" : `${count} miles`),
 } as const;

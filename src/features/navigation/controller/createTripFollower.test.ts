@@ -25,7 +25,7 @@ function createFixture(points, isMotionReduced = true) {
     setTravelled: jest.fn(),
   };
   const follower = createTripFollower(dependencies);
-  follower.activate();
+  follower.startFollowing();
   follower.setCameraPadding({});
 
   return {
@@ -45,7 +45,7 @@ function createFixture(points, isMotionReduced = true) {
 }
 
 describe("puck", () => {
-  it("glides through a corner along the route", () => {
+  it("is interpolated along the route through a corner", () => {
     const { setPuck, updateSession } = createFixture(CORNER, false);
     updateSession({ progressM: 80 });
     updateSession({ progressM: 120 });

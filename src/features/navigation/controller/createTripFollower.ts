@@ -38,7 +38,7 @@ interface TripFollower {
   /** Keeps the camera on the puck within `padding`; null leaves the camera alone. */
   setCameraPadding: (padding: Partial<MapPadding> | null) => void;
   /** Updates the map until the returned function is called. */
-  activate: () => Unsubscribe;
+  startFollowing: () => Unsubscribe;
 }
 
 /** Moves the puck, the travelled line and the camera with the session, without rendering. */
@@ -81,7 +81,7 @@ export function createTripFollower({
     setTravelled(createTravelledOverlay(trip.line, repeatedRanges, fromM, toM));
   }
 
-  function glideToSession(trip: Trip, session: NavSession): void {
+  function animateToSession(trip: Trip, session: NavSession): void {
     const pose = getPuckPose(session, trip);
     const distanceM = target ? getDistanceM(target.pose.position, pose.position) : Infinity;
     if (trip === target?.trip && distanceM === 0) return;
@@ -103,7 +103,7 @@ export function createTripFollower({
       repeatedRanges = findRepeatedRanges(trip.line);
       travelledM = null;
     }
-    glideToSession(trip, session);
+    animateToSession(trip, session);
     drawTravelled(trip, session);
   }
 
@@ -114,7 +114,7 @@ export function createTripFollower({
       updateMap();
       moveCamera(RECENTER_DURATION_MS, "ease");
     },
-    activate() {
+    startFollowing() {
       const unsubscribers = [navigation.session, isForeground].map((store) =>
         store.subscribe(updateMap),
       );

@@ -75,7 +75,7 @@ async function createFixture(route = ROUTE) {
   return fixture;
 }
 
-/** Simulates a kill by clearing the timers, and launches on the same database. */
+/** Simulates process termination by clearing the timers, and launches on the same database. */
 function relaunchApp({ database }, position, downtimeMs = 60_000) {
   jest.clearAllTimers();
   jest.setSystemTime(Date.now() + downtimeMs);

@@ -117,7 +117,7 @@ export function createNavigationController(
 
     if (isActive) return storage.saveTrip(currentTrip, nextSession);
     if (!isGuiding(previousSession)) return;
-    // A row that survives a failed delete expires by its age.
+    // A row that remains after a failed delete expires by its age.
     await Promise.allSettled([
       storage.deleteTrip(),
       nextSession.state === "arrived" &&
@@ -152,7 +152,7 @@ export function createNavigationController(
   pipeline.permissions.subscribe(() => {
     if (getStartUnavailableReason(pipeline.permissions.getState())) updateSession(discardMotion);
   });
-  pipeline.deferUntil(resumeStoredTrip());
+  pipeline.deferFixesUntil(resumeStoredTrip());
 
   return {
     trip,

@@ -19,21 +19,21 @@ function roundLongDistance(value: number): number {
 function formatMetric(distanceM: number): string {
   const meters = roundShortDistance(distanceM);
   return meters < 1000
-    ? VOICE_STRINGS.meters(meters)
-    : VOICE_STRINGS.kilometers(roundLongDistance(distanceM / 1000));
+    ? VOICE_STRINGS.formatMeters(meters)
+    : VOICE_STRINGS.formatKilometers(roundLongDistance(distanceM / 1000));
 }
 
 function formatImperial(distanceM: number): string {
   const feet = roundShortDistance(distanceM / METERS_PER_FOOT);
-  if (feet <= 1000) return VOICE_STRINGS.feet(feet);
+  if (feet <= 1000) return VOICE_STRINGS.formatFeet(feet);
   const miles = distanceM / METERS_PER_MILE;
   const quarterCount = Math.round(miles * 4);
   return quarterCount < 4
     ? VOICE_STRINGS.quarterMiles[quarterCount - 1]
-    : VOICE_STRINGS.miles(roundLongDistance(miles));
+    : VOICE_STRINGS.formatMiles(roundLongDistance(miles));
 }
 
-/** Rounds to a figure that is quick to hear: "250 metres", "500 feet", "half a mile". */
+/** Rounds to a value with a short spoken form: "250 metres", "500 feet", "half a mile". */
 export function formatSpokenDistance(distanceM: number, units: Units): string {
   return units === "metric" ? formatMetric(distanceM) : formatImperial(distanceM);
 }

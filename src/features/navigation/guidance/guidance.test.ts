@@ -87,7 +87,7 @@ describe("off-route detection", () => {
     expect(sessions.at(-1)).toMatchObject({ state: "navigating", signal: "weak" });
   });
 
-  it("rejects one fix that lands 900 km away", async () => {
+  it("rejects one fix that is 900 km away", async () => {
     const fixes = createFixes([...driveNorth(0, 100), toPosition([900_000, 0])]);
 
     const { sessions } = await replayFixes(CORNER_ROUTE, fixes);

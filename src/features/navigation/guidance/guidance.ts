@@ -38,7 +38,7 @@ const ARRIVAL_OFFSET_TOLERANCE_M = 15;
 const MAX_COARSE_ACCURACY_M = 150;
 const SPEED_SMOOTHING_FACTOR = 0.3;
 
-function withoutPrompts(session: NavSession): GuidanceResult {
+function createResultWithoutPrompts(session: NavSession): GuidanceResult {
   return { session, prompts: [] };
 }
 
@@ -81,7 +81,7 @@ function isNearRouteEnd(offsetM: number, { route, line }: MeasuredRoute): boolea
 }
 
 function applyArrival(session: NavSession, { route, line }: MeasuredRoute): GuidanceResult {
-  const text = VOICE_STRINGS.arrived(route.steps.at(-1)?.arrivalSide);
+  const text = VOICE_STRINGS.formatArrivalPrompt(route.steps.at(-1)?.arrivalSide);
   const progressM = session.offRouteFixCount === 0 ? line.lengthM : session.progressM;
   return {
     session: { ...session, state: "arrived", progressM, retryAtTs: null },
@@ -107,7 +107,7 @@ function applyMatch(
   };
 }
 
-/** A coarse fix is no evidence of a deviation or an arrival, but it beats dead reckoning. */
+/** A coarse fix is no evidence of a deviation or an arrival, but it corrects dead reckoning. */
 function applyCoarseFix(session: NavSession, fix: Fix, measuredRoute: MeasuredRoute): NavSession {
   if (session.state !== "navigating" || fix.accuracyM > MAX_COARSE_ACCURACY_M) return session;
   const projections = findProjections(measuredRoute.line, fix, fix.accuracyM);
@@ -143,10 +143,11 @@ function applyOnRouteFix(
 function applyOffRouteFix(session: NavSession, fix: Fix, route: MeasuredRoute): GuidanceResult {
   const nextSession = { ...session, offRouteFixCount: session.offRouteFixCount + 1 };
   if (nextSession.offRouteFixCount < OFF_ROUTE_FIX_COUNT) {
-    return withoutPrompts(extrapolateProgress(nextSession, route));
+    return createResultWithoutPrompts(extrapolateProgress(nextSession, route));
   }
   if (isWithinArrivalRadius(fix, route)) return applyArrival(nextSession, route);
-  if (session.state !== "navigating") return withoutPrompts(retryRerouteWhenDue(nextSession));
+  if (session.state !== "navigating")
+    return createResultWithoutPrompts(retryRerouteWhenDue(nextSession));
   return {
     session: { ...nextSession, state: "rerouting" },
     prompts: [{ text: VOICE_STRINGS.rerouting, interrupts: true }],
@@ -178,7 +179,7 @@ function applyAcceptedFix(previous: NavSession, fix: Fix, context: GuidanceConte
   const projections = findProjections(measuredRoute.line, fix, radiusM);
   if (projections.length > 0) return applyOnRouteFix(session, fix, projections, context);
   if (isApproaching) {
-    return withoutPrompts({
+    return createResultWithoutPrompts({
       ...session,
       state: "navigating",
       offRouteFixCount: 0,
@@ -194,7 +195,7 @@ export function applyTick(
   ts: number,
   context: GuidanceContext,
 ): GuidanceResult {
-  if (!isGuiding(session)) return withoutPrompts(session);
+  if (!isGuiding(session)) return createResultWithoutPrompts(session);
   const { lastFix, signal } = session;
   const fixAgeMs = lastFix ? ts - lastFix.ts : 0;
   const nextSession = retryRerouteWhenDue({
@@ -204,7 +205,7 @@ export function applyTick(
   });
 
   const isOnRoute = session.state === "navigating" && session.offRouteFixCount === 0;
-  if (!isOnRoute || !session.match) return withoutPrompts(nextSession);
+  if (!isOnRoute || !session.match) return createResultWithoutPrompts(nextSession);
   const isFixOverdue = ts - session.match.ts >= EXTRAPOLATION_DELAY_MS;
   return addDuePrompt(
     isFixOverdue ? extrapolateProgress(nextSession, context.measuredRoute) : nextSession,
@@ -214,7 +215,7 @@ export function applyTick(
 
 /** Returns the session after `fix`, and its prompts. The caller reroutes on "rerouting". */
 export function applyFix(session: NavSession, fix: Fix, context: GuidanceContext): GuidanceResult {
-  if (!isGuiding(session)) return withoutPrompts(session);
+  if (!isGuiding(session)) return createResultWithoutPrompts(session);
   if (fix.accuracyM > MAX_ACCURACY_M) {
     return applyTick(applyCoarseFix(session, fix, context.measuredRoute), fix.ts, context);
   }
@@ -244,5 +245,5 @@ export function applyFixes(
   return fixes.reduce((previous, fix) => {
     const next = applyFix(previous.session, fix, context);
     return { session: next.session, prompts: [...previous.prompts, ...next.prompts] };
-  }, withoutPrompts(session));
+  }, createResultWithoutPrompts(session));
 }

@@ -64,8 +64,8 @@ function getNowText(stepIndex: number, speedMps: number, { measuredRoute }: Guid
   const { steps, request } = measuredRoute.route;
   const { instruction, distanceM } = steps[stepIndex];
   return distanceM <= getImminentDistanceM(request.mode, speedMps)
-    ? VOICE_STRINGS.sequence(instruction, getClause(steps[stepIndex + 1]))
-    : VOICE_STRINGS.now(instruction);
+    ? VOICE_STRINGS.formatSequencePrompt(instruction, getClause(steps[stepIndex + 1]))
+    : VOICE_STRINGS.formatNowPrompt(instruction);
 }
 
 /** Returns the prompt that is due for the upcoming maneuver, unless it has been given. */
@@ -78,8 +78,8 @@ export function addDuePrompt(session: NavSession, context: GuidanceContext): Gui
 
   const distance = formatSpokenDistance(distanceM, context.units);
   const getText: Record<PromptStage, () => string> = {
-    continue: () => VOICE_STRINGS.continueFor(distance),
-    prepare: () => VOICE_STRINGS.prepare(distance, getClause(step)),
+    continue: () => VOICE_STRINGS.formatContinuePrompt(distance),
+    prepare: () => VOICE_STRINGS.formatPreparePrompt(distance, getClause(step)),
     now: () => getNowText(stepIndex, session.speedMps, context),
   };
   return {
@@ -93,7 +93,7 @@ export function addOpeningPrompt(session: NavSession, context: GuidanceContext):
   const { stepIndex, step, distanceM, stage } = getUpcomingManeuver(session, context);
   const { steps, request } = context.measuredRoute.route;
   const departure = steps[0].instruction;
-  const prepareText = VOICE_STRINGS.prepare(
+  const prepareText = VOICE_STRINGS.formatPreparePrompt(
     formatSpokenDistance(distanceM, context.units),
     getClause(step),
   );
@@ -102,8 +102,8 @@ export function addOpeningPrompt(session: NavSession, context: GuidanceContext):
   if (session.progressM === 0) {
     text =
       stage === "now"
-        ? VOICE_STRINGS.sequence(departure, getClause(step))
-        : `${VOICE_STRINGS.now(departure)} ${prepareText}`;
+        ? VOICE_STRINGS.formatSequencePrompt(departure, getClause(step))
+        : `${VOICE_STRINGS.formatNowPrompt(departure)} ${prepareText}`;
   }
   // A "prepare" prompt within the next moments would only repeat this one.
   const replacesPrepare =

@@ -46,7 +46,7 @@ export function startSession(session: NavSession, context: GuidanceContext): Gui
 
 /**
  * Returns to the last observed progress and waits for a fix. It applies when fixes have stopped for
- * an unknown time: after a kill, or when permission is withdrawn.
+ * an unknown time: after process termination, or when permission is withdrawn.
  */
 export function discardMotion(session: NavSession): NavSession {
   if (!isGuiding(session)) return session;

@@ -5,7 +5,7 @@ import { useStoreSelector } from "@/src/hooks/useStore";
 
 import { useNavigationController } from "./useNavigationController";
 
-/** Opens Navigation over the Map screen while there is a trip, e.g. one resumed after a kill. */
+/** Opens Navigation over the Map screen while there is a trip, e.g. one resumed after a restart. */
 export function useActiveTripRedirect(): void {
   const hasTrip = useStoreSelector(useNavigationController().trip, (trip) => trip !== null);
   const isOnMapScreen = usePathname() === "/";

@@ -12,7 +12,7 @@ async function confirmEnd({ trip, session, endNavigation }: NavigationController
     !isGuiding(session.getState()) ||
     (await requestConfirmation({
       title: NAVIGATION_STRINGS.confirmEndTitle,
-      message: NAVIGATION_STRINGS.confirmEndMessage(destinationName),
+      message: NAVIGATION_STRINGS.formatConfirmEndMessage(destinationName),
       confirmLabel: NAVIGATION_STRINGS.confirmEnd,
       cancelLabel: NAVIGATION_STRINGS.confirmEndCancel,
       icon: "navigate",

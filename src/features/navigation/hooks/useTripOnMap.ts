@@ -41,6 +41,6 @@ export function useTripOnMap(trip: Trip, cameraPadding: Partial<MapPadding> | nu
       createTripFollower({ navigation, map, isForeground, isMotionReduced, setPuck, setTravelled }),
     [navigation, map, isForeground, isMotionReduced, setPuck, setTravelled],
   );
-  useEffect(() => follower.activate(), [follower]);
+  useEffect(() => follower.startFollowing(), [follower]);
   useEffect(() => follower.setCameraPadding(cameraPadding), [follower, cameraPadding]);
 }

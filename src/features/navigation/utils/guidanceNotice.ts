@@ -1,7 +1,7 @@
 import type { LocationPermissions } from "@/src/services/types/location.types";
 import type { IconName } from "@/src/types/icon.types";
 
-import { NAVIGATION_STRINGS as STRINGS } from "../constants/strings";
+import { NAVIGATION_STRINGS } from "../constants/strings";
 import type { NavSession } from "../types/guidance.types";
 
 export interface GuidanceNotice {
@@ -13,7 +13,7 @@ export interface GuidanceNotice {
 }
 
 function createPermissionNotice(title: string): GuidanceNotice {
-  const message = STRINGS.locationOffMessage;
+  const message = NAVIGATION_STRINGS.locationOffMessage;
   return { icon: "mdi:crosshairs-off", title, message, isWarning: true, opensSettings: true };
 }
 
@@ -23,17 +23,22 @@ export function getGuidanceNotice(
   permissions: LocationPermissions | null,
 ): GuidanceNotice | null {
   if (permissions && permissions.foreground !== "granted") {
-    return createPermissionNotice(STRINGS.locationOffTitle);
+    return createPermissionNotice(NAVIGATION_STRINGS.locationOffTitle);
   }
   if (permissions && !permissions.isPrecise) {
-    return createPermissionNotice(STRINGS.preciseLocationOffTitle);
+    return createPermissionNotice(NAVIGATION_STRINGS.preciseLocationOffTitle);
   }
   if (retryAtTs !== null) {
     const message =
       state === "rerouting"
-        ? STRINGS.retrying
-        : STRINGS.retryCountdown(Math.ceil((retryAtTs - ts) / 1000));
-    return { icon: "cloud-offline", title: STRINGS.noConnectionTitle, message, isWarning: true };
+        ? NAVIGATION_STRINGS.retrying
+        : NAVIGATION_STRINGS.formatRetryCountdown(Math.ceil((retryAtTs - ts) / 1000));
+    return {
+      icon: "cloud-offline",
+      title: NAVIGATION_STRINGS.noConnectionTitle,
+      message,
+      isWarning: true,
+    };
   }
   if (state === "rerouting") {
     const { reroutingTitle: title, reroutingMessage: message } = STRINGS;

@@ -13,7 +13,7 @@ function createFixture({ isConfirmed, permission }) {
     permission,
     settings: { hasAskedBackgroundLocation: false },
   });
-  const answerDialog = jest.fn((dialog) => dialog.settle(isConfirmed));
+  const answerDialog = jest.fn((dialog) => dialog.resolveConfirmation(isConfirmed));
   unsubscribe = pendingConfirmation.subscribe(() => {
     const dialog = pendingConfirmation.getState();
     if (dialog) answerDialog(dialog);

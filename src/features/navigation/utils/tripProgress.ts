@@ -43,7 +43,9 @@ export function getStepLabel(step: Step, destinationName: string): string {
   if (step.maneuver === "arrive") return destinationName;
   const name = step.signpost || step.streetName;
   if (!name) return step.instruction;
-  return step.roundaboutExit ? NAVIGATION_STRINGS.roundaboutExit(step.roundaboutExit, name) : name;
+  return step.roundaboutExit
+    ? NAVIGATION_STRINGS.formatRoundaboutExit(step.roundaboutExit, name)
+    : name;
 }
 
 export function getTripTotals(session: NavSession): { distanceM: number; durationS: number } {

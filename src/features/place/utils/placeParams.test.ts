@@ -11,7 +11,7 @@ const MUSEUM = {
   website: "https://example.org/a%20b?c=1&d=2",
 };
 
-test("a place survives the round trip through params", () => {
+test("a place is unchanged by a round trip through params", () => {
   expect(parsePlaceParams(toPlaceParams(MUSEUM))).toEqual({ kind: "place", place: MUSEUM });
 });
 

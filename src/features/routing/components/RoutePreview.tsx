@@ -25,7 +25,7 @@ import { RouteList } from "./RouteList";
 import { ROUTE_PREVIEW_STRINGS, TRAVEL_MODE_LABELS } from "../constants/strings";
 import { useRoutePreview } from "../hooks/useRoutePreview";
 import { useRoutesOnMap } from "../hooks/useRoutesOnMap";
-import type { NavigationHandover } from "../types/routePreview.types";
+import type { NavigationProps } from "../types/routePreview.types";
 
 const MAX_HEIGHT_RATIO = 0.56;
 const MIN_DESTINATION_ZOOM = 13;
@@ -35,7 +35,7 @@ const MODE_OPTIONS = [
   { value: "cycle", label: TRAVEL_MODE_LABELS.cycle, icon: "bicycle" },
 ] as const;
 
-interface Props extends NavigationHandover {
+interface Props extends NavigationProps {
   target: PlaceTarget;
   /** The origin to use without precise location. When null, the user picks one on the map. */
   initialMapOrigin: LatLon | null;

@@ -37,7 +37,7 @@ function toRouteError(error: unknown): unknown {
   return new RouteError(code, error.message, { cause: error });
 }
 
-function canOtherBuildHelp(error: unknown): boolean {
+function isBuildSpecificError(error: unknown): boolean {
   return (
     error instanceof RouteError &&
     ["noConnection", "outsideMapData", "invalidMapData"].includes(error.code)
@@ -49,7 +49,7 @@ export function createRouter(dependencies: RouterDependencies): Router {
   const { mapData, clock, edgeCapacity = DEFAULT_EDGE_CAPACITY } = dependencies;
   let buildRouter: BuildRouter | undefined;
   let latestTask: QueryTask | undefined;
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   let routeCount = 0;
 
   /** Routes on the first build that has the tiles. Reports the error of the preferred build. */
@@ -62,7 +62,7 @@ export function createRouter(dependencies: RouterDependencies): Router {
         buildRouter ??= new BuildRouter(edgeCapacity);
         return await buildRouter.findRoutes(build, request, maxRouteCount, task);
       } catch (error) {
-        if (!canOtherBuildHelp(toRouteError(error))) throw error;
+        if (!isBuildSpecificError(toRouteError(error))) throw error;
         firstError ??= error;
       }
     }
@@ -82,22 +82,22 @@ export function createRouter(dependencies: RouterDependencies): Router {
       const task = new QueryTask();
       latestTask = task;
 
-      const cancel = () => task.abort(new RouteError("cancelled", "the request was cancelled"));
-      if (signal?.aborted) cancel();
-      signal?.addEventListener("abort", cancel);
+      const cancelTask = () => task.abort(new RouteError("cancelled", "the request was cancelled"));
+      if (signal?.aborted) cancelTask();
+      signal?.addEventListener("abort", cancelTask);
       const timeoutId = setTimeout(() => {
         task.abort(new RouteError("timeout", `no route was found within ${TIMEOUT_MS} ms`));
       }, TIMEOUT_MS);
 
       // The older query shares the tile cache, so this one starts when that one has stopped.
-      const run = enqueue(() => routeOnAnyBuild(request, maxRouteCount, task));
+      const run = enqueueTask(() => routeOnAnyBuild(request, maxRouteCount, task));
       try {
         return completeRoutes(request, await task.raceWithAbort(run));
       } catch (error) {
         throw toRouteError(error);
       } finally {
         clearTimeout(timeoutId);
-        signal?.removeEventListener("abort", cancel);
+        signal?.removeEventListener("abort", cancelTask);
       }
     },
   };

@@ -96,37 +96,45 @@ describe("turn restrictions", () => {
       restrictions,
     });
   }
-  const restrict = (from, via, to, restriction, tags = {}) => {
+  const createRestriction = (from, via, to, restriction, tags = {}) => {
     return { from, via, to, tags: { restriction, ...tags } };
   };
 
   it("avoids a no_ turn via a node", async () => {
-    const { findNodes } = await loadBlockMap(restrict("ab", "b", "bf", "no_left_turn"));
+    const { findNodes } = await loadBlockMap(createRestriction("ab", "b", "bf", "no_left_turn"));
     expect(await findNodes("a", "f")).toBe("abcgf");
   });
 
   it("follows an only_ turn via a node", async () => {
-    const { findNodes } = await loadBlockMap(restrict("ab", "b", "bf", "only_left_turn"));
+    const { findNodes } = await loadBlockMap(createRestriction("ab", "b", "bf", "only_left_turn"));
     expect(await findNodes("a", "c")).toBe("abfgc");
   });
 
   it("avoids a no_ turn via two ways", async () => {
-    const { findNodes } = await loadBlockMap(restrict("ab", ["bc", "cd"], "de", "no_straight_on"));
+    const { findNodes } = await loadBlockMap(
+      createRestriction("ab", ["bc", "cd"], "de", "no_straight_on"),
+    );
     expect(await findNodes("a", "e")).toMatch(/ghde$|gcde$/);
   });
 
   it("allows a via way to those who do not come from the from way", async () => {
-    const { findNodes } = await loadBlockMap(restrict("ab", ["bc", "cd"], "de", "no_straight_on"));
+    const { findNodes } = await loadBlockMap(
+      createRestriction("ab", ["bc", "cd"], "de", "no_straight_on"),
+    );
     expect(await findNodes("b", "e")).toBe("bcde");
   });
 
   it("allows leaving a via way early", async () => {
-    const { findNodes } = await loadBlockMap(restrict("ab", ["bc", "cd"], "de", "no_straight_on"));
+    const { findNodes } = await loadBlockMap(
+      createRestriction("ab", ["bc", "cd"], "de", "no_straight_on"),
+    );
     expect(await findNodes("a", "d")).toBe("abcd");
   });
 
   it("follows an only_ turn via a way", async () => {
-    const { findNodes } = await loadBlockMap(restrict("ab", ["bc"], "cg", "only_left_turn"));
+    const { findNodes } = await loadBlockMap(
+      createRestriction("ab", ["bc"], "cg", "only_left_turn"),
+    );
     expect(await findNodes("a", "e")).toBe("abcghde");
   });
 
@@ -137,12 +145,14 @@ describe("turn restrictions", () => {
     [{ type: "restriction:hgv" }, "drive", "abf"],
     [{}, "walk", "abf"],
   ])("with %j routes mode %s along %s", async (tags, mode, expectedNodes) => {
-    const { findNodes } = await loadBlockMap(restrict("ab", "b", "bf", "no_left_turn", tags));
+    const { findNodes } = await loadBlockMap(
+      createRestriction("ab", "b", "bf", "no_left_turn", tags),
+    );
     expect(await findNodes("a", "f", mode)).toBe(expectedNodes);
   });
 
   it("ignores a restriction whose members do not meet", async () => {
-    const { findNodes } = await loadBlockMap(restrict("ab", "b", "dh", "only_left_turn"));
+    const { findNodes } = await loadBlockMap(createRestriction("ab", "b", "dh", "only_left_turn"));
     expect(await findNodes("a", "e")).toBe("abcde");
   });
 });

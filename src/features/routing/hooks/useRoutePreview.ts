@@ -30,7 +30,8 @@ export function useRoutePreview(destination: Place, mode: TravelMode, mapOrigin:
     if (!hasOrigin) return null;
     return async (signal: AbortSignal) => {
       const origin = usesMapOrigin ? mapOrigin : lastFix.getState();
-      if (!origin) throw new RouteError("cancelled", "The origin was lost before the request");
+      if (!origin)
+        throw new RouteError("cancelled", "origin is null at the time of the route request");
       return router.findRoutes(
         { origin: { lat: origin.lat, lon: origin.lon }, destination: { lat, lon, placeId }, mode },
         { signal },

@@ -5,12 +5,12 @@ import { usePlaceTarget } from "@/src/features/place/hooks/usePlaceTarget";
 import { parseOriginParams } from "@/src/features/place/utils/placeParams";
 
 import { RoutePreview } from "../components/RoutePreview";
-import type { NavigationHandover } from "../types/routePreview.types";
+import type { NavigationProps } from "../types/routePreview.types";
 
-export function RoutePreviewScreen(handover: NavigationHandover) {
+export function RoutePreviewScreen(navigationProps: NavigationProps) {
   const target = usePlaceTarget();
   const initialMapOrigin = parseOriginParams(useLocalSearchParams());
 
   if (!target) return <InvalidLinkSheet />;
-  return <RoutePreview target={target} initialMapOrigin={initialMapOrigin} {...handover} />;
+  return <RoutePreview target={target} initialMapOrigin={initialMapOrigin} {...navigationProps} />;
 }

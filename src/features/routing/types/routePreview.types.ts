@@ -12,7 +12,7 @@ export type PreviewState =
   | { status: "ready"; routes: readonly Route[] };
 
 /** What the route file supplies from the navigation feature, which this one may not import. */
-export interface NavigationHandover {
+export interface NavigationProps {
   /** The sentence that explains a disabled Start button, or null when Start is available. */
   startUnavailableReason: string | null;
   onStart: (route: Route, destination: Place) => void;

@@ -3,6 +3,7 @@ import FlatQueue from "flatqueue";
 import { MapDataError } from "@/src/api/mapDataError";
 import type { MapDataBuild } from "@/src/services/types/mapData.types";
 import type { LatLon, TileId } from "@/src/types/geo.types";
+import { clamp } from "@/src/utils/clamp";
 import { getDistanceM, wrapDegrees } from "@/src/utils/geo/spherical";
 import { getTileBounds } from "@/src/utils/geo/tiles";
 import { createTimeSlicer } from "@/src/utils/timeSlicer";
@@ -46,8 +47,8 @@ function getDistanceToTileM(position: LatLon, tileId: TileId): number {
   const halfWidth = (east - west) / 2;
   const lonOffset = wrapDegrees(position.lon - (west + halfWidth));
   return getDistanceM(position, {
-    lat: Math.min(north, Math.max(south, position.lat)),
-    lon: west + halfWidth + Math.min(halfWidth, Math.max(-halfWidth, lonOffset)),
+    lat: clamp(position.lat, south, north),
+    lon: west + halfWidth + clamp(lonOffset, -halfWidth, halfWidth),
   });
 }
 
@@ -67,7 +68,7 @@ export class PyramidReader {
   }
 
   /** Rejects when the signal is aborted, or when a tile is corrupt or of another version. */
-  async traverse(traversal: Traversal): Promise<void> {
+  async traverseTiles(traversal: Traversal): Promise<void> {
     const { center, getPriority, shouldRead, onTile, onWait } = traversal;
     const { build, tileCache, localTiles } = this.options;
     const visitTile = async (tile: PlaceTile) => {

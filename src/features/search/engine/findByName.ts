@@ -66,7 +66,7 @@ export async function findByName(
       .getSorted()
       .filter(({ match }) => match.score >= bestTextScore * MIN_RELATIVE_TEXT_SCORE);
 
-  await reader.traverse({
+  await reader.traverseTiles({
     center,
     getPriority: (distanceM, zoom) => distanceM / getTileWidthM(zoom),
     shouldRead({ priority, distanceM }, readByteCount) {

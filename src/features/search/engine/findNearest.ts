@@ -32,7 +32,7 @@ export async function findNearest(
   { selectEntries, center, count, radiusM = Infinity, onPartialResults }: NearestSearch,
 ): Promise<readonly Candidate[]> {
   const candidates = new CandidateList(count);
-  await reader.traverse({
+  await reader.traverseTiles({
     center,
     getPriority: (distanceM) => distanceM,
     shouldRead: ({ distanceM }) => distanceM <= Math.min(radiusM, -candidates.minScore),

@@ -8,7 +8,7 @@ function createPlaceAt(name, lat, lon, fields) {
   return { ...indexedPlace, place: { ...indexedPlace.place, lat, lon } };
 }
 
-async function search(text, indexedPlaces = [], getWorldCities = loadWorldCities) {
+async function searchPlaces(text, indexedPlaces = [], getWorldCities = loadWorldCities) {
   const build = await createPlacesBuild(indexedPlaces);
   const placeSearch = createPlaceSearch({
     mapData: { getBuilds: async () => [build] },
@@ -24,7 +24,7 @@ describe("the bundled world cities", () => {
     ["valencia venezuela", "Valencia", "Venezuela"],
     ["vaduz", "Vaduz", "Liechtenstein"],
   ])("answer %s without map data", async (text, name, address) => {
-    expect((await search(text))[0]).toMatchObject({ name, address, category: "city" });
+    expect((await searchPlaces(text))[0]).toMatchObject({ name, address, category: "city" });
   });
 
   it("move a search to a city that the map data has no record of", async () => {
@@ -32,20 +32,20 @@ describe("the bundled world cities", () => {
       createIndexedPlace("Local Chemist", { category: "pharmacy" }),
       createPlaceAt("Empire", 35.9, 14.51, { category: "pharmacy" }),
     ];
-    expect(await search("pharmacy Valletta", places)).toMatchObject([{ name: "Empire" }]);
+    expect(await searchPlaces("pharmacy Valletta", places)).toMatchObject([{ name: "Empire" }]);
   });
 
-  it("give way to the same city in the map data", async () => {
+  it("rank below the same city in the map data", async () => {
     const fields = { category: "city", names: ["Москва", "Moscow"], importance: 1 };
-    const names = (await search("moscow", [createPlaceAt("Москва", 55.75, 37.62, fields)])).map(
-      ({ name }) => name,
-    );
+    const names = (
+      await searchPlaces("moscow", [createPlaceAt("Москва", 55.75, 37.62, fields)])
+    ).map(({ name }) => name);
     expect(names).toEqual(["Москва"]);
   });
 
   it("are not loaded for a category", async () => {
     const getWorldCities = jest.fn(loadWorldCities);
-    await search("cash machine", [], getWorldCities);
+    await searchPlaces("cash machine", [], getWorldCities);
     expect(getWorldCities).not.toHaveBeenCalled();
   });
 });

@@ -37,7 +37,7 @@ const AREA_CATEGORIES = new Set([
   "neighborhood",
   ...LARGE_AREA_CATEGORIES,
 ]);
-/** These say little, so a place of the same name next to one is the same place. */
+/** These categories are generic, so a place of the same name next to one is the same place. */
 const GENERIC_CATEGORIES = new Set(["building", "place", "attraction"]);
 
 function getKind({ category }: Place): string {

@@ -28,7 +28,7 @@ export function SearchScreen() {
   const { text, status, results, view } = state;
 
   function recordSearch() {
-    // The history is a convenience: a failed write must not interrupt the search.
+    // The history is optional: a failed write must not interrupt the search.
     if (status !== "idle") insertRecentSearch(database, text.trim()).catch(() => undefined);
   }
 

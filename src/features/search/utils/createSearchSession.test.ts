@@ -69,14 +69,14 @@ test.each([
   ["result", (search) => search.resolve(createResults("Old"))],
   ["partial result", (search) => search.onPartialResults(createResults("Old"))],
   ["error", (search) => search.reject(new Error("aborted"))],
-])("a late %s does not replace a newer result", async (_description, settle) => {
+])("a late %s does not replace a newer result", async (_description, settleSearch) => {
   const { searches, session } = createFixture();
   session.submitText("old");
   session.submitText("new");
   searches[1].resolve(createResults("New"));
   await jest.runAllTimersAsync();
 
-  settle(searches[0]);
+  settleSearch(searches[0]);
   await jest.runAllTimersAsync();
 
   expect(session.getState()).toMatchObject({ status: "ready", results: createResults("New") });

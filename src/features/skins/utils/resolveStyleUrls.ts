@@ -34,15 +34,18 @@ export function resolveStyleUrls(
   style: StyleSpecification,
   baseUrls: StyleBaseUrls,
 ): StyleSpecification {
-  const resolve = (url: string) => resolveUrl(url, baseUrls);
+  const resolveStyleUrl = (url: string) => resolveUrl(url, baseUrls);
 
   const sources = Object.entries(style.sources).map(([sourceId, source]) => {
     if (source.type === "vector" && source.tiles && !source.url) {
-      return [sourceId, { ...source, tiles: source.tiles.map(resolve) }];
+      return [sourceId, { ...source, tiles: source.tiles.map(resolveStyleUrl) }];
     }
     if (source.type === "geojson") {
       const { data } = source;
-      return [sourceId, typeof data === "string" ? { ...source, data: resolve(data) } : source];
+      return [
+        sourceId,
+        typeof data === "string" ? { ...source, data: resolveStyleUrl(data) } : source,
+      ];
     }
     throw new Error(`Source "${sourceId}" must be GeoJSON or a vector source with "tiles".`);
   });
@@ -54,7 +57,7 @@ export function resolveStyleUrls(
   return {
     ...style,
     sources: Object.fromEntries(sources),
-    glyphs: resolve(glyphs),
-    sprite: resolve(sprite),
+    glyphs: resolveStyleUrl(glyphs),
+    sprite: resolveStyleUrl(sprite),
   };
 }

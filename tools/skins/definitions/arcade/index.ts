@@ -73,22 +73,22 @@ function createNatureLayers(palette: ArcadePalette) {
 }
 
 /** Returns a stroke that is `margin` wider than the corridor. */
-function surroundCorridor(color: string, margin: number, minZoom?: number): Stroke {
+function createCorridorStroke(color: string, margin: number, minZoom?: number): Stroke {
   const { major, minor } = CORRIDOR_WIDTH;
   return { color, width: { major: major + margin, minor: minor + margin }, minZoom };
 }
 
 function createMazeLayers(palette: ArcadePalette) {
-  const wall = surroundCorridor(palette.wall, 4.4);
-  const corridor = surroundCorridor(palette.screen, 0);
+  const wall = createCorridorStroke(palette.wall, 4.4);
+  const corridor = createCorridorStroke(palette.screen, 0);
   return createRoadLayers({
     overview: { wall: { color: palette.wall, width: { major: 6, minor: 4 }, cap: "square" } },
     // The inner wall is drawn last, so it stays whole between two roads that run side by side.
     street: {
-      margin: surroundCorridor(palette.screen, 16, DOUBLE_WALL_ZOOM),
-      "outer-wall": surroundCorridor(palette.wall, 12.4, DOUBLE_WALL_ZOOM),
-      "wall-gap": surroundCorridor(palette.screen, 8, DOUBLE_WALL_ZOOM),
-      "single-wall": { ...surroundCorridor(palette.wall, 8), maxZoom: DOUBLE_WALL_ZOOM },
+      margin: createCorridorStroke(palette.screen, 16, DOUBLE_WALL_ZOOM),
+      "outer-wall": createCorridorStroke(palette.wall, 12.4, DOUBLE_WALL_ZOOM),
+      "wall-gap": createCorridorStroke(palette.screen, 8, DOUBLE_WALL_ZOOM),
+      "single-wall": { ...createCorridorStroke(palette.wall, 8), maxZoom: DOUBLE_WALL_ZOOM },
       wall,
       corridor,
       pellets: {

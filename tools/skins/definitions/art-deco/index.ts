@@ -152,7 +152,7 @@ export const artDeco: SkinDefinition<ArtDecoPalette> = {
         maxWidth: 14,
         backgroundPadding: [10, 22, 8, 22],
       },
-      // A dark halo would swallow the hairlines of this face, so a light one thickens them.
+      // A dark halo would obscure the hairlines of this face, so a light one thickens them.
       country: {
         size: 20,
         color: palette.routeCasing,

@@ -14,7 +14,6 @@ import {
 import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
 import type { SkinDefinition } from "../../skin.types";
 
-
 const PAINT_ROLES: Record<PlaceGroup, keyof GraffitiPalette> = {
   food: "warmPaint",
   shopping: "pinkPaint",
@@ -28,7 +27,7 @@ const PAINT_ROLES: Record<PlaceGroup, keyof GraffitiPalette> = {
 };
 
 const ROAD_WIDTH = { major: 10, minor: 7 };
-/** Most buildings stay unpainted, so that the route is the loudest thing on the wall. */
+/** Most buildings stay unpainted, so that the route has the highest contrast. */
 const BUILDING_PATTERNS = ["white", "white", "cyan", "white", "white", "yellow", "white"].map(
   (paint) => `building-${paint}`,
 );

@@ -44,11 +44,16 @@ function drawFabrics(palette: PatchworkPalette): SpriteSources {
   const { thread } = palette;
   const printStyle = `fill="${thread}" fill-opacity="0.6"`;
   const twill = Array.from({ length: 24 }, (_, index) => `M${index * 4 - 48} 48l48-48`).join("");
-  const arcs = (x: number, y: number) => `M${x} ${y}a14 14 0 0 1 28 0M${x + 7} ${y}a7 7 0 0 1 14 0`;
+  const createArcsPath = (x: number, y: number) =>
+    `M${x} ${y}a14 14 0 0 1 28 0M${x + 7} ${y}a7 7 0 0 1 14 0`;
   return {
     linen: drawFabric(8, palette.linen, drawStroke("M1 2H3M5 6H7M6 1V3M2 5V7", palette.weave, 0.7)),
     denim: drawFabric(48, palette.denim, drawStroke(twill, palette.twill, 1.2)),
-    sashiko: createSvg(96, 96, drawStitches(arcs(8, 28) + arcs(56, 76), thread)),
+    sashiko: createSvg(
+      96,
+      96,
+      drawStitches(createArcsPath(8, 28) + createArcsPath(56, 76), thread),
+    ),
     gingham: drawFabric(
       12,
       palette.felt,

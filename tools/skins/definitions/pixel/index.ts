@@ -31,7 +31,7 @@ const ROAD_STAMP_SIZE = interpolateByZoom({
   19: ["case", IS_MINOR_ROAD, 2.4, 3],
 });
 
-function stampSquares(icon: string, spacing: number, size?: Stamp["size"]): Stamp {
+function createSquareStamp(icon: string, spacing: number, size?: Stamp["size"]): Stamp {
   return { icon, spacing, size, minZoom: STEPPED_ZOOM };
 }
 
@@ -61,9 +61,9 @@ function createNatureLayers(palette: PixelPalette) {
       ...SQUARE_ENDS,
     }),
     ...createLineLayers("ocean", features.SEASHORE, {
-      shallows: stampSquares("shallows", 10),
-      surf: stampSquares("surf", 8),
-      shore: stampSquares("shore", 6),
+      shallows: createSquareStamp("shallows", 10),
+      surf: createSquareStamp("surf", 8),
+      shore: createSquareStamp("shore", 6),
     }),
     createStampLayer("piers", features.PIERS, {
       icon: "plank",
@@ -90,9 +90,9 @@ function createStreetLayers(palette: PixelPalette) {
     overview: { edge: { ...edge, minZoom: 8 }, dirt },
     street: {
       edge,
-      "stepped-edge": stampSquares("road-edge", 7, ROAD_STAMP_SIZE),
+      "stepped-edge": createSquareStamp("road-edge", 7, ROAD_STAMP_SIZE),
       dirt,
-      "stepped-dirt": stampSquares("road", 7, ROAD_STAMP_SIZE),
+      "stepped-dirt": createSquareStamp("road", 7, ROAD_STAMP_SIZE),
     },
     bridge: { edge: { ...edge, color: palette.ink }, dirt },
   });
@@ -111,7 +111,7 @@ function createHouseLayers(): LayerSpecification[] {
       },
     },
     createStampLayer("road-obstacles", features.ROADS, {
-      ...stampSquares("blank", 16, 0.1),
+      ...createSquareStamp("blank", 16, 0.1),
       isObstacle: true,
     }),
   ];

@@ -3,6 +3,7 @@ import { RouteError } from "@/src/services/routeError";
 import type { MapDataBuild } from "@/src/services/types/mapData.types";
 import type { TileId } from "@/src/types/geo.types";
 import { getTileKey } from "@/src/utils/geo/tiles";
+import { getErrorMessage } from "@/src/utils/getErrorMessage";
 
 import { assertValid } from "../format/columns";
 import { decodeRoutingTile } from "../format/routingTile";
@@ -74,7 +75,7 @@ export class TileLoader {
     } catch (cause) {
       if (cause instanceof GraphFullError) throw cause;
       this.graph.clear();
-      const reason = cause instanceof Error ? cause.message : String(cause);
+      const reason = getErrorMessage(cause);
       const message = `routing tile ${getTileKey(id)} is invalid: ${reason}`;
       throw new RouteError("invalidMapData", message, { cause });
     }

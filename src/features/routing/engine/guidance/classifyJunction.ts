@@ -52,7 +52,7 @@ function getRank({ roadClass }: RoadType): number {
 }
 
 /** Returns the branches that a traveler could mistake for the way on. */
-function getRivals({ entry, exit, branches }: Junction): Branch[] {
+function getCompetingBranches({ entry, exit, branches }: Junction): Branch[] {
   const routeRank = Math.max(getRank(entry.roadType), getRank(exit.roadType));
   const isOnMainLine = !entry.roadType.isLink && !exit.roadType.isLink;
   return branches.filter(({ roadType, isPrivate }) => {
@@ -93,13 +93,17 @@ function isJoiningLargerRoad({ entry, exit }: Junction): boolean {
 /** Classifies a junction at which the route goes roughly ahead. */
 function classifyRoadAhead(junction: Junction): Maneuver | null {
   const { entry, exit, angle } = junction;
-  const rival = getStraightest(getRivals(junction));
+  const competingBranch = getStraightest(getCompetingBranches(junction));
   const isContinuation = isSameRoad(entry, exit) && !exit.roadType.isLink;
-  const leadAngle = rival ? Math.abs(rival.angle) - Math.abs(angle) : Infinity;
+  const leadAngle = competingBranch ? Math.abs(competingBranch.angle) - Math.abs(angle) : Infinity;
   if (isContinuation && leadAngle >= STRAIGHT_ANGLE) return null;
 
-  if (rival && leadAngle < SLIGHT_ANGLE && Math.abs(rival.angle - angle) < FORK_SPREAD) {
-    return angle < rival.angle ? "forkLeft" : "forkRight";
+  if (
+    competingBranch &&
+    leadAngle < SLIGHT_ANGLE &&
+    Math.abs(competingBranch.angle - angle) < FORK_SPREAD
+  ) {
+    return angle < competingBranch.angle ? "forkLeft" : "forkRight";
   }
   const isNoticeable = leadAngle < SLIGHT_ANGLE || isJoiningLargerRoad(junction);
   return isNoticeable && Math.abs(angle) > STRAIGHT_ANGLE ? getTurnManeuver(angle) : null;
@@ -112,7 +116,7 @@ function isBend(junction: Junction): boolean {
     isSameRoad(entry, exit) &&
     !isJoiningLargerRoad(junction) &&
     !branches.some(({ angle }) => Math.abs(angle) <= STRAIGHT_ANGLE) &&
-    getRivals(junction).length === 0
+    getCompetingBranches(junction).length === 0
   );
 }
 

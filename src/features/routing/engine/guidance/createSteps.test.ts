@@ -23,15 +23,15 @@ describe("at a crossroads", () => {
 
   it("gives each step its position, its street and the distance to the next step", async () => {
     const { findRoute } = await loadAsciiMap(CROSSROADS);
-    const near = (distanceM) => expect.closeTo(distanceM, 0);
+    const matchDistance = (distanceM) => expect.closeTo(distanceM, 0);
     expect((await findRoute("a", "c")).steps).toMatchObject([
       {
         instruction: "Head east on High Street",
         maneuver: "depart",
         pointIndex: 0,
-        distanceM: near(150),
+        distanceM: matchDistance(150),
       },
-      { maneuver: "left", streetName: "Mill Lane", pointIndex: 1, distanceM: near(100) },
+      { maneuver: "left", streetName: "Mill Lane", pointIndex: 1, distanceM: matchDistance(100) },
       {
         instruction: "Arrive at your destination",
         maneuver: "arrive",

@@ -41,7 +41,7 @@ const TURN_PHRASES: Partial<Record<Maneuver, string>> = {
   uTurn: "Make a U-turn",
 };
 
-/** Stands in for the name of an unnamed way. */
+/** Replaces the name of an unnamed way. */
 const WAY_DESCRIPTIONS: Partial<Record<RoadClass, string>> = {
   track: "the track",
   cycleway: "the cycle path",

@@ -130,7 +130,7 @@ export class BidirectionalSearch {
       const direction = forward.queue.length <= backward.queue.length ? forward : backward;
       const label = direction.queue.pop() ?? NONE;
       if (direction.labels.states[label] !== SETTLED && !this.settleLabel(direction, label)) {
-        this.enqueue(direction, label);
+        this.enqueueLabel(direction, label);
         return false;
       }
     }
@@ -202,11 +202,11 @@ export class BidirectionalSearch {
   private setLabel(direction: Direction, label: number, cost: number, parent: number): void {
     const { labels, oppositeLabels } = direction;
     labels.setLabel(label, cost, parent);
-    this.enqueue(direction, label);
+    this.enqueueLabel(direction, label);
     if (oppositeLabels.states[label ^ 1] !== UNSEEN) this.recordMeeting(label ^ direction.reversal);
   }
 
-  private enqueue({ labels, queue, reversal }: Direction, label: number): void {
+  private enqueueLabel({ labels, queue, reversal }: Direction, label: number): void {
     const { area } = this.workspace;
     const head = this.network.arcTails[label ^ 1];
     if (area.isMeasured[head] === 0) area.measureNode(head);

@@ -2,7 +2,7 @@ import FlatQueue from "flatqueue";
 
 import { buildInMemory, createMemoryReader } from "@/test/support/routing/memoryBuild";
 import { createRandomGrid } from "@/test/support/routing/randomGrid";
-import { createSeededRandom } from "@/test/support/routing/seededRandom";
+import { createSeededRandom } from "@/test/support/seededRandom";
 import { buildRoadGraph } from "@/tools/data/routing/buildRoadGraph";
 
 import { TRAVEL_MODES } from "../format/roadType";

@@ -64,7 +64,7 @@ it("ignores a heading that no road allows", async () => {
   expect(await findNodes("1", "2", "drive", 270)).toBe("12");
 });
 
-it("starts against the heading when the road ahead is a trap", async () => {
+it("starts against the heading when the road ahead has no exit", async () => {
   const { findNodes } = await loadAsciiMap({
     drawing: `
       a--1--b--c

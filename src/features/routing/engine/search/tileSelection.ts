@@ -16,7 +16,7 @@ export function getSnapTiles(position: LatLon, radiusM: number): TileId[] {
   return TILE_ZOOMS.flatMap((zoom) => getTilesInBounds(bounds, zoom));
 }
 
-/** Returns tiles that the request is all but sure to need; one parallel read saves round trips. */
+/** Returns the tiles to prefetch for the request; one parallel read saves round trips. */
 export function getInitialTiles({ origin, destination, mode }: RouteRequest): TileId[] {
   const spreadM = MIN_SPREAD_RATIO * getDistanceM(origin, destination);
   return [origin, destination].flatMap((end) => {
