@@ -41,15 +41,15 @@ export function getGuidanceNotice(
     };
   }
   if (state === "rerouting") {
-    const { reroutingTitle: title, reroutingMessage: message } = STRINGS;
+    const { reroutingTitle: title, reroutingMessage: message } = NAVIGATION_STRINGS;
     return { icon: "mdi:routes", title, message, isWarning: false };
   }
   if (signal === "waiting") {
-    const { waitingTitle: title, waitingMessage: message } = STRINGS;
+    const { waitingTitle: title, waitingMessage: message } = NAVIGATION_STRINGS;
     return { icon: "mdi:satellite-variant", title, message, isWarning: false };
   }
   if (signal === "weak") {
-    const { weakSignalTitle: title, weakSignalMessage: message } = STRINGS;
+    const { weakSignalTitle: title, weakSignalMessage: message } = NAVIGATION_STRINGS;
     return { icon: "mdi:crosshairs-question", title, message, isWarning: true };
   }
   return null;
