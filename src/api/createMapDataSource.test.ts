@@ -202,7 +202,7 @@ describe("getBuilds", () => {
     expect(await getBuildIds(source)).toEqual([newBuildId, oldBuildId]);
   });
 
-  test("forgets an older build that has no stored file", async () => {
+  test("deletes an older build that has no stored file", async () => {
     await createSource().getBuilds();
     const newBuildId = publishBuild(2);
 

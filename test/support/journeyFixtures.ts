@@ -66,3 +66,10 @@ export function createJourneyFixture(options: TestEnvironmentOptions = {}) {
     },
   };
 }
+
+/** Returns a new journey fixture that has recorded each of `batches` in turn. */
+export async function recordBatches(...batches) {
+  const fixture = createJourneyFixture();
+  for (const fixes of batches) await fixture.recordFixes(fixes);
+  return fixture;
+}

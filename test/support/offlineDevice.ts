@@ -43,8 +43,8 @@ export async function createOfflineDevice(mapDataUrl, platform = "android") {
 
   function launchApp({ isOnline = true, timings = {}, downloadTimeoutMs } = {}) {
     let isAlive = true;
-    const guard = (target) => guardMethods(target, () => isAlive);
-    const { executeScript, executeStatement, queryRows } = guard(device.connection);
+    const guardWithProcess = (target) => guardMethods(target, () => isAlive);
+    const { executeScript, executeStatement, queryRows } = guardWithProcess(device.connection);
     const database = createDatabase(async () => ({ executeScript, executeStatement, queryRows }));
     const deviceStatus = { isOnline: createStore(isOnline), isForeground: createStore(true) };
     const { clock } = device;
@@ -56,7 +56,10 @@ export async function createOfflineDevice(mapDataUrl, platform = "android") {
       downloadTimeoutMs,
     });
     const packManager = createSimulatedPackManager({
-      database: createPackDatabase(guard(device.resources), guard(device.packStorage)),
+      database: createPackDatabase(
+        guardWithProcess(device.resources),
+        guardWithProcess(device.packStorage),
+      ),
       fetchResource: (url, signal) =>
         fetch(url.replace(MAP_DATA_ALIAS_URL, mapDataUrl), { signal }),
       platform,
@@ -97,7 +100,7 @@ export async function createOfflineDevice(mapDataUrl, platform = "android") {
       },
 
       /** Ends the process: nothing more is written, and an open transaction is rolled back. */
-      kill() {
+      killProcess() {
         if (!isAlive) return;
         isAlive = false;
         device.connection.executeScript("ROLLBACK").catch(() => undefined);

@@ -4,13 +4,9 @@ import { MAP_DATA_ALIAS_URL, PACK_STYLE } from "@/src/api/formats/packStyle";
 import { BUNDLED_SKINS } from "@/src/features/skins/utils/bundledSkins";
 import { resolveStyleUrls } from "@/src/features/skins/utils/resolveStyleUrls";
 import { renderApp } from "@/test/support/renderApp";
+import { pressControl } from "@/test/support/screenActions";
 
 const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
 
 function fireLayout(testId, layout) {
   fireEvent(screen.getByTestId(testId), "layout", { nativeEvent: { layout } });
@@ -19,7 +15,7 @@ function fireLayout(testId, layout) {
 async function openSelectorOffline() {
   const environment = await renderApp({ initialUrl: "/offline?area=7.4,43.72,7.44,43.75" });
   await act(async () => environment.deviceStatus.isOnline.setState(false));
-  await pressButton("Download this area");
+  await pressControl("Download this area");
   fireLayout("region-selector", { width: 402, height: 874 });
   fireLayout("map", { width: 402, height: 874 });
   fireLayout("selection-panel", { width: 402, height: 260 });
@@ -63,7 +59,7 @@ test("a screen reader can shrink the selection", async () => {
 
 test("a region whose host stays unreachable shows the failure and a retry button", async () => {
   const { deviceStatus } = await openSelectorOffline();
-  await pressButton("Download when online");
+  await pressControl("Download when online");
   await act(async () => deviceStatus.isOnline.setState(true));
   await advanceTime(15_000);
 

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { createFakeBillingStore } from "@/dev/fakes/createFakeBillingStore";
 import { createStore } from "@/src/utils/store";
 import { createMemoryStorage } from "@/test/support/createMemoryStorage";
@@ -5,8 +7,6 @@ import { createMemoryStorage } from "@/test/support/createMemoryStorage";
 import { createPurchases } from "./createPurchases";
 import { createEntitlementController } from "./entitlementController";
 import { unconfiguredBillingStore } from "./unconfiguredBillingStore";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function setUpDevice() {
   const clock = { getTime: () => Date.now() };
@@ -122,7 +122,7 @@ describe("a yearly plan", () => {
     await app.buyProduct("pro.yearly");
     fakeStore.behavior.setState("unreachable");
 
-    jest.advanceTimersByTime(365 * DAY_MS - 1);
+    jest.advanceTimersByTime(365 * millisecondsInDay - 1);
     expect(app.getEntitlement().pro).toBe(true);
     jest.advanceTimersByTime(1);
     expect(app.getEntitlement()).toMatchObject({ pro: false, plan: "none" });
@@ -132,7 +132,7 @@ describe("a yearly plan", () => {
     const { fakeStore, launchApp } = setUpDevice();
     const app = await launchApp();
     await app.buyProduct("pro.yearly");
-    jest.advanceTimersByTime(365 * DAY_MS - 1);
+    jest.advanceTimersByTime(365 * millisecondsInDay - 1);
     await fakeStore.grantPlan("yearly");
 
     await jest.advanceTimersByTimeAsync(1);

@@ -1,8 +1,7 @@
+import { millisecondsInDay } from "date-fns/constants";
 import fc from "fast-check";
 
 import { getCalendarWeeks } from "./calendarWeeks";
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 function getCells(days, todayKey, weekCount) {
   return getCalendarWeeks(days, todayKey, weekCount).flatMap((week) => week.cells);
@@ -36,7 +35,7 @@ test("omits the first week's label when it would overlap the next label", () => 
 test("the cells are consecutive days for any today", () => {
   fc.assert(
     fc.property(fc.integer({ min: 16_000, max: 24_000 }), (epochDay) => {
-      const getDayKey = (day) => new Date(day * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+      const getDayKey = (day) => new Date(day * millisecondsInDay).toISOString().slice(0, 10);
       const dayKeys = getCells([], getDayKey(epochDay), 18).map((cell) => cell.dayKey);
       expect(dayKeys).toEqual(
         dayKeys.map((_, index) => getDayKey(epochDay - dayKeys.length + 1 + index)),

@@ -50,7 +50,7 @@ async function findDefects(device, regionId, bounds) {
   ].filter(Boolean);
 }
 
-test(`in ${RUN_COUNT} faulty downloads, no ready region has a defect and its neighbor is unharmed`, async () => {
+test(`in ${RUN_COUNT} faulty downloads, no ready region has a defect and its neighbor is unchanged`, async () => {
   const host = await startSyntheticHost(createTemporaryDirectory(), HOSTED_BOUNDS);
   const device = await createOfflineDevice(host.url);
   let app = device.launchApp();
@@ -66,7 +66,7 @@ test(`in ${RUN_COUNT} faulty downloads, no ready region has a defect and its nei
       if (!fault) return false;
       seenEvents.add(fault);
       if (fault === "kill") {
-        app.kill();
+        app.killProcess();
         app = device.launchApp();
       }
       (RESPONSE_FAULTS[fault] ?? RESPONSE_FAULTS.droppedConnection)(response);
@@ -74,7 +74,7 @@ test(`in ${RUN_COUNT} faulty downloads, no ready region has a defect and its nei
     };
   }
 
-  /** Follows the app through its kills. */
+  /** Resolves when the latest launch of the app has loaded and has no running download. */
   async function waitUntilSettled() {
     for (;;) {
       const { controller } = app;
@@ -127,7 +127,7 @@ test(`in ${RUN_COUNT} faulty downloads, no ready region has a defect and its nei
       });
     }
   } finally {
-    app.kill();
+    app.killProcess();
     await host.close();
   }
 

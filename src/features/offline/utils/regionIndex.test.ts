@@ -52,13 +52,13 @@ function findTiles(boundsList, zooms = ZOOMS) {
   return TILES.filter((tile) => keys.has(getTileKey(tile)));
 }
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
+const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
 test("measureRegion sums each intersecting display tile once", () => {
   fc.assert(
     fc.property(boundsArbitrary, (bounds) => {
       expect(measureRegion(INDEX, bounds).displaySize).toBe(
-        sum(findTiles([bounds]).map(getTileSize)),
+        sumValues(findTiles([bounds]).map(getTileSize)),
       );
     }),
     PARAMETERS,
@@ -69,7 +69,7 @@ test("iterateDataFiles yields the bytes that measureRegion counts", () => {
   fc.assert(
     fc.property(boundsArbitrary, (bounds) => {
       const sizes = [...iterateDataFiles(INDEX, bounds)].map(({ size }) => size);
-      expect(sum(sizes)).toBe(measureRegion(INDEX, bounds).dataSize);
+      expect(sumValues(sizes)).toBe(measureRegion(INDEX, bounds).dataSize);
     }),
     PARAMETERS,
   );

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { getAreaKm2 } from "./regionGeometry";
 import {
   findSelectionProblem,
@@ -6,7 +8,6 @@ import {
   makeNameUnique,
 } from "./regionRules";
 
-const DAY_MS = 86_400_000;
 const GB = 1e9;
 const CITY = [7.4, 43.7, 7.5, 43.8];
 
@@ -39,8 +40,8 @@ test.each([
 );
 
 test.each([
-  [90 * DAY_MS, "ready"],
-  [90 * DAY_MS + 1, "outdated"],
+  [90 * millisecondsInDay, "ready"],
+  [90 * millisecondsInDay + 1, "outdated"],
 ])("getRegionState of a region that is %d ms old is %s", (ageMs, name) => {
   const activity = { activeRegionId: null, blocker: "offline" };
 

@@ -1,12 +1,4 @@
-import { CATEGORY_CHIPS } from "@/src/features/place/constants/categories";
-import { offsetPosition } from "@/src/utils/geo/spherical";
-import {
-  CENTER,
-  createIndexedPlace,
-  createPlacesBuild,
-  createSearchOver,
-  searchNames,
-} from "@/test/support/placeFixtures";
+import { createIndexedPlace, searchNames } from "@/test/support/placeFixtures";
 
 async function expectToFind(name, text) {
   const places = [createIndexedPlace("Unrelated Kiosk"), createIndexedPlace(name)];
@@ -210,90 +202,6 @@ describe("addresses", () => {
 
   it("falls back to the street for an unknown number", async () => {
     expect(await searchNames(places, "Landstrasse 99")).toEqual(["Landstrasse"]);
-  });
-});
-
-describe("categories", () => {
-  const places = [
-    createIndexedPlace("Cash machine", { category: "atm", names: [], eastM: 900 }),
-    createIndexedPlace("Union Bank", { category: "bank", extraCategoryIds: ["atm"], eastM: 300 }),
-    createIndexedPlace("Private Bank", { category: "bank", eastM: 100 }),
-    createIndexedPlace("Shell", { category: "fuel", eastM: 700 }),
-    createIndexedPlace("Gas Street", { category: "street" }),
-    createIndexedPlace("Luigi", { category: "restaurant", descriptors: ["pizza"], eastM: 200 }),
-    createIndexedPlace("Old Fort", { category: "castle", eastM: 400 }),
-  ];
-
-  it.each([
-    "cash machine",
-    "ATM",
-    "atms",
-    "cashpoint",
-    "cash point",
-    "the nearest atm",
-    "atm near me",
-  ])("lists cash machines and banks that have one, nearest first, for %s", async (text) => {
-    expect(await searchNames(places, text)).toEqual(["Union Bank", "Cash machine"]);
-  });
-
-  it.each(["petrol", "gas station", "gas"])("lists fuel stations for %s", async (text) => {
-    expect(await searchNames(places, text)).toEqual(["Shell"]);
-  });
-
-  it.each(["restaur", "resturant", "pizza", "luigi restaurant"])(
-    "finds a restaurant by %s",
-    async (text) => {
-      expect(await searchNames(places, text)).toEqual(["Luigi"]);
-    },
-  );
-
-  it.each(CATEGORY_CHIPS)(
-    "orders the results of the $label chip by distance",
-    async ({ label }) => {
-      const placeSearch = createSearchOver(await createPlacesBuild(places));
-      const { order } = await placeSearch.searchPlaces({ text: label, center: CENTER });
-      expect(order).toBe("distance");
-    },
-  );
-
-  it("sorts by distance from a user who is near the viewport", async () => {
-    const userPosition = offsetPosition(CENTER, 90, 1000);
-    expect(await searchNames(places, "atm", { userPosition })).toEqual([
-      "Cash machine",
-      "Union Bank",
-    ]);
-  });
-
-  it("sorts by distance from the viewport when the user is far from it", async () => {
-    const userPosition = offsetPosition(CENTER, 90, 50_000);
-    expect(await searchNames(places, "atm", { userPosition })).toEqual([
-      "Union Bank",
-      "Cash machine",
-    ]);
-  });
-
-  it("includes a place of another category that has exactly that name", async () => {
-    const station = createIndexedPlace("Bank", { category: "metroStation" });
-    expect(await searchNames([...places, station], "bank")).toEqual([
-      "Bank",
-      "Private Bank",
-      "Union Bank",
-    ]);
-  });
-
-  it("includes the places that are named after a landmark's category", async () => {
-    const street = createIndexedPlace("Castle Lane", { category: "street" });
-    expect(await searchNames([...places, street], "castle")).toEqual(["Castle Lane", "Old Fort"]);
-  });
-
-  it("does not read one category as a misspelling of another", async () => {
-    expect(await searchNames(places, "metro")).toEqual([]);
-  });
-
-  it("searches names when the category has no places", async () => {
-    expect(await searchNames([createIndexedPlace("Marina Books")], "marina")).toEqual([
-      "Marina Books",
-    ]);
   });
 });
 

@@ -1,5 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { fakeRouter } from "@/dev/fakes/fakeRouter";
@@ -12,18 +11,17 @@ import { startRecorder } from "@/src/features/journey/recording/recorder";
 import { getNavigationController } from "@/src/features/navigation/controller/navigationController";
 import { insertRecentSearch } from "@/src/features/search/storage/recentSearchesTable";
 import { createTestEnvironment } from "@/test/support/createTestEnvironment";
+import { setUpTemporaryDirectories } from "@/test/support/temporaryDirectory";
 
 import { eraseJourneyData } from "./eraseData";
 
 const DESTINATION = MONACO_LANDMARKS[0].place;
 const SEARCH_TEXT = "private clinic";
-const directory = mkdtempSync(path.join(tmpdir(), "wanderglyph-erase-"));
-
-afterAll(() => rmSync(directory, { recursive: true }));
+const createTemporaryDirectory = setUpTemporaryDirectories();
 
 /** Leaves a search, a track, explored cells and a route in progress in a database file. */
 async function recordTrip(fileName) {
-  const filePath = path.join(directory, fileName);
+  const filePath = path.join(createTemporaryDirectory(), fileName);
   const database = createDatabase(() => openNodeConnection(filePath));
   const { services, location } = createTestEnvironment({ services: { database } });
   const request = { origin: SAMPLE_POSITION, destination: DESTINATION, mode: "walk" };

@@ -1,0 +1,125 @@
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { BackHandler, Platform } from "react-native";
+
+import { fakePlaceSearch } from "@/dev/fakes/fakePlaceSearch";
+import { MONACO_LANDMARKS } from "@/dev/fakes/monacoLandmarks";
+import { getMainMap } from "@/src/features/map/hooks/useMainMap";
+import { advanceTime } from "@/test/support/advanceTime";
+import { openScreen, pressControl } from "@/test/support/screenActions";
+
+const CASINO = MONACO_LANDMARKS[0].place;
+const USER_POSITION = { lat: 43.73429, lon: 7.41957 };
+
+describe("Search", () => {
+  async function openSearch({ searchPlaces = fakePlaceSearch.searchPlaces, ...options } = {}) {
+    const placeSearch = { ...fakePlaceSearch, searchPlaces };
+    return openScreen("/search", { ...options, services: { placeSearch } });
+  }
+
+  async function typeText(text) {
+    fireEvent.changeText(screen.getByLabelText("Search places"), text);
+    await advanceTime(350);
+  }
+
+  test("a result shows its distance from the user", async () => {
+    await openSearch();
+    await typeText("casino");
+
+    expect(screen.getByRole("button", { name: /^Casino de Monte Carlo.* 870 m$/ })).toBeVisible();
+  });
+
+  test("a result shows no distance when location is denied", async () => {
+    await openSearch({ permission: "denied" });
+    await typeText("casino");
+
+    expect(screen.getByRole("button", { name: /^Casino de Monte Carlo.*Monaco$/ })).toBeVisible();
+  });
+
+  test("a chip searches for its label without the debounce delay", async () => {
+    const searchPlaces = jest.fn(fakePlaceSearch.searchPlaces);
+    await openSearch({ searchPlaces });
+
+    await pressControl("Fuel");
+
+    expect(searchPlaces.mock.calls[0][0].text).toBe("Fuel");
+  });
+
+  test("a search from the world view is centered on the user", async () => {
+    const searchPlaces = jest.fn(fakePlaceSearch.searchPlaces);
+    await openSearch({ searchPlaces });
+
+    await pressControl("Food");
+
+    expect(searchPlaces.mock.calls[0][0].center).toMatchObject(USER_POSITION);
+  });
+
+  test("an empty limited result shows both notices", async () => {
+    const results = { places: [], order: "relevance", isLimited: true };
+    await openSearch({ searchPlaces: async () => results });
+    await typeText("casino");
+
+    expect(screen.getByText("Limited offline results")).toBeVisible();
+    expect(screen.getByText("No places found – try another name")).toBeVisible();
+  });
+
+  test("Retry repeats a failed search", async () => {
+    const searchPlaces = jest.fn(fakePlaceSearch.searchPlaces).mockRejectedValueOnce(new Error());
+    await openSearch({ searchPlaces });
+    await typeText("casino");
+    expect(screen.getByText("Search unavailable, try again")).toBeVisible();
+
+    await pressControl("Retry");
+
+    expect(screen.getByText(CASINO.name)).toBeVisible();
+  });
+
+  test("the text and results are kept after a visit to a place", async () => {
+    await openSearch();
+    await typeText("casino");
+    await pressControl(/^Casino de Monte Carlo/);
+
+    await pressControl("Close");
+
+    expect(screen.getByDisplayValue("casino")).toBeVisible();
+    expect(screen.getByText(CASINO.name)).toBeVisible();
+  });
+
+  test("the next visit lists the recent search until it is cleared", async () => {
+    await openSearch();
+    await typeText("casino");
+    fireEvent(screen.getByLabelText("Search places"), "submitEditing");
+    await pressControl("Back");
+    act(() => router.push("/search"));
+    await advanceTime();
+    expect(screen.getByText("casino")).toBeVisible();
+
+    await pressControl("Clear recent searches");
+
+    expect(screen.queryByText("casino")).toBeNull();
+  });
+
+  test("Show on map draws one pin per result", async () => {
+    const { services } = await openSearch();
+    await typeText("casino");
+
+    await pressControl("Show on map");
+
+    const pins = getMainMap(services).overlays.results.getState().features;
+    expect(pins).toHaveLength(screen.getAllByTestId("place-row").length);
+  });
+
+  if (Platform.OS === "android") {
+    test("the back button returns from the map to the list", async () => {
+      const addListener = jest.spyOn(BackHandler, "addEventListener");
+      await openSearch();
+      await typeText("casino");
+      await pressControl("Show on map");
+
+      const [, onBackPress] = addListener.mock.calls.at(-1);
+      act(() => void onBackPress());
+
+      expect(screen.getByDisplayValue("casino")).toBeVisible();
+    });
+  }
+});
