@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import { PurchaseError } from "@/src/services/purchases/purchaseError";
 import type { Clock, KeyValueStorage } from "@/src/services/types/device.types";
 import type {
@@ -9,7 +11,7 @@ import type {
 import { createStore, type ReadableStore, type Store } from "@/src/utils/store";
 
 const STORAGE_KEY = "dev.storeAccount";
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * millisecondsInDay;
 
 const PRODUCTS: Product[] = [
   { id: "pro.lifetime", plan: "lifetime", displayPrice: "€24.99" },

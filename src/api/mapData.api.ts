@@ -2,6 +2,7 @@ import { type AxiosInstance, type AxiosRequestConfig, isAxiosError, isCancel } f
 
 import type { TileId } from "@/src/types/geo.types";
 import { getTileKey } from "@/src/utils/geo/tiles";
+import { getErrorMessage } from "@/src/utils/getErrorMessage";
 
 import { type MapDataFile, verifyFile } from "./formats/fileDigest";
 import { decodeManifest, type Manifest } from "./formats/manifest";
@@ -60,7 +61,7 @@ async function fetchBytes(client: AxiosInstance, path: string, options?: Request
     return new Uint8Array(response.data);
   } catch (cause) {
     if (isCancel(cause)) throw cause;
-    const reason = cause instanceof Error ? cause.message : String(cause);
+    const reason = getErrorMessage(cause);
     throw new MapDataError("unreachable", `GET ${path} failed: ${reason}`, { cause });
   }
 }

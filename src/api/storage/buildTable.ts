@@ -16,7 +16,7 @@ export async function loadManifests(database: Database): Promise<Manifest[]> {
   });
 }
 
-/** Records `manifest` as the hosted build, and forgets the other builds that have no stored file. */
+/** Records `manifest` as the hosted build, and deletes the other builds that have no stored file. */
 export function saveHostedManifest(database: Database, manifest: Manifest): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await transaction.executeStatement(

@@ -4,6 +4,8 @@ import { RADIANS_PER_DEGREE } from "./spherical";
 import { clamp } from "../clamp";
 
 const MAX_MERCATOR_LATITUDE = 85.051128;
+/** MapLibre's world width at zoom 0, in points. */
+export const WORLD_SIZE = 512;
 
 /** Converts a longitude to Web Mercator x: 0 at -180, 1 at 180. */
 export function toMercatorX(lon: number): number {

@@ -2,7 +2,9 @@ import { createHash } from "node:crypto";
 import { mkdirSync, readFileSync, renameSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+import { millisecondsInDay } from "date-fns/constants";
+
+const MAX_AGE_MS = 30 * millisecondsInDay;
 
 /** JSON values on disk, one file each. A value counts as absent after 30 days. */
 export class FileCache<Value> {

@@ -3,13 +3,11 @@ import type { Bounds, LatLon } from "@/src/types/geo.types";
 import { clamp } from "@/src/utils/clamp";
 import { getBoundsCenter, getLongitudeSpan } from "@/src/utils/geo/bounds";
 import { getDistanceM } from "@/src/utils/geo/spherical";
-import { fromMercatorY, toMercatorY } from "@/src/utils/geo/tiles";
+import { fromMercatorY, toMercatorY, WORLD_SIZE } from "@/src/utils/geo/tiles";
 
 import { MIN_ZOOM } from "../constants/camera";
 import type { MapSize } from "../types/map.types";
 
-/** MapLibre's world width at zoom 0, in points. */
-const WORLD_SIZE = 512;
 /** The smallest width and height that bounds are fitted into, however large the padding is. */
 const MIN_FIT_SIZE = 48;
 

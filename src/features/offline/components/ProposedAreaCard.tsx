@@ -29,7 +29,7 @@ export function ProposedAreaCard({ bounds, onAccept, onDismiss }: Props) {
         <View style={styles.text}>
           <AppText variant="button">{OFFLINE_STRINGS.proposalTitle}</AppText>
           <AppText variant="small" color="textSecondary">
-            {OFFLINE_STRINGS.proposalMessage(formatArea(getAreaKm2(bounds), units))}
+            {OFFLINE_STRINGS.formatProposalMessage(formatArea(getAreaKm2(bounds), units))}
           </AppText>
         </View>
         <IconButton

@@ -42,7 +42,7 @@ export function SelectionSummary({ bounds, estimate, problem, freeSpace }: Props
     }
     if (estimate.status === "offline") return SELECTOR_STRINGS.sizeUnavailable;
     if (estimate.status === "failed") return SELECTOR_STRINGS.hostUnavailable;
-    return SELECTOR_STRINGS.limits(areaLimitText, SIZE_LIMIT_TEXT);
+    return SELECTOR_STRINGS.formatLimits(areaLimitText, SIZE_LIMIT_TEXT);
   }
 
   return (
@@ -74,7 +74,7 @@ export function SelectionSummary({ bounds, estimate, problem, freeSpace }: Props
               color={colors[statusColor]}
             />
             <AppText weight="bold" color={statusColor} align="right" style={styles.areaText}>
-              {SELECTOR_STRINGS.selected(formatArea(getAreaKm2(bounds), units))}
+              {SELECTOR_STRINGS.formatSelectedArea(formatArea(getAreaKm2(bounds), units))}
             </AppText>
           </View>
           <AppText

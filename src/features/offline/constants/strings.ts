@@ -15,10 +15,10 @@ export const OFFLINE_STRINGS = {
   keepOpen: "Keep the app open while maps download.",
   chip: "Offline – download this area",
   proposalTitle: "The area on your map",
-  proposalMessage: (area: string) => `${area}, not downloaded yet.`,
+  formatProposalMessage: (area: string) => `${area}, not downloaded yet.`,
   proposalAction: "Download this area",
   proposalDismiss: "Dismiss",
-  readyToast: (name: string) => `${name} is ready to use offline`,
+  formatReadyToast: (name: string) => `${name} is ready to use offline`,
   commandFailed: "That change could not be saved. Try again.",
 };
 
@@ -82,8 +82,8 @@ export const REGION_STRINGS = {
 export const SELECTOR_STRINGS = {
   estimatedSize: "Estimated size",
   unknownSize: "–",
-  selected: (area: string) => `${area} selected`,
-  limits: (area: string, size: string) => `Limit: ${area} and ${size}`,
+  formatSelectedArea: (area: string) => `${area} selected`,
+  formatLimits: (area: string, size: string) => `Limit: ${area} and ${size}`,
   problems: {
     areaTooLarge: (area: string) => `Too large: the limit is ${area}`,
     sizeTooLarge: (size: string) => `Too large: the limit is ${size}`,

@@ -55,10 +55,10 @@ export function createOfflineController(
   const { clock, database, mapDataHost, offlinePacks } = services;
   const regions = createRegionStore(database);
   const scheduler = createDownloadScheduler({ services, regions, timings, onRegionReady });
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
 
   function runCommand<Result>(command: () => Promise<Result>): Promise<Result> {
-    return enqueue(async () => {
+    return enqueueTask(async () => {
       if (!regions.getState()) await scheduler.runWhileStopped(restoreRegions);
       const result = await command();
       scheduler.startNextDownload();

@@ -29,7 +29,7 @@ export async function downloadPackWithTimeout(options: PackDownloadOptions): Pro
     abortController.abort();
   }
 
-  function fail(error: unknown) {
+  function rejectDownload(error: unknown) {
     failure ??= error;
     abortPack();
   }
@@ -39,7 +39,7 @@ export async function downloadPackWithTimeout(options: PackDownloadOptions): Pro
     if (abortController.signal.aborted) return;
     const reason = hasError ? "unreachable" : "stalled";
     const message = `The pack of region ${regionId} made no progress for ${timeoutMs} ms`;
-    timer = setTimeout(() => fail(new DownloadError(reason, message)), timeoutMs);
+    timer = setTimeout(() => rejectDownload(new DownloadError(reason, message)), timeoutMs);
   }
 
   function handleStatus({ completedResourceCount, completedTileSize }: PackStatus) {
@@ -50,7 +50,7 @@ export async function downloadPackWithTimeout(options: PackDownloadOptions): Pro
     try {
       onProgress(completedTileSize);
     } catch (error) {
-      fail(error);
+      rejectDownload(error);
     }
   }
 

@@ -21,7 +21,7 @@ import { getTotalSize } from "../utils/regionRules";
 
 /**
  * MapLibre stores a 404 or an HTML page as a tile and hands no tile back, so its size is the only
- * check on a pack. The slack covers other compression, and tiles shared with an older region.
+ * check on a pack. The tolerance covers other compression, and tiles shared with an older region.
  */
 const MIN_PACK_SIZE_RATIO = 0.7;
 

@@ -4,6 +4,7 @@ import { PbfReader } from "pbf";
 import { MAX_DISPLAY_ZOOM } from "@/src/api/formats/packStyle";
 import type { MapDataHost } from "@/src/services/types/offline.types";
 import type { Bounds, TileId } from "@/src/types/geo.types";
+import { clamp } from "@/src/utils/clamp";
 import { containsPosition, getBoundsCenter, getLongitudeSpan } from "@/src/utils/geo/bounds";
 import { getDistanceM, wrapDegrees } from "@/src/utils/geo/spherical";
 import { toMercatorX, toMercatorY } from "@/src/utils/geo/tiles";
@@ -36,7 +37,7 @@ export async function fetchRegionOverview(
   const width = getLongitudeSpan(bounds) / 360;
   const height = toMercatorY(south) - toMercatorY(north);
   const longSide = Math.max(width, height);
-  const zoom = Math.min(MAX_DISPLAY_ZOOM, Math.max(0, Math.floor(-Math.log2(longSide))));
+  const zoom = clamp(Math.floor(-Math.log2(longSide)), 0, MAX_DISPLAY_ZOOM);
   const axisTileCount = 2 ** zoom;
   const square = {
     left: (toMercatorX(west) + (width - longSide) / 2) * axisTileCount,
@@ -126,7 +127,7 @@ function cropToRoads(square: Square, roads: Line[]): Square {
 /** Points outside the square move to just past its edge, where repeated ones drop out. */
 function drawLines(lines: Line[], { left, top, side }: Square): string {
   const toUnits = (offset: number) =>
-    Math.min(THUMBNAIL_SIZE + 4, Math.max(-4, Math.round((offset / side) * THUMBNAIL_SIZE)));
+    clamp(Math.round((offset / side) * THUMBNAIL_SIZE), -4, THUMBNAIL_SIZE + 4);
 
   let path = "";
   for (const line of lines) {

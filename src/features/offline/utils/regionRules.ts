@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { z } from "zod";
 
 import type { Bounds, LatLon } from "@/src/types/geo.types";
@@ -13,8 +14,6 @@ import {
   OUTDATED_AFTER_DAYS,
 } from "../constants/limits";
 import type { DownloadActivity, Region, RegionState } from "../types/region.types";
-
-const MS_PER_DAY = 86_400_000;
 
 export const regionNameSchema = z.string().trim().min(1).max(MAX_REGION_NAME_LENGTH);
 
@@ -48,7 +47,7 @@ export function getRegionState(
 ): RegionState {
   switch (region.status) {
     case "ready": {
-      const ageDays = (now - (region.updatedAt ?? now)) / MS_PER_DAY;
+      const ageDays = (now - (region.updatedAt ?? now)) / millisecondsInDay;
       return { name: ageDays > OUTDATED_AFTER_DAYS ? "outdated" : "ready" };
     }
     case "failed":

@@ -2,12 +2,17 @@ import type { MapSize } from "@/src/features/map/types/map.types";
 import { getCameraForBounds } from "@/src/features/map/utils/cameraMath";
 import type { MapCamera, ScreenPoint } from "@/src/services/types/mapView.types";
 import type { Bounds, LatLon } from "@/src/types/geo.types";
+import { clamp } from "@/src/utils/clamp";
 import { wrapBounds } from "@/src/utils/geo/bounds";
 import { wrapDegrees } from "@/src/utils/geo/spherical";
-import { fromMercatorX, fromMercatorY, toMercatorX, toMercatorY } from "@/src/utils/geo/tiles";
+import {
+  fromMercatorX,
+  fromMercatorY,
+  toMercatorX,
+  toMercatorY,
+  WORLD_SIZE,
+} from "@/src/utils/geo/tiles";
 
-/** MapLibre's world width at zoom 0, in points. */
-const WORLD_SIZE = 512;
 const MAX_FIT_ZOOM = 16;
 /** Keeps the handles' touch targets apart. */
 const MIN_FRAME_SIDE = 64;
@@ -30,10 +35,6 @@ export const CORNERS = {
 } as const;
 
 export type Corner = keyof typeof CORNERS;
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 /** Moves one corner to `point`, as far as `limits` and the minimum size allow. */
 export function moveCorner(frame: Frame, corner: Corner, point: ScreenPoint, limits: Frame): Frame {
@@ -62,10 +63,10 @@ export function getFrameBounds(
   camera: FlatCamera,
   { width, height }: MapSize,
 ): Bounds {
-  const unproject = (x: number, y: number) =>
+  const unprojectPoint = (x: number, y: number) =>
     unprojectOffset(camera, { x: x - width / 2, y: y - height / 2 });
-  const northWest = unproject(frame.left, frame.top);
-  const southEast = unproject(frame.right, frame.bottom);
+  const northWest = unprojectPoint(frame.left, frame.top);
+  const southEast = unprojectPoint(frame.right, frame.bottom);
   return wrapBounds([northWest.lon, southEast.lat, southEast.lon, northWest.lat]);
 }
 

@@ -33,7 +33,7 @@ export const SETTINGS_STRINGS = {
   widgetHelp: "Widget help",
   privacy: "Privacy",
   credits: "Credits and licences",
-  version: (version: string) => `Wanderglyph ${version}`,
+  formatVersion: (version: string) => `Wanderglyph ${version}`,
 };
 
 export const RESET_FOG_STRINGS = {

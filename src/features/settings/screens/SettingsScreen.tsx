@@ -64,7 +64,7 @@ export function SettingsScreen() {
       </RowGroup>
 
       <AppText variant="small" color="textSecondary" align="center">
-        {SETTINGS_STRINGS.version(Constants.expoConfig?.version ?? "")}
+        {SETTINGS_STRINGS.formatVersion(Constants.expoConfig?.version ?? "")}
       </AppText>
     </Screen>
   );
