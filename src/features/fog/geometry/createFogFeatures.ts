@@ -67,6 +67,12 @@ export function createFogFeatures(
   );
   features.push(createFill(getSurroundings(range), opacity));
 
+  // One fill replaces the thin bands in the interior. An opaque densest band would hide it.
+  if (opacity < 1) {
+    const interiors = chunks.flatMap((chunk) => chunk.interior);
+    features.push(createFill(interiors, (opacity * (bandCount - 1)) / bandCount));
+  }
+
   // A skin's edge marks are opaque and have a fixed size, so they would hide a small opening.
   if (opacity === 1 && samplesPerCell >= MIN_EDGE_SAMPLES_PER_CELL) {
     const coordinates = chunks.flatMap((chunk) => chunk.edges);

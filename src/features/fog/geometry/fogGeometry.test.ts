@@ -105,6 +105,26 @@ test("the edge rises through several opacities", async () => {
   expect(new Set(opacities).size).toBe(11);
 });
 
+test("thin fog never gets thinner away from an opening", async () => {
+  const { fog } = await createFixture({ radiusM: 400, isThin: true });
+
+  for (let bearing = 1; bearing < 360; bearing += 15) {
+    const opacities = Array.from({ length: 100 }, (_, index) =>
+      getFogOpacityAt(fog, offsetPosition(MONACO, bearing, index * 5)).toFixed(6),
+    );
+    expect(opacities).toEqual([...opacities].sort());
+  }
+});
+
+test("solid fog is drawn once", async () => {
+  const { fog } = await createFixture({ radiusM: 400 });
+
+  for (const probe of getRing(MONACO, 450)) {
+    const fills = fog.features.filter((fill) => getFogOpacityAt({ features: [fill] }, probe) > 0);
+    expect(fills).toHaveLength(1);
+  }
+});
+
 test("a travelled line shows at country zoom", async () => {
   const line = Array.from({ length: 1000 }, (_, index) => offsetPosition(MONACO, 0, index * 200));
 

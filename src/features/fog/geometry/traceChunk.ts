@@ -8,6 +8,8 @@ import { CHUNK_SAMPLE_COUNT, sampleDensity } from "./sampleDensity";
 
 const MIN_THRESHOLD = 0.3;
 const MAX_THRESHOLD = 0.84;
+/** Next to a sample of this magnitude, every contour passes through the neighboring samples. */
+const EXTREME_DENSITY = 1e6;
 const LAST = CHUNK_INTERVAL_COUNT;
 const CHUNK_OUTLINE: Position[] = [
   [0, 0],
@@ -20,8 +22,10 @@ const CHUNK_OUTLINE: Position[] = [
 type Polygon = Position[][];
 
 export interface ChunkGeometry {
-  /** The fog of each band, thinnest first. Each band contains the next one. */
+  /** The fog of each band, thinnest first. All but the densest band exclude `interior`. */
   bands: Polygon[][];
+  /** The part of the densest band that is away from its boundary. */
+  interior: Polygon[];
   /** The boundary of the densest band, without the parts that lie on the chunk's border. */
   edges: Position[][];
 }
@@ -72,17 +76,42 @@ function splitAtBorder(ring: Position[]): Position[][] {
   return lines.filter((line) => line.length > 1);
 }
 
+/** Returns whether each sample and all of its neighbors are in the densest band. */
+function createInteriorMask(density: number[]): boolean[] {
+  const mask = new Array<boolean>(density.length).fill(true);
+  density.forEach((value, index) => {
+    if (value >= MAX_THRESHOLD) return;
+    const x = index % CHUNK_SAMPLE_COUNT;
+    const y = Math.floor(index / CHUNK_SAMPLE_COUNT);
+    for (let row = Math.max(0, y - 1); row <= Math.min(LAST, y + 1); row++) {
+      const rowStart = row * CHUNK_SAMPLE_COUNT;
+      mask.fill(false, rowStart + Math.max(0, x - 1), rowStart + Math.min(LAST, x + 1) + 1);
+    }
+  });
+  return mask;
+}
+
 /** Contours the fog of one chunk. `cells` is its padded square of cells, where 1 is explored. */
 export function traceChunk(chunk: ChunkId, cells: Uint8Array): ChunkGeometry {
   const { bandCount } = chunk.resolution;
   const density = sampleDensity(chunk, cells);
   const thresholdStep = (MAX_THRESHOLD - MIN_THRESHOLD) / (bandCount - 1);
-  const bands = Array.from({ length: bandCount }, (_, bandIndex) =>
-    traceBand(density, MIN_THRESHOLD + bandIndex * thresholdStep),
+  const interiorMask = createInteriorMask(density);
+  const edgeDensity = density.map((value, index) =>
+    interiorMask[index] ? -EXTREME_DENSITY : value,
   );
-  const edges = bands[bandCount - 1].flat().flatMap(splitAtBorder);
+  const interiorDensity = interiorMask.map((isInterior) => (isInterior ? EXTREME_DENSITY : 0));
+
+  const thinBands = Array.from({ length: bandCount - 1 }, (_, bandIndex) =>
+    traceBand(edgeDensity, MIN_THRESHOLD + bandIndex * thresholdStep),
+  );
+  const densestBand = traceBand(density, MAX_THRESHOLD);
 
   const projectPoint = createProjection(chunk);
   const projectLines = (lines: Position[][]) => lines.map((line) => line.map(projectPoint));
-  return { bands: bands.map((band) => band.map(projectLines)), edges: projectLines(edges) };
+  return {
+    bands: [...thinBands, densestBand].map((band) => band.map(projectLines)),
+    interior: traceBand(interiorDensity, MAX_THRESHOLD).map(projectLines),
+    edges: projectLines(densestBand.flat().flatMap(splitAtBorder)),
+  };
 }
