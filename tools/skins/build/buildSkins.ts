@@ -3,6 +3,7 @@ import { CachedOutput } from "./CachedOutput";
 import { createBundledStyle } from "./createStyle";
 import { createIndexModule } from "./indexModule";
 import { resolveLooks } from "./resolveLooks";
+import { createStyleModule, STYLE_MODULE_PATH } from "./styleModule";
 import { readModules, writeFonts, writeLook } from "./writeSkinFiles";
 import { createWorldTiles } from "../world/worldTiles";
 
@@ -31,6 +32,8 @@ export async function buildSkins(
     ),
     writeWorld(output),
   ]);
+  for (const skin of skins)
+    output.writeFiles(skin.id, { [STYLE_MODULE_PATH]: createStyleModule(skin) });
   output.writeFiles(".", { "index.ts": createIndexModule(skins) });
   output.finishBuild();
 }

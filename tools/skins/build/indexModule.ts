@@ -4,8 +4,9 @@ import { getThumbnailPath, OUTPUT_DIRECTORY } from "../paths";
 import type { SkinDefinition } from "../skin.types";
 import { getControlFontPath, getLookPaths } from "./lookPaths";
 import { getSkinMetadata, listFontFamilies, type ResolvedLook, resolveLooks } from "./resolveLooks";
+import { STYLE_MODULE_PATH } from "./styleModule";
 
-function printLook({ metadata, overlaySvg }: ResolvedLook): string {
+function printLook({ metadata, overlaySvg }: ResolvedLook, lookIndex: number): string {
   const { id, skinId, controls } = metadata;
   const paths = getLookPaths(metadata);
   const fonts = listFontFamilies(controls).map(
@@ -15,7 +16,7 @@ function printLook({ metadata, overlaySvg }: ResolvedLook): string {
   return `
       {
         ...${JSON.stringify(metadata)},
-        loadStyle: () => require("./${skinId}/${paths.style}"),
+        loadStyle: () => require("./${skinId}/${STYLE_MODULE_PATH}")(${lookIndex}),
         loadFonts: () => ({ ${fonts.join(", ")} }),
         loadOverlayImage: () => ${overlaySvg ? `require("./${skinId}/${paths.overlay}")` : "null"},
         loadThumbnail: () => require("${thumbnailPath}"),
