@@ -105,6 +105,10 @@ module.exports = defineConfig([
               regex: "^(node:|(maplibre-gl|react-dom|react-native-web)(/|$))",
               message: "This module is unavailable on a phone.",
             },
+            {
+              regex: "^(date-fns|@expo/vector-icons|@expo-google-fonts/[^/]+)$",
+              message: "Import a subpath: Metro bundles everything that the index re-exports.",
+            },
           ],
         },
       ],

@@ -1,10 +1,13 @@
-import * as flagModule from "country-flag-icons/string/1x1";
 import { View } from "react-native";
 import { SvgXml } from "react-native-svg";
 
 import { Icon } from "@/src/components/common/Icon";
 
-const FLAGS_BY_CODE: Partial<Record<string, string>> = flagModule;
+/** The module defines every country's flag, so the first rendered flag loads it. */
+function loadFlagsByCode(): Partial<Record<string, string>> {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- deferred evaluation
+  return require("country-flag-icons/string/1x1");
+}
 
 interface Props {
   code: string;
@@ -13,7 +16,7 @@ interface Props {
 
 /** A round flag, or a globe for a `code` that has none. */
 export function CountryFlag({ code, size }: Props) {
-  const flagXml = FLAGS_BY_CODE[code];
+  const flagXml = loadFlagsByCode()[code];
   if (!flagXml) return <Icon name="earth" size={size} />;
 
   return (

@@ -1,4 +1,4 @@
-import { parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
 
 import type { SqlExecutor } from "@/src/database/database.types";
 import { selectTimeAreaWasReached } from "@/src/features/fog/data/exploredCellsTable";
