@@ -11,6 +11,7 @@ import type { Fix } from "@/src/services/types/location.types";
 import type { DevEnvironment } from "./createDevEnvironment";
 import { createFixesAlong } from "./journey/createFixesAlong";
 import { loadDemoJourney } from "./journey/loadDemoJourney";
+import { replaceDatabase } from "./replaceDatabase";
 
 function createDevApi(environment: DevEnvironment) {
   const { services } = environment;
@@ -21,6 +22,7 @@ function createDevApi(environment: DevEnvironment) {
     createFixesAlong,
     recordFixes: (fixes: Fix[]) => recordFixes(services, fixes),
     loadDemoJourney: () => loadDemoJourney(services),
+    replaceDatabase,
     locationPipeline: getLocationPipeline(services),
     mainMap: getMainMap(services),
     navigation: getNavigationController(services),

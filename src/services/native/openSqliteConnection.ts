@@ -2,7 +2,7 @@ import { openDatabaseAsync } from "expo-sqlite";
 
 import type { SqlExecutor } from "@/src/database/database.types";
 
-const DATABASE_FILE_NAME = "wanderglyph.db";
+export const DATABASE_FILE_NAME = "wanderglyph.db";
 
 export async function openSqliteConnection(): Promise<SqlExecutor> {
   const connection = await openDatabaseAsync(DATABASE_FILE_NAME);
