@@ -17,8 +17,13 @@ jest.mock("@/assets/generated/worldCities.json", () => mockRecordLoad("city list
 jest.mock("@/assets/generated/credits.json", () => mockRecordLoad("credits"));
 
 const LOOKS = BUNDLED_SKINS.flatMap((skin) => skin.looks);
-/** A statement's parameters, two tables of at most one row, and one row per downloaded region. */
-const SMALL_TABLES = ["json_each", "navigation_trip", "navigation_session", "offline_regions"];
+const SMALL_TABLES = [
+  "earned_achievements", // At most ten rows.
+  "json_each", // A statement's parameter.
+  "navigation_session", // At most one row.
+  "navigation_trip", // At most one row.
+  "offline_regions", // One row per downloaded region.
+];
 
 async function launchApp(options) {
   await renderApp(options);
