@@ -26,7 +26,7 @@ function isDoubleTapAcrossControls(first: Tap, second: Tap): boolean {
  * Returns Pressable props that ignore the second tap of a double tap when the first tap replaced
  * the control at that position: Start becomes End, or a delete button becomes its confirmation.
  */
-export function useDoubleTapGuard(onPress?: ((event: GestureResponderEvent) => void) | null) {
+export function useDoubleTapGuard<PressEvent>(onPress?: ((event: PressEvent) => void) | null) {
   const controlId = useId();
   const isIgnoredRef = useRef(false);
 
@@ -36,7 +36,7 @@ export function useDoubleTapGuard(onPress?: ((event: GestureResponderEvent) => v
       isIgnoredRef.current = previousTap !== null && isDoubleTapAcrossControls(previousTap, tap);
       previousTap = tap;
     },
-    onPress(event: GestureResponderEvent) {
+    onPress(event: PressEvent) {
       if (!isIgnoredRef.current) onPress?.(event);
       // A screen reader activates a control without `onPressIn`.
       isIgnoredRef.current = false;

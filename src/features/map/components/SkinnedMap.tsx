@@ -1,10 +1,11 @@
 import { Image } from "expo-image";
 import { useEffect, useState } from "react";
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { type GestureResponderEvent, type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { useActiveLook } from "@/src/features/skins/hooks/useActiveLook";
 import { useLookStyle } from "@/src/features/skins/hooks/useLookStyle";
+import { useDoubleTapGuard } from "@/src/hooks/useDoubleTapGuard";
 import { useServices } from "@/src/services/ServicesContext";
 import type { MapPress, MapViewHandle } from "@/src/services/types/mapView.types";
 
@@ -50,13 +51,20 @@ export function SkinnedMap({ map, isFlat = false, isUnderStatusBar = true }: Pro
     if (layout.width > 0 && layout.height > 0) setSize(layout);
   }
 
-  function handlePress(press: MapPress) {
+  const pressHandlers = useDoubleTapGuard((press: MapPress) => {
     if (view) void dispatchMapPress(press, view, mapStyle, binding.emitEvent);
+  });
+
+  /** Returns false, so that the map keeps its gestures. */
+  function observeTouchStart(event: GestureResponderEvent) {
+    pressHandlers.onPressIn(event);
+    return false;
   }
 
   return (
     <View
       onLayout={handleLayout}
+      onStartShouldSetResponderCapture={observeTouchStart}
       style={[StyleSheet.absoluteFill, { backgroundColor: look.controls.surfaceColor }]}
       testID="map"
     >
@@ -71,7 +79,7 @@ export function SkinnedMap({ map, isFlat = false, isUnderStatusBar = true }: Pro
         onGestureStart={binding.handleGestureStart}
         onCameraMove={binding.handleCameraMove}
         onCameraIdle={binding.handleCameraIdle}
-        onPress={handlePress}
+        onPress={pressHandlers.onPress}
         onLongPress={({ position }) => binding.emitEvent("longPress", position)}
       />
       {overlayImage !== null && (
