@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
@@ -22,6 +25,21 @@ interface Props {
   /** The largest fraction of the window that the sheet covers before its content scrolls. */
   maxHeightRatio?: number;
   testID?: string;
+}
+
+// Screen readers announce the library's background and handle as sliders, which adjust nothing.
+function SheetBackground({ style, pointerEvents }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View pointerEvents={pointerEvents} style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
 }
 
 /** A non-modal bottom sheet, as tall as its content. Its parent must fill the screen. */
@@ -73,9 +91,8 @@ export function Sheet({
         enablePanDownToClose={onClose !== undefined}
         onClose={onClose}
         keyboardBlurBehavior="restore"
-        backgroundStyle={styles.background}
-        handleStyle={styles.handle}
-        handleIndicatorStyle={styles.handleIndicator}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
       >
         <View style={styles.body} testID={testID}>
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -104,14 +121,19 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingBottom: SPACING.sm,
   },
   background: {
-    borderRadius: 0,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.card,
     boxShadow: shadows.sheet,
   },
-  handle: { height: HANDLE_HEIGHT, padding: SPACING.sm },
-  handleIndicator: { width: 40, height: 4, opacity: 0.5, backgroundColor: colors.outline },
+  handle: { height: HANDLE_HEIGHT, alignItems: "center", justifyContent: "center" },
+  handleIndicator: {
+    width: 40,
+    height: 4,
+    borderRadius: RADII.pill,
+    opacity: 0.5,
+    backgroundColor: colors.outline,
+  },
   body: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.screenMargin },
   footer: { paddingTop: SPACING.md, paddingHorizontal: SPACING.screenMargin },
