@@ -12,6 +12,8 @@ import { parseAreaParam } from "../utils/areaParam";
 
 /** iOS's swipe to go back would take the drags of the left handles and of the map. */
 const SCREEN_OPTIONS = { gestureEnabled: false };
+/** Frames a town. At the main map's street zoom the first selection would be a few blocks. */
+const MAX_INITIAL_ZOOM = 11.5;
 
 export function RegionSelectorScreen() {
   const mainMap = useMainMap();
@@ -19,7 +21,12 @@ export function RegionSelectorScreen() {
   const [proposedBounds] = useState(() => parseAreaParam(area));
   const [map] = useState(() => {
     const { center, zoom } = mainMap.viewport.getState();
-    return createMapController({ center, zoom, bearing: 0, pitch: 0 });
+    return createMapController({
+      center,
+      zoom: Math.min(zoom, MAX_INITIAL_ZOOM),
+      bearing: 0,
+      pitch: 0,
+    });
   });
   const [mapSize, setMapSize] = useState<MapSize | null>(null);
 
