@@ -155,6 +155,8 @@ export const TYPOGRAPHY = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** For text that is already large, which iOS and Android also scale less than body text. */
+export const MAX_DISPLAY_FONT_SCALE = 1.5;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, screenMargin: 16 } as const;
 

@@ -1,9 +1,17 @@
 import { Text, type TextProps } from "react-native";
 
-import { type ColorName, FONT_FAMILIES, MAX_FONT_SCALE, TYPOGRAPHY } from "@/src/constant/theme";
+import {
+  type ColorName,
+  FONT_FAMILIES,
+  MAX_DISPLAY_FONT_SCALE,
+  MAX_FONT_SCALE,
+  TYPOGRAPHY,
+} from "@/src/constant/theme";
 import { useTheme } from "@/src/hooks/useTheme";
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+const DISPLAY_VARIANTS: readonly TextVariant[] = ["statistic", "title", "heading"];
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -25,7 +33,9 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        DISPLAY_VARIANTS.includes(variant) ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE
+      }
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

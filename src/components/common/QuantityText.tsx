@@ -21,7 +21,7 @@ export function QuantityText({
   color = "primary",
   unitColor = "textSecondary",
 }: Props) {
-  const { fontSize, lineHeight } = TYPOGRAPHY[variant];
+  const { fontSize } = TYPOGRAPHY[variant];
   const unitFontSize = Math.max(TYPOGRAPHY.small.fontSize, Math.round(fontSize * UNIT_SIZE_RATIO));
 
   return (
@@ -35,7 +35,12 @@ export function QuantityText({
       {[quantity].flat().map(({ value, unit }, index) => (
         <Fragment key={unit}>
           {index > 0 ? ` ${value}` : value}
-          <AppText weight="bold" color={unitColor} style={{ fontSize: unitFontSize, lineHeight }}>
+          <AppText
+            variant={variant}
+            weight="bold"
+            color={unitColor}
+            style={{ fontSize: unitFontSize }}
+          >
             {` ${unit}`}
           </AppText>
         </Fragment>

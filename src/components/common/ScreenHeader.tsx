@@ -53,7 +53,6 @@ export function ScreenHeader({ title, hasBackButton, isScrolled, action }: Props
             color="primary"
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
           >
             {title}
           </AppText>

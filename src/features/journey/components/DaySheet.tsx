@@ -87,6 +87,7 @@ export function DaySheet({ day, segments, todayKey, onHeightChange }: Props) {
         variant="danger"
         isLoading={isDeleting}
         onPress={deleteDay}
+        style={styles.deleteButton}
       />
     </View>
   );
@@ -137,5 +138,6 @@ function formatTimeRange(segments: TrackPoint[][]): string {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  exportButton: { flexGrow: 1 },
+  exportButton: { flexGrow: 4 },
+  deleteButton: { flexGrow: 1 },
 });

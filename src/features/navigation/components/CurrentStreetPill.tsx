@@ -21,7 +21,7 @@ export function CurrentStreetPill({ trip }: Props) {
 
   return (
     <SkinnedCard style={styles.pill}>
-      <SkinnedText size={14} numberOfLines={1}>
+      <SkinnedText size={14} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {streetName}
       </SkinnedText>
     </SkinnedCard>

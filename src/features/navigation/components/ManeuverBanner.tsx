@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { MAX_DISPLAY_FONT_SCALE } from "@/src/constant/theme";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
 import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
 import { useSetting } from "@/src/hooks/useSetting";
@@ -51,7 +52,12 @@ export function ManeuverBanner({ step, distanceM, destinationName }: Props) {
           {!isNow && ` ${distance.unit}`}
         </SkinnedText>
       </SkinnedText>
-      <SkinnedText size={sizes.label} color={bannerTextColor} numberOfLines={2}>
+      <SkinnedText
+        size={sizes.label}
+        color={bannerTextColor}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+      >
         {getStepLabel(step, destinationName)}
       </SkinnedText>
     </BannerCard>

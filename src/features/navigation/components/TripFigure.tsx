@@ -8,6 +8,8 @@ import { useIsCompact } from "../hooks/useIsCompact";
 
 /** Longer values, such as "1 h 25 min", use a smaller size so that three fit in the bar. */
 const MAX_SHORT_VALUE_LENGTH = 6;
+/** Three figures and the End button share one row. */
+const MAX_FONT_SCALE = 1.3;
 
 interface Props {
   value: string;
@@ -28,11 +30,17 @@ export function TripFigure({ value, caption, isHighlighted = false }: Props) {
           color={isHighlighted ? theme.activeTextColor : theme.textColor}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {value}
         </SkinnedText>
       </View>
-      <SkinnedText size={13} numberOfLines={1} adjustsFontSizeToFit>
+      <SkinnedText
+        size={13}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {caption}
       </SkinnedText>
     </View>

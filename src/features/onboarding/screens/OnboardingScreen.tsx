@@ -58,13 +58,7 @@ export function OnboardingScreen() {
           <View aria-hidden style={styles.appIconFrame}>
             <Image source={require("@/assets/icons/icon.png")} alt="" style={styles.appIcon} />
           </View>
-          <AppText
-            variant="title"
-            color="primary"
-            role="heading"
-            maxFontSizeMultiplier={1.5}
-            style={styles.title}
-          >
+          <AppText variant="title" color="primary" role="heading" style={styles.title}>
             {STRINGS.title}
           </AppText>
           {HIGHLIGHTS.map(({ icon, title, caption }) => (

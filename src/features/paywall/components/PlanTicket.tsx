@@ -56,7 +56,7 @@ export function PlanTicket({ product, isSelected, isDisabled, onPress }: Props) 
             color={isSelected ? colors.onAccent : colors.outline}
           />
           <View style={styles.text}>
-            <AppText variant="section" weight="extraBold" color={mainColor} style={styles.name}>
+            <AppText variant="heading" color={mainColor} style={styles.name}>
               {name}
             </AppText>
             <AppText variant="small" color={secondaryColor}>

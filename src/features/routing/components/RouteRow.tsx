@@ -5,6 +5,7 @@ import { QuantityText } from "@/src/components/common/QuantityText";
 import { Tag } from "@/src/components/common/Tag";
 import { Touchable } from "@/src/components/common/Touchable";
 import { RADII, SPACING } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useSetting } from "@/src/hooks/useSetting";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 import type { Route } from "@/src/services/types/router.types";
@@ -38,6 +39,7 @@ export function RouteRow({
   const styles = useStyles();
   const units = useSetting("units");
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const summary = ROUTE_PREVIEW_STRINGS.formatSummary(
     formatDistance(route.distanceM, units),
     formatClockTime(departureTime + route.durationS * 1000),
@@ -69,7 +71,7 @@ export function RouteRow({
           {summary}
         </AppText>
         {!!via && (
-          <AppText variant="small" color="textSecondary" numberOfLines={1}>
+          <AppText variant="small" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
             {via}
           </AppText>
         )}

@@ -7,6 +7,7 @@ import { Touchable } from "@/src/components/common/Touchable";
 import { SPACING } from "@/src/constant/theme";
 import { getCategory } from "@/src/features/place/constants/categories";
 import { useCategoryTints } from "@/src/features/place/hooks/useCategoryTints";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useTheme } from "@/src/hooks/useTheme";
 import type { Place } from "@/src/services/types/place.types";
@@ -31,6 +32,7 @@ interface Props {
 export function PlaceRow({ place, queryText, userPosition, isSaved, onPress }: Props) {
   const { colors } = useTheme();
   const units = useSetting("units");
+  const isLargeText = useIsLargeText();
   const getTint = useCategoryTints();
   const { label, icon, group } = getCategory(place.category);
   const caption = [label !== place.name && label, place.address].filter(Boolean).join(" · ");
@@ -50,7 +52,11 @@ export function PlaceRow({ place, queryText, userPosition, isSaved, onPress }: P
       <IconTile icon={`mdi:${icon}`} size={TILE_SIZE} {...getTint(group)} />
       <View style={styles.text}>
         <View style={styles.title}>
-          <AppText weight={hasMatch ? "medium" : "bold"} numberOfLines={2} style={styles.name}>
+          <AppText
+            weight={hasMatch ? "medium" : "bold"}
+            numberOfLines={isLargeText ? 4 : 2}
+            style={styles.name}
+          >
             {segments.map(({ text, isMatch }, index) =>
               isMatch ? (
                 <AppText key={index} weight="extraBold" color="primary">
@@ -64,7 +70,7 @@ export function PlaceRow({ place, queryText, userPosition, isSaved, onPress }: P
           {isSaved && <Icon name="bookmark" size={14} />}
         </View>
         {caption !== "" && (
-          <AppText variant="small" color="textSecondary" numberOfLines={1}>
+          <AppText variant="small" color="textSecondary" numberOfLines={isLargeText ? 3 : 1}>
             {caption}
           </AppText>
         )}

@@ -7,6 +7,7 @@ import { Ticket } from "@/src/components/common/Ticket";
 import { Touchable } from "@/src/components/common/Touchable";
 import { SPACING } from "@/src/constant/theme";
 import { useEntitlement } from "@/src/hooks/useEntitlement";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useTheme } from "@/src/hooks/useTheme";
 
 import { SETTINGS_STRINGS } from "../constants/strings";
@@ -14,6 +15,7 @@ import { SETTINGS_STRINGS } from "../constants/strings";
 export function ProTicket() {
   const { colors } = useTheme();
   const { plan } = useEntitlement();
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable onPress={() => router.navigate("/paywall")}>
@@ -22,13 +24,13 @@ export function ProTicket() {
         tearLineColor="onAccent"
         stubSide="right"
         stub={
-          <AppText weight="bold" color="onAccent">
+          <AppText weight="bold" color="onAccent" maxFontSizeMultiplier={1.3}>
             {plan === "none" ? SETTINGS_STRINGS.unlock : SETTINGS_STRINGS.plans[plan]}
           </AppText>
         }
       >
         <View style={styles.body}>
-          <Icon name="sparkles" size={26} color={colors.onAccent} />
+          {!isLargeText && <Icon name="sparkles" size={26} color={colors.onAccent} />}
           <View style={styles.text}>
             <AppText weight="bold" color="onAccent">
               {SETTINGS_STRINGS.pro}

@@ -12,6 +12,8 @@ import { SKIN_STRINGS } from "../constants/strings";
 import { useLookFont } from "../hooks/useLookFont";
 
 const MAX_NAME_FONT_SIZE = 14;
+/** The name band has a fixed height. */
+const MAX_NAME_FONT_SCALE = 1.3;
 /** Cards are a quarter of the window wide, so names shrink with it. */
 const NAME_FONT_SIZE_PER_WINDOW_WIDTH = 0.034;
 
@@ -56,6 +58,7 @@ export function SkinCard({ entry, isSelected, onPress }: Props) {
           <Text
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
             style={{
               color: bannerTextColor,
               fontFamily: font.family,
