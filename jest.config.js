@@ -34,7 +34,8 @@ const nodeProject = {
   displayName: "node",
   testEnvironment: "node",
   testMatch: ["**/*.test.ts"],
-  transform: { "\\.[cm]?[jt]sx?$": "babel-jest" },
+  // React Native's Babel preset lowers async functions and classes, which is slow and needless here.
+  transform: { "\\.[cm]?[jt]sx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
 };
 
@@ -59,5 +60,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: [nodeProject, createPlatformProject("ios"), createPlatformProject("android")],
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: "100%",
   testTimeout: 60_000,
 };
