@@ -2,13 +2,12 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { SAMPLE_POSITION } from "@/dev/location/createSimulatedLocation";
 import { getMainMap } from "@/src/features/map/hooks/useMainMap";
+import { pressControl } from "@/test/support/screenActions";
 
 import { FakeMapView } from "./support/FakeMapView";
 import { renderApp } from "./support/renderApp";
 
 const getMapViewProps = () => screen.UNSAFE_getByType(FakeMapView).props;
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 
 async function renderMapScreen(options) {
   const environment = await renderApp(options);
@@ -36,7 +35,7 @@ describe("Map screen", () => {
       map.moveCamera({ center: { lat: 48, lon: 2 } });
     });
 
-    await pressButton("Recentre");
+    await pressControl("Recentre");
 
     expect(map.viewport.getState().center).toMatchObject(SAMPLE_POSITION);
   });
@@ -45,7 +44,7 @@ describe("Map screen", () => {
     const { map } = await renderMapScreen();
     act(() => map.moveCamera({ bearing: 70 }));
 
-    await pressButton("Point the map north");
+    await pressControl("Point the map north");
 
     expect(map.viewport.getState().bearing).toBe(0);
   });
@@ -54,7 +53,7 @@ describe("Map screen", () => {
     const { location } = await renderMapScreen({ permission: "denied" });
     const openSettingsSpy = jest.spyOn(location, "openSystemSettings");
 
-    await pressButton("Open location settings");
+    await pressControl("Open location settings");
 
     expect(openSettingsSpy).toHaveBeenCalledTimes(1);
   });
@@ -62,7 +61,7 @@ describe("Map screen", () => {
   it("asks for location from the banner when it was never asked for", async () => {
     await renderMapScreen({ permission: "undetermined" });
 
-    await pressButton("Allow location");
+    await pressControl("Allow location");
 
     expect(screen.queryByText("Location is off")).toBeNull();
   });
@@ -72,7 +71,7 @@ describe("Skin Picker", () => {
   it("changes the style and keeps the camera", async () => {
     const { map } = await renderMapScreen();
     const previousViewport = map.viewport.getState();
-    await pressButton("Change skin");
+    await pressControl("Change skin");
 
     await act(async () => fireEvent.press(screen.getByRole("radio", { name: "Sketch skin" })));
 

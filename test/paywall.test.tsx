@@ -1,14 +1,12 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { unconfiguredBillingStore } from "@/src/services/purchases/unconfiguredBillingStore";
+import { pressControl } from "@/test/support/screenActions";
 
 import { renderApp } from "./support/renderApp";
 
 const BUY_LIFETIME = "Buy lifetime for €24.99";
 
-const pressControl = (role, name) =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
-const pressButton = (name) => pressControl("button", name);
 const renderPaywall = (options) => renderApp({ initialUrl: "/paywall", ...options });
 
 async function renderPaywallWithProducts(getProducts) {
@@ -32,7 +30,7 @@ describe("Paywall", () => {
       .mockImplementationOnce(unconfiguredBillingStore.getProducts);
     await renderPaywallWithProducts(getProducts);
 
-    await pressButton("Retry");
+    await pressControl("Retry");
 
     expect(screen.getByRole("button", { name: "Buy lifetime for ¥3,800" })).toBeEnabled();
   });
@@ -40,8 +38,8 @@ describe("Paywall", () => {
   it("buys the selected plan and closes", async () => {
     const { services } = await renderPaywall();
 
-    await pressControl("radio", /^Yearly/);
-    await pressButton(/^Buy yearly for €9.99/);
+    await pressControl(/^Yearly/, "radio");
+    await pressControl(/^Buy yearly for €9.99/);
 
     expect((await services.purchases.getCurrentEntitlement()).plan).toBe("yearly");
     expect(screen).toHavePathname("/");
@@ -69,7 +67,7 @@ describe("Paywall", () => {
     const { billingStore } = await renderPaywall();
     billingStore.behavior.setState(behavior);
 
-    await pressButton(BUY_LIFETIME);
+    await pressControl(BUY_LIFETIME);
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
@@ -77,7 +75,7 @@ describe("Paywall", () => {
   it("drops the pending notice once the store confirms the payment", async () => {
     const { billingStore, deviceStatus } = await renderPaywall();
     billingStore.behavior.setState("pending");
-    await pressButton(BUY_LIFETIME);
+    await pressControl(BUY_LIFETIME);
     await billingStore.grantPlan("lifetime");
 
     await act(async () => {
@@ -91,7 +89,7 @@ describe("Paywall", () => {
 
   it("says that there is nothing to restore", async () => {
     await renderPaywall();
-    await pressButton("Restore purchases");
+    await pressControl("Restore purchases");
     expect(screen.getByText("Nothing to restore")).toBeOnTheScreen();
   });
 
@@ -99,7 +97,7 @@ describe("Paywall", () => {
     const { billingStore } = await renderPaywall();
     await billingStore.grantPlan("lifetime");
 
-    await pressButton(BUY_LIFETIME);
+    await pressControl(BUY_LIFETIME);
 
     expect(screen.getByText("You already own Pro")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: /^Buy/ })).toBeNull();

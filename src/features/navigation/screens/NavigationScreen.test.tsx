@@ -1,11 +1,12 @@
 import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
 
 import { getMainMap } from "@/src/features/map/hooks/useMainMap";
 import { getLocationPipeline } from "@/src/services/location/locationPipeline";
 import { createDestination, createRoute, toPosition } from "@/test/support/navigationFixtures";
 import { renderApp } from "@/test/support/renderApp";
+import { pressControl } from "@/test/support/screenActions";
 
 import { getNavigationController } from "../controller/navigationController";
 
@@ -19,8 +20,6 @@ const ROUTE = createRoute([[0, 0], [0, 500], [100, 500], [100, 900]], {
 const INSTANT = { timeScale: Infinity };
 
 const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole("button", { name })));
 const pressBackButton = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 
 async function renderNavigation({ route = ROUTE, ...options } = {}) {
@@ -77,12 +76,12 @@ it("does not send the route to the map again on a fix", async () => {
 
 it("leaves the camera alone after the overview, until Recentre", async () => {
   const { map, travelRoute } = await renderNavigation();
-  await pressButton("Show whole route");
+  await pressControl("Show whole route");
   const moveCamera = jest.spyOn(map, "moveCamera");
 
   await travelRoute(100);
   expect(moveCamera).not.toHaveBeenCalled();
-  await pressButton("Recentre");
+  await pressControl("Recentre");
   expect(moveCamera).toHaveBeenCalledTimes(1);
 });
 
@@ -102,7 +101,7 @@ it("links to system settings when permission is withdrawn", async () => {
   location.configure({ permission: "denied" });
   await act(() => getLocationPipeline(services).refreshPermissions());
 
-  await pressButton("Settings");
+  await pressControl("Settings");
 
   expect(location.state.getState().systemSettingsOpenCount).toBe(1);
 });
@@ -111,7 +110,7 @@ it("gives prompts to the screen reader while muted", async () => {
   const { travelRoute } = await renderNavigation();
   const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
 
-  await pressButton("Mute voice");
+  await pressControl("Mute voice");
   await travelRoute(300);
 
   expect(announce).toHaveBeenCalledWith("In 300 metres, turn right onto Hill Road.");
@@ -120,7 +119,7 @@ it("gives prompts to the screen reader while muted", async () => {
 it("returns to the map on End", async () => {
   await renderNavigation();
 
-  await pressButton("End navigation");
+  await pressControl("End navigation");
 
   expect(screen).toHavePathname("/");
 });
@@ -131,13 +130,13 @@ if (Platform.OS === "android") {
 
     await pressBackButton();
     expect(controller.session.getState().state).toBe("navigating");
-    await pressButton("End trip");
+    await pressControl("End trip");
     expect(controller.session.getState()).toBeNull();
   });
 
   it("lets the back button close a screen that was pushed over the navigation", async () => {
     await renderNavigation();
-    await pressButton("Change skin");
+    await pressControl("Change skin");
     await act(async () => router.navigate("/paywall"));
 
     await pressBackButton();

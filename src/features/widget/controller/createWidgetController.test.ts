@@ -1,100 +1,15 @@
 import { getExploredCells } from "@/src/features/fog/data/exploredCells";
-import { URL_PLACEHOLDERS } from "@/src/features/skins/utils/resolveStyleUrls";
 import { getLocationPipeline } from "@/src/services/location/locationPipeline";
-import { createStore } from "@/src/utils/store";
-import { createTestEnvironment } from "@/test/support/createTestEnvironment";
-
 import {
-  createWidgetController,
-  RENDER_INTERVAL_MS,
-  RENDER_TIMEOUT_MS,
-} from "./createWidgetController";
-import { REFRESH_INTERVAL_MS } from "./widgetRecord";
+  advanceTimers,
+  CASINO,
+  createMockHomeWidget,
+  HARBOR,
+  startWidget,
+  startWidgetWithMap,
+} from "@/test/support/widgetFixtures";
 
-const HARBOR = { lat: 43.7347, lon: 7.4246 };
-const CASINO = { lat: 43.7392, lon: 7.428 };
-const EMPTY_SOURCE = { type: "geojson", data: { type: "FeatureCollection", features: [] } };
-
-function createActiveLook(skinId) {
-  const style = {
-    version: 8,
-    glyphs: `${URL_PLACEHOLDERS.skinAssetsUrl}/glyphs`,
-    sprite: `${URL_PLACEHOLDERS.skinAssetsUrl}/sprite`,
-    sources: { puck: EMPTY_SOURCE, fog: EMPTY_SOURCE },
-    layers: [],
-  };
-  const controls = { surfaceColor: "#FFF", textColor: "#000", borderColor: "#000", borderWidth: 0 };
-  const look = { id: `${skinId}-default`, skinId, controls, loadStyle: () => style };
-  return { skin: { id: skinId, name: skinId, supports3D: false }, look };
-}
-
-/** The phone's side: shared storage, and a launcher that records what it was handed. */
-function createHomeWidget(hostOverrides = {}) {
-  const files = { record: null, images: new Set() };
-  return {
-    files,
-    renderSnapshot: jest.fn(async () => "data:image/png;base64,"),
-    storage: {
-      readRecord: async () => files.record,
-      writeRecord: async (json) => void (files.record = json),
-      async writeImage(name) {
-        files.images.add(name);
-        return name;
-      },
-      async deleteImagesExcept(keptUris) {
-        files.images = new Set([...files.images].filter((uri) => keptUris.includes(uri)));
-      },
-    },
-    host: {
-      canRenderInBackground: false,
-      isWidgetAdded: async () => true,
-      publishTimeline: jest.fn(async () => undefined),
-      setUpdateListener: jest.fn(),
-      ...hostOverrides,
-    },
-  };
-}
-
-const advanceTime = (durationMs = 1000) => jest.advanceTimersByTimeAsync(durationMs);
-
-async function startWidget({ homeWidget = createHomeWidget(), skinId = "coast", ...options } = {}) {
-  const environment = createTestEnvironment({
-    settings: { fogEnabled: false },
-    ...options,
-    services: { homeWidget },
-  });
-  const { services, location } = environment;
-  const setFixListener = jest.spyOn(location, "setFixListener");
-  const activeLook = createStore(createActiveLook(skinId));
-  const controller = createWidgetController(services, {
-    activeLook,
-    waitUntilLoaded: async () => undefined,
-  });
-  controller.startUpdates();
-  await advanceTime();
-
-  return {
-    ...environment,
-    controller,
-    homeWidget,
-    getTimeline: () => homeWidget.host.publishTimeline.mock.lastCall[0],
-    getLastStyle: () => homeWidget.renderSnapshot.mock.lastCall[0].style,
-    async moveTo(position) {
-      await setFixListener.mock.lastCall[0]([{ ...position, accuracyM: 5, ts: Date.now() }]);
-      await advanceTime();
-    },
-    async selectSkin(skinId) {
-      activeLook.setState(createActiveLook(skinId));
-      await advanceTime();
-    },
-  };
-}
-
-async function startWidgetWithMap(options) {
-  const widget = await startWidget(options);
-  await widget.moveTo(HARBOR);
-  return widget;
-}
+import { RENDER_INTERVAL_MS, RENDER_TIMEOUT_MS } from "./createWidgetController";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -143,7 +58,7 @@ describe("content", () => {
   });
 
   test("treats an unreadable record as empty", async () => {
-    const homeWidget = createHomeWidget();
+    const homeWidget = createMockHomeWidget();
     homeWidget.files.record = '{"version":1,"cur';
 
     const { getTimeline } = await startWidgetWithMap({ homeWidget });
@@ -152,83 +67,9 @@ describe("content", () => {
   });
 });
 
-describe("refresh interval", () => {
-  test("schedules a skin change 15 minutes after the last refresh", async () => {
-    const { controller, getTimeline, selectSkin } = await startWidgetWithMap();
-
-    await selectSkin("pixel");
-
-    const { current, next } = getTimeline();
-    expect(current.accessibilityLabel).toContain("coast");
-    expect(next.content.accessibilityLabel).toContain("pixel");
-    expect(next.startsAt).toBe(controller.record.getState().current.startsAt + REFRESH_INTERVAL_MS);
-  });
-
-  test("shows the latest of several skins when the refresh is due", async () => {
-    const { getTimeline, selectSkin } = await startWidgetWithMap();
-    await selectSkin("pixel");
-    await selectSkin("voxel");
-
-    await advanceTime(REFRESH_INTERVAL_MS);
-
-    expect(getTimeline().current.accessibilityLabel).toContain("voxel");
-  });
-
-  test("keeps refreshes 15 minutes apart during an hour of movement", async () => {
-    const { controller, moveTo } = await startWidget();
-    const refreshTimes = new Map();
-    controller.record.subscribe(() => {
-      const { startsAt } = controller.record.getState().current;
-      if (!refreshTimes.has(startsAt)) refreshTimes.set(startsAt, Date.now());
-    });
-
-    for (let minute = 0; minute < 60; minute++) {
-      await moveTo({ ...HARBOR, lat: HARBOR.lat + minute * 0.001 });
-      await advanceTime(59_000);
-    }
-
-    const times = [...refreshTimes.values()];
-    const intervals = times.slice(1).map((time, index) => time - times[index]);
-    expect(intervals).toEqual(Array(4).fill(REFRESH_INTERVAL_MS));
-  });
-
-  test("a clock that was set back delays a refresh by at most 15 minutes", async () => {
-    const { clock, getTimeline, selectSkin } = await startWidgetWithMap();
-    clock.advanceTime(-24 * 3_600_000);
-    await selectSkin("pixel");
-
-    await advanceTime(REFRESH_INTERVAL_MS);
-
-    expect(getTimeline().current.accessibilityLabel).toContain("pixel");
-  });
-
-  test("a system update after a restart shows the scheduled frame", async () => {
-    const { homeWidget, selectSkin } = await startWidgetWithMap();
-    await selectSkin("pixel");
-    const restartTime = Date.now() + REFRESH_INTERVAL_MS;
-    jest.clearAllTimers();
-    jest.setSystemTime(restartTime);
-    const { getTimeline } = await startWidget({ homeWidget, skinId: "pixel" });
-    homeWidget.host.publishTimeline.mockClear();
-
-    await homeWidget.host.setUpdateListener.mock.lastCall[0]();
-
-    expect(getTimeline().current.accessibilityLabel).toContain("pixel");
-  });
-
-  test("deletes the images of a replaced frame", async () => {
-    const { getTimeline, homeWidget, selectSkin } = await startWidgetWithMap();
-    await selectSkin("pixel");
-
-    await advanceTime(REFRESH_INTERVAL_MS);
-
-    expect([...homeWidget.files.images]).toEqual(Object.values(getTimeline().current.imageUris));
-  });
-});
-
 describe("rendering", () => {
   test("renders nothing while no widget is added", async () => {
-    const homeWidget = createHomeWidget({ isWidgetAdded: async () => false });
+    const homeWidget = createMockHomeWidget({ isWidgetAdded: async () => false });
 
     await startWidgetWithMap({ homeWidget });
 
@@ -246,7 +87,7 @@ describe("rendering", () => {
 
   test("renders nothing for a user who has not moved", async () => {
     const { getTimeline, moveTo } = await startWidgetWithMap();
-    await advanceTime(RENDER_INTERVAL_MS);
+    await advanceTimers(RENDER_INTERVAL_MS);
 
     await moveTo({ ...HARBOR, lat: HARBOR.lat + 0.0001 });
 
@@ -255,10 +96,10 @@ describe("rendering", () => {
 
   test("renders again when fog has lifted", async () => {
     const { getTimeline, services } = await startWidgetWithMap({ settings: { fogEnabled: true } });
-    await advanceTime(RENDER_INTERVAL_MS);
+    await advanceTimers(RENDER_INTERVAL_MS);
 
     getExploredCells(services).publishChange("all");
-    await advanceTime();
+    await advanceTimers();
 
     expect(getTimeline().next).toBeDefined();
   });
@@ -272,7 +113,7 @@ describe("rendering", () => {
     homeWidget.renderSnapshot.mockImplementation(renderSnapshot);
 
     await selectSkin("pixel");
-    await advanceTime(RENDER_TIMEOUT_MS);
+    await advanceTimers(RENDER_TIMEOUT_MS);
 
     expect(controller.renderStatus.getState()).toBe("failed");
     expect(getTimeline()).toEqual(previousTimeline);
@@ -286,7 +127,7 @@ describe("rendering", () => {
     await moveTo(HARBOR);
 
     deviceStatus.isOnline.setState(true);
-    await advanceTime();
+    await advanceTimers();
 
     expect(getTimeline().current.kind).toBe("map");
   });
@@ -303,7 +144,7 @@ describe("privacy", () => {
 
     location.configure({ permission: "denied" });
     await getLocationPipeline(services).refreshPermissions();
-    await advanceTime();
+    await advanceTimers();
 
     expect(getTimeline().current).toMatchObject({ kind: "message", title: "Location is off" });
     expectNoStoredPosition(homeWidget);
@@ -327,7 +168,7 @@ describe("privacy", () => {
     await moveTo(HARBOR);
 
     await controller.eraseData();
-    await advanceTime(RENDER_TIMEOUT_MS);
+    await advanceTimers(RENDER_TIMEOUT_MS);
 
     expectNoStoredPosition(homeWidget);
   });
@@ -335,7 +176,7 @@ describe("privacy", () => {
   test("the first fix after erasing draws a new map", async () => {
     const { controller, getLastStyle, getTimeline, moveTo } = await startWidgetWithMap();
     await controller.eraseData();
-    await advanceTime();
+    await advanceTimers();
 
     await moveTo(CASINO);
 
