@@ -1,4 +1,4 @@
-export type Unsubscribe = () => void;
+import { createEmitter, type Unsubscribe } from "./emitter";
 
 /** Observable state that lives outside React. Components read it with `useStore`. */
 export interface ReadableStore<State> {
@@ -12,18 +12,15 @@ export interface Store<State> extends ReadableStore<State> {
 
 export function createStore<State>(initialState: State): Store<State> {
   let state = initialState;
-  const listeners = new Set<() => void>();
+  const { subscribe, emitEvent } = createEmitter();
 
   return {
     getState: () => state,
     setState(nextState) {
       if (Object.is(state, nextState)) return;
       state = nextState;
-      for (const listener of [...listeners]) listener();
+      emitEvent();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -3,7 +3,8 @@ import type {
   LocationPermissions,
   LocationUpdateOptions,
 } from "@/src/services/types/location.types";
-import type { ReadableStore, Unsubscribe } from "@/src/utils/store";
+import type { Unsubscribe } from "@/src/utils/emitter";
+import type { ReadableStore } from "@/src/utils/store";
 
 /** The options are a minimum: a consumer also receives the fixes that others cause. */
 export interface LocationConsumer extends LocationUpdateOptions {

@@ -8,7 +8,9 @@ import type {
 } from "geojson";
 import { feature as toFeature, mesh } from "topojson-client";
 
+import type { Coordinate } from "@/src/types/geo.types";
 import { clamp } from "@/src/utils/clamp";
+import { unwrapLine } from "@/src/utils/geo/bounds";
 
 type Topology = Parameters<typeof mesh>[0];
 type CountryCollection = Extract<Parameters<typeof mesh>[1], { type: "GeometryCollection" }>;
@@ -61,15 +63,6 @@ function createLabel(name: string, coordinates: Position, minZoom: number): Feat
   return createFeature({ type: "Point", coordinates }, { name, minZoom });
 }
 
-/** Removes the 360° jumps of a line that crosses the antimeridian. */
-function unwrapLongitudes(line: Position[]): Position[] {
-  let previousLon = line[0][0];
-  return line.map(([lon, lat]) => {
-    previousLon = lon - Math.round((lon - previousLon) / 360) * 360;
-    return [previousLon, lat];
-  });
-}
-
 /** Closes the ring of Antarctica, which circles the pole and so ends 360° from its start. */
 function closeRing(ring: Position[]): Position[] {
   const [first, last] = [ring[0], ring[ring.length - 1]];
@@ -79,7 +72,7 @@ function closeRing(ring: Position[]): Position[] {
 
 function getPolygons(geometry: Polygon | MultiPolygon): Position[][][] {
   const polygons = geometry.type === "Polygon" ? [geometry.coordinates] : geometry.coordinates;
-  return polygons.map((rings) => rings.map(unwrapLongitudes));
+  return polygons.map((rings) => rings.map((ring) => unwrapLine(ring as Coordinate[])));
 }
 
 /** Returns the area in square degrees and the centroid's latitude. */

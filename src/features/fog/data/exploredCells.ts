@@ -1,6 +1,6 @@
 import { memoizePerServices } from "@/src/services/memoizePerServices";
 import type { Services } from "@/src/services/types/services.types";
-import type { Unsubscribe } from "@/src/utils/store";
+import { createEmitter, type Unsubscribe } from "@/src/utils/emitter";
 
 import type { GridCell } from "./cellGrid";
 import { type GridWindow, selectExploredGrid } from "./exploredChunksTable";
@@ -20,17 +20,12 @@ export interface ExploredCells {
 }
 
 function createExploredCells({ database }: Pick<Services, "database">): ExploredCells {
-  const listeners = new Set<(change: ExploredChange) => void>();
+  const { subscribe, emitEvent } = createEmitter<ExploredChange>();
 
   return {
     readGrid: (window) => selectExploredGrid(database, window),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    publishChange(change) {
-      for (const listener of [...listeners]) listener(change);
-    },
+    subscribe,
+    publishChange: emitEvent,
   };
 }
 

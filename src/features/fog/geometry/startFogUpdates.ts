@@ -2,7 +2,8 @@ import type { FeatureCollection } from "geojson";
 
 import type { Bounds } from "@/src/types/geo.types";
 import { createCoalescedTask } from "@/src/utils/coalescedTask";
-import type { ReadableStore, Unsubscribe } from "@/src/utils/store";
+import type { Unsubscribe } from "@/src/utils/emitter";
+import type { ReadableStore } from "@/src/utils/store";
 
 import { type ChunkRange, getChunkRange } from "./chunkLayout";
 import { createFogFeatures, createSolidFog } from "./createFogFeatures";

@@ -5,7 +5,8 @@ import { memoizePerServices } from "@/src/services/memoizePerServices";
 import type { Fix } from "@/src/services/types/location.types";
 import type { Services } from "@/src/services/types/services.types";
 import type { Settings } from "@/src/services/types/settings.types";
-import { createStore, type ReadableStore, type Unsubscribe } from "@/src/utils/store";
+import type { Unsubscribe } from "@/src/utils/emitter";
+import { createStore, type ReadableStore } from "@/src/utils/store";
 
 import { recordBatch } from "./recordBatch";
 import {

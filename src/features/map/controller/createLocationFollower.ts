@@ -1,6 +1,7 @@
 import type { LatLon } from "@/src/types/geo.types";
+import type { Unsubscribe } from "@/src/utils/emitter";
 import { getDistanceM } from "@/src/utils/geo/spherical";
-import { createStore, type ReadableStore, type Unsubscribe } from "@/src/utils/store";
+import { createStore, type ReadableStore } from "@/src/utils/store";
 
 import type { MapController } from "./createMapController";
 import { STREET_ZOOM, WORLD_CAMERA } from "../constants/camera";

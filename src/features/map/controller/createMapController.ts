@@ -1,6 +1,6 @@
 import { OVERLAY_IDS, type OverlayId } from "@/src/features/skins/types/overlay.types";
 import type { MapCamera } from "@/src/services/types/mapView.types";
-import type { Unsubscribe } from "@/src/utils/store";
+import { createEmitter, type Emitter, type Unsubscribe } from "@/src/utils/emitter";
 
 import {
   type CameraBinding,
@@ -29,25 +29,22 @@ export interface MapController extends CameraController {
 export function createMapController(initialCamera: MapCamera = WORLD_CAMERA): MapController {
   const { camera, binding } = createCameraController(initialCamera);
   const overlayEntries = OVERLAY_IDS.map((overlayId) => [overlayId, createOverlayStore()]);
-  const listeners: { [Name in keyof MapEvents]: Set<MapEventListener<Name>> } = {
-    gesture: new Set(),
-    overlayPress: new Set(),
-    placePress: new Set(),
-    backgroundPress: new Set(),
-    longPress: new Set(),
+  const emitters: { [Name in keyof MapEvents]: Emitter<MapEvents[Name]> } = {
+    gesture: createEmitter(),
+    overlayPress: createEmitter(),
+    placePress: createEmitter(),
+    backgroundPress: createEmitter(),
+    longPress: createEmitter(),
   };
 
   function emitEvent<Name extends keyof MapEvents>(name: Name, event: MapEvents[Name]) {
-    for (const listener of [...listeners[name]]) listener(event);
+    emitters[name].emitEvent(event);
   }
 
   return {
     ...camera,
     overlays: Object.fromEntries(overlayEntries),
-    addListener(name, listener) {
-      listeners[name].add(listener);
-      return () => void listeners[name].delete(listener);
-    },
+    addListener: (name, listener) => emitters[name].subscribe(listener),
     binding: {
       ...binding,
       emitEvent,

@@ -3,8 +3,9 @@ import type { GeoJSON } from "geojson";
 import type { MapController } from "@/src/features/map/controller/createMapController";
 import { createPuckFeature } from "@/src/features/map/utils/overlayData";
 import type { MapPadding } from "@/src/services/types/mapView.types";
+import type { Unsubscribe } from "@/src/utils/emitter";
 import { getDistanceM } from "@/src/utils/geo/spherical";
-import type { ReadableStore, Unsubscribe } from "@/src/utils/store";
+import type { ReadableStore } from "@/src/utils/store";
 
 import { createPuckAnimator } from "./createPuckAnimator";
 import type { NavSession } from "../types/guidance.types";

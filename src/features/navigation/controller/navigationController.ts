@@ -3,7 +3,8 @@ import type { LocationPipeline } from "@/src/services/location/locationPipeline.
 import { memoizePerServices } from "@/src/services/memoizePerServices";
 import type { Fix } from "@/src/services/types/location.types";
 import type { Services } from "@/src/services/types/services.types";
-import { createStore, type Unsubscribe } from "@/src/utils/store";
+import type { Unsubscribe } from "@/src/utils/emitter";
+import { createStore } from "@/src/utils/store";
 
 import { createPromptSpeaker } from "./createPromptSpeaker";
 import { startTracking } from "./startTracking";

@@ -1,7 +1,7 @@
 import type { LocationPipeline } from "@/src/services/location/locationPipeline.types";
 import type { Clock } from "@/src/services/types/device.types";
 import type { Fix } from "@/src/services/types/location.types";
-import type { Unsubscribe } from "@/src/utils/store";
+import type { Unsubscribe } from "@/src/utils/emitter";
 
 import { TICK_INTERVAL_MS } from "../constants/guidance";
 

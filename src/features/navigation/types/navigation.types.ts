@@ -1,6 +1,7 @@
 import type { Place } from "@/src/services/types/place.types";
 import type { Route } from "@/src/services/types/router.types";
-import type { ReadableStore, Unsubscribe } from "@/src/utils/store";
+import type { Unsubscribe } from "@/src/utils/emitter";
+import type { ReadableStore } from "@/src/utils/store";
 
 import type { MeasuredRoute, NavSession, Prompt } from "./guidance.types";
 

@@ -34,11 +34,11 @@ export function SelectionSummary({ bounds, estimate, problem, freeSpace }: Props
 
   function getNote(): string {
     const { problems } = SELECTOR_STRINGS;
-    if (problem === "areaTooLarge") return problems.areaTooLarge(areaLimitText);
-    if (problem === "sizeTooLarge") return problems.sizeTooLarge(SIZE_LIMIT_TEXT);
+    if (problem === "areaTooLarge") return problems.formatAreaTooLarge(areaLimitText);
+    if (problem === "sizeTooLarge") return problems.formatSizeTooLarge(SIZE_LIMIT_TEXT);
     if (problem === "outsideMapData") return problems.outsideMapData;
     if (problem === "noRoom") {
-      return problems.noRoom(formatBytes(MIN_FREE_SPACE + (totalSize ?? 0) - freeSpace));
+      return problems.formatNoRoom(formatBytes(MIN_FREE_SPACE + (totalSize ?? 0) - freeSpace));
     }
     if (estimate.status === "offline") return SELECTOR_STRINGS.sizeUnavailable;
     if (estimate.status === "failed") return SELECTOR_STRINGS.hostUnavailable;

@@ -85,10 +85,10 @@ export const SELECTOR_STRINGS = {
   formatSelectedArea: (area: string) => `${area} selected`,
   formatLimits: (area: string, size: string) => `Limit: ${area} and ${size}`,
   problems: {
-    areaTooLarge: (area: string) => `Too large: the limit is ${area}`,
-    sizeTooLarge: (size: string) => `Too large: the limit is ${size}`,
+    formatAreaTooLarge: (area: string) => `Too large: the limit is ${area}`,
+    formatSizeTooLarge: (size: string) => `Too large: the limit is ${size}`,
     outsideMapData: "There is no map data here",
-    noRoom: (size: string) => `No room: free up ${size}`,
+    formatNoRoom: (size: string) => `No room: free up ${size}`,
   },
   sizeUnavailable: "The size appears once you’re online",
   hostUnavailable: "Map source unreachable",

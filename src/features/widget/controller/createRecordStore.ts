@@ -12,11 +12,11 @@ import {
 
 export interface RecordStore extends ReadableStore<WidgetRecord> {
   /**
-   * Stores the result of `change`, publishes it to the widget, and deletes the images that it does
+   * Stores the result of `getNextRecord`, publishes it to the widget, and deletes the images that it does
    * not name. Calls run in order, after the stored record has loaded.
    */
   updateRecord: (
-    change: (record: WidgetRecord) => WidgetRecord | Promise<WidgetRecord>,
+    getNextRecord: (record: WidgetRecord) => WidgetRecord | Promise<WidgetRecord>,
   ) => Promise<void>;
   /** Publishes the record again, for a widget that was added or resized. */
   publishRecord: () => Promise<void>;
@@ -24,11 +24,11 @@ export interface RecordStore extends ReadableStore<WidgetRecord> {
 
 export function createRecordStore({ host, storage }: HomeWidget): RecordStore {
   const store = createStore(EMPTY_RECORD);
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   let isPublished = false;
 
   // The record is a cache, so an unreadable one counts as empty.
-  enqueue(async () => {
+  enqueueTask(async () => {
     const json = await storage.readRecord();
     if (json !== null) store.setState(parseRecord(json));
   }).catch(() => undefined);
@@ -43,10 +43,10 @@ export function createRecordStore({ host, storage }: HomeWidget): RecordStore {
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    publishRecord: () => enqueue(publishRecord),
-    updateRecord: (change) =>
-      enqueue(async () => {
-        const record = await change(store.getState());
+    publishRecord: () => enqueueTask(publishRecord),
+    updateRecord: (getNextRecord) =>
+      enqueueTask(async () => {
+        const record = await getNextRecord(store.getState());
         if (record === store.getState() && isPublished) return;
         await storage.writeRecord(JSON.stringify(record));
         store.setState(record);

@@ -16,13 +16,19 @@ import type { WidgetMapContent, WidgetSize } from "@/src/services/types/homeWidg
 import type { Services } from "@/src/services/types/services.types";
 import type { LatLon } from "@/src/types/geo.types";
 import { getBoundsAround } from "@/src/utils/geo/bounds";
-import { fromMercatorX, fromMercatorY, toMercatorX, toMercatorY } from "@/src/utils/geo/tiles";
+import {
+  fromMercatorX,
+  fromMercatorY,
+  toMercatorX,
+  toMercatorY,
+  WORLD_SIZE,
+} from "@/src/utils/geo/tiles";
 
 import type { WidgetScene } from "./widgetRecord";
 import { WIDGET_STRINGS } from "../constants/strings";
 
 /** The width of the world at `STREET_ZOOM`, in points. */
-const WORLD_SIZE = 512 * 2 ** STREET_ZOOM;
+const STREET_WORLD_SIZE = WORLD_SIZE * 2 ** STREET_ZOOM;
 /** Covers the medium image at the equator, where a point spans the most meters. */
 const FOG_RADIUS_M = 450;
 /** In points from the center. They keep the puck clear of the area name. */
@@ -62,8 +68,8 @@ function removePlaceLabels(style: StyleSpecification): StyleSpecification {
 
 function getCenter({ lat, lon }: LatLon, puckOffset: { x: number; y: number }): LatLon {
   return {
-    lat: fromMercatorY(toMercatorY(lat) - puckOffset.y / WORLD_SIZE),
-    lon: fromMercatorX(toMercatorX(lon) - puckOffset.x / WORLD_SIZE),
+    lat: fromMercatorY(toMercatorY(lat) - puckOffset.y / STREET_WORLD_SIZE),
+    lon: fromMercatorX(toMercatorX(lon) - puckOffset.x / STREET_WORLD_SIZE),
   };
 }
 
