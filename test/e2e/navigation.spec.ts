@@ -67,7 +67,7 @@ test("acceptance 5: three fixes more than 40 m off the line reroute", async ({ p
   await expect.poll(() => countRenderedFeatures(page, "route")).toBeGreaterThan(0);
 });
 
-test("a drive resumes offline after a reload, and ends with the trip summary", async ({
+test("a drive that is resumed offline after a reload reaches its trip summary", async ({
   page,
   openApp,
 }) => {

@@ -122,20 +122,29 @@ test("the chip proposes the view, which downloads once the connection is back", 
   await expect(getOfflineChip(page)).toBeHidden();
 });
 
-test("a region takes the suggested name, and can be renamed and deleted", async ({
-  page,
-  openApp,
-}) => {
+test("a region takes the suggested name", async ({ page, openApp }) => {
   await openApp({ path: getSelectorPath(MONACO_AREA) });
   const nameField = page.getByRole("textbox", { name: "Region name" });
   await expect(nameField).toHaveValue("Monaco");
   await page.getByRole("button", { name: "Download", exact: true }).dblclick();
   await expect(page.getByTestId("region-card")).toHaveText([/Monaco.*Ready/]);
+});
+
+test("Rename changes the name of a region", async ({ page, openApp }) => {
+  await openApp();
+  await downloadRegion(page, "Monaco", MONACO_AREA);
 
   await page.getByRole("button", { name: "More options for Monaco" }).click();
   await page.getByRole("button", { name: "Rename" }).click();
-  await nameField.fill("Riviera");
+  await page.getByRole("textbox", { name: "Region name" }).fill("Riviera");
   await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(getRegionCard(page, "Riviera")).toBeVisible();
+});
+
+test("Delete removes a region after a confirmation", async ({ page, openApp }) => {
+  await openApp();
+  await downloadRegion(page, "Riviera", MONACO_AREA);
 
   await page.getByRole("button", { name: "More options for Riviera" }).click();
   await page.getByRole("button", { name: "Delete" }).click();

@@ -3,6 +3,7 @@ import { getCamera, getSpriteUrl, waitForMapIdle } from "./support/map";
 import { openSkinPicker, selectPickerOption } from "./support/skinPicker";
 
 const expectSprite = (page, pattern) => expect.poll(() => getSpriteUrl(page)).toMatch(pattern);
+const getPitch = async (page) => (await getCamera(page)).pitch;
 
 test("acceptance 9: a locked look opens Paywall, applies after a lifetime purchase and survives a restart", async ({
   page,
@@ -41,16 +42,19 @@ test("a catalog skin downloads, and still draws after a restart without the cata
   expect(await page.evaluate(() => window.wanderglyphMaps[0].listImages())).toContain("puck");
 });
 
-test("the voxel skin tilts with the zoom, and a flat skin levels the map again", async ({
-  page,
-  openApp,
-}) => {
-  const getPitch = async () => (await getCamera(page)).pitch;
+test("the voxel skin tilts with the zoom", async ({ page, openApp }) => {
   await openApp({ settings: { activeSkinId: "voxel" } });
-  await expect.poll(getPitch).toBeGreaterThan(0);
+  await expect.poll(() => getPitch(page)).toBeGreaterThan(0);
 
   await page.evaluate(() => window.wanderglyphMaps[0].zoomTo(18));
-  await expect.poll(getPitch).toBeCloseTo(60);
+  await expect.poll(() => getPitch(page)).toBeCloseTo(60);
+});
+
+test("a switch to a flat skin resets the pitch and keeps the zoom", async ({ page, openApp }) => {
+  await openApp({ settings: { activeSkinId: "voxel" } });
+  await expect.poll(() => getPitch(page)).toBeGreaterThan(0);
+  await page.evaluate(() => window.wanderglyphMaps[0].zoomTo(18));
+  await expect.poll(() => getPitch(page)).toBeCloseTo(60);
 
   await openSkinPicker(page);
   await selectPickerOption(page, "Coast skin");
