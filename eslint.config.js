@@ -44,6 +44,33 @@ const ITERATOR_HELPER_SELECTORS = [
 const BROWSER_AND_NODE_GLOBALS = ["Buffer", "document", "localStorage", "navigator", "window"];
 const HERMES_MESSAGE = "Hermes and React Native do not implement it.";
 
+/** A feature may import only the features before it, so there is no cycle between features. */
+const FEATURE_ORDER = [
+  "skins",
+  "map",
+  "place",
+  "search",
+  "routing",
+  "navigation",
+  "fog",
+  "journey",
+  "offline",
+  "paywall",
+  "widget",
+  "settings",
+  "onboarding",
+  "startup",
+];
+
+/** Uses the TypeScript variant of the rule, because a second use of one rule replaces the first. */
+function createFeatureImportRules(forbiddenFeatures) {
+  const pattern = {
+    regex: `^(@/src/features|(\\.\\./)+features|\\.\\.(/\\.\\.)+)/(${forbiddenFeatures.join("|")})/`,
+    message: "This import breaks FEATURE_ORDER in eslint.config.js.",
+  };
+  return { "@typescript-eslint/no-restricted-imports": ["error", { patterns: [pattern] }] };
+}
+
 module.exports = defineConfig([
   globalIgnores([
     "**/.expo",
@@ -131,4 +158,15 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    name: "shared code imports no feature",
+    files: ["src/*/**/*.{ts,tsx}"],
+    ignores: ["src/features/**", "src/services/createServices.ts", "**/*.test.{ts,tsx}"],
+    rules: createFeatureImportRules(FEATURE_ORDER),
+  },
+  ...FEATURE_ORDER.slice(0, -1).map((feature, index) => ({
+    name: `${feature} imports only earlier features`,
+    files: [`src/features/${feature}/**/*.{ts,tsx}`],
+    rules: createFeatureImportRules(FEATURE_ORDER.slice(index + 1)),
+  })),
 ]);
