@@ -80,7 +80,7 @@ export function RegionCard({ region, state, now, onAction, onOpenMenu }: Props) 
             />
           )}
           <Touchable
-            aria-label={REGION_STRINGS.menuLabel(region.name)}
+            aria-label={REGION_STRINGS.formatMenuLabel(region.name)}
             onPress={onOpenMenu}
             style={styles.menuButton}
           >
@@ -92,7 +92,7 @@ export function RegionCard({ region, state, now, onAction, onOpenMenu }: Props) 
         <ProgressBar
           progress={progress}
           color={state.name === "paused" ? "outline" : "primary"}
-          accessibilityLabel={REGION_STRINGS.progressLabel(region.name)}
+          accessibilityLabel={REGION_STRINGS.formatProgressLabel(region.name)}
         />
       )}
     </Card>

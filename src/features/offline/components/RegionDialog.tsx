@@ -73,7 +73,7 @@ export function RegionDialog({ region, state, onClose }: Props) {
       <Dialog
         icon="trash"
         iconTone="danger"
-        title={REGION_STRINGS.deleteTitle(region.name)}
+        title={REGION_STRINGS.formatDeleteTitle(region.name)}
         message={REGION_STRINGS.deleteMessage}
         onDismiss={onClose}
       >

@@ -21,7 +21,7 @@ function formatUpdateDate(updatedAt: number, now: number): string {
   const dayCount = differenceInCalendarDays(now, updatedAt);
   if (dayCount === 0) return REGION_STRINGS.updatedToday;
   if (dayCount === 1) return REGION_STRINGS.updatedYesterday;
-  return REGION_STRINGS.updatedOn(
+  return REGION_STRINGS.formatUpdatedDate(
     format(updatedAt, isSameYear(now, updatedAt) ? "d MMM" : "d MMM yyyy"),
   );
 }
@@ -31,7 +31,7 @@ function formatProgress({ downloadedSize, totalSize }: Region): string {
   const downloaded = getBytesQuantity(downloadedSize);
   const total = getBytesQuantity(totalSize);
   const omitsUnit = downloaded.unit === total.unit || downloadedSize === 0;
-  return REGION_STRINGS.progress(
+  return REGION_STRINGS.formatProgress(
     omitsUnit ? downloaded.value : formatQuantity(downloaded),
     formatQuantity(total),
   );
@@ -42,7 +42,7 @@ export function describeRegion(region: Region, state: RegionState, now: number):
   const isUpdate = updatedAt !== null;
   // 100% is shown only as "Ready".
   const progress = totalSize > 0 ? Math.min(0.99, downloadedSize / totalSize) : 0;
-  const withPercentage = (label: string) => `${label} · ${Math.floor(progress * 100)}%`;
+  const appendPercentage = (label: string) => `${label} · ${Math.floor(progress * 100)}%`;
   const progressCaptions = totalSize > 0 ? [formatProgress(region)] : [];
 
   switch (state.name) {
@@ -63,14 +63,14 @@ export function describeRegion(region: Region, state: RegionState, now: number):
       };
     case "downloading":
       return {
-        status: withPercentage(isUpdate ? REGION_STRINGS.updating : REGION_STRINGS.downloading),
+        status: appendPercentage(isUpdate ? REGION_STRINGS.updating : REGION_STRINGS.downloading),
         captions: totalSize > 0 ? progressCaptions : [REGION_STRINGS.preparing],
         progress,
         action: "pause",
       };
     case "paused":
       return {
-        status: withPercentage(REGION_STRINGS.paused),
+        status: appendPercentage(REGION_STRINGS.paused),
         captions: [...progressCaptions, REGION_STRINGS.pauseReasons[state.reason]].filter(Boolean),
         progress,
         action: region.status === "pending" ? null : "resume",
