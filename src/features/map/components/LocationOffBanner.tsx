@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
 import { Icon } from "@/src/components/common/Icon";
@@ -12,6 +12,8 @@ import { useLocationPipeline } from "@/src/hooks/useLocation";
 
 import { MAP_STRINGS } from "../constants/strings";
 
+const MIN_MESSAGE_WIDTH = 160;
+
 interface Props {
   /** False when the system prompt has not been shown yet, so the button can still show it. */
   isDenied: boolean;
@@ -20,6 +22,7 @@ interface Props {
 export function LocationOffBanner({ isDenied }: Props) {
   const theme = useControlTheme();
   const pipeline = useLocationPipeline();
+  const { fontScale } = useWindowDimensions();
 
   function requestAccess() {
     pipeline.requestLocationAccess().catch(() => showErrorToast(MAP_STRINGS.settingsUnavailable));
@@ -27,7 +30,7 @@ export function LocationOffBanner({ isDenied }: Props) {
 
   return (
     <SkinnedCard aria-live="polite" style={styles.card}>
-      <View style={styles.message}>
+      <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon name="mdi:map-marker-off" size={26} color={theme.textColor} />
         <View style={styles.text}>
           <SkinnedText>{MAP_STRINGS.locationOffTitle}</SkinnedText>
@@ -60,7 +63,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexBasis: 160,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,

@@ -13,7 +13,7 @@ import { parseAreaParam } from "../utils/areaParam";
 /** iOS's swipe to go back would take the drags of the left handles and of the map. */
 const SCREEN_OPTIONS = { gestureEnabled: false };
 /** Frames a town. At the main map's street zoom the first selection would be a few blocks. */
-const MAX_INITIAL_ZOOM = 11.5;
+const MAX_INITIAL_ZOOM = 12.5;
 
 export function RegionSelectorScreen() {
   const mainMap = useMainMap();
