@@ -3,10 +3,11 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { MAP_DATA_ALIAS_URL, PACK_STYLE } from "@/src/api/formats/packStyle";
 import { BUNDLED_SKINS } from "@/src/features/skins/utils/bundledSkins";
 import { resolveStyleUrls } from "@/src/features/skins/utils/resolveStyleUrls";
+import { advanceTime } from "@/test/support/advanceTime";
 import { renderApp } from "@/test/support/renderApp";
 import { pressControl } from "@/test/support/screenActions";
 
-const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+import { getOfflineController } from "./controller/getOfflineController";
 
 function fireLayout(testId, layout) {
   fireEvent(screen.getByTestId(testId), "layout", { nativeEvent: { layout } });
@@ -44,6 +45,20 @@ test("a blank name shows its error and disables Download", async () => {
 
   expect(screen.getByText("Enter a name of 1 to 40 characters.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Download when online" })).toBeDisabled();
+});
+
+test("a new suggested name appears only once the name field loses focus", async () => {
+  const { services } = await openSelectorOffline();
+  const nameField = screen.getByLabelText("Region name");
+  fireEvent(nameField, "focus");
+
+  // A region with the suggested name changes the suggestion.
+  const region = { name: "My region", bounds: [7.4, 43.72, 7.44, 43.75], estimatedSize: 0 };
+  await act(() => getOfflineController(services).addRegion(region));
+  expect(nameField).toHaveDisplayValue("My region");
+
+  fireEvent(nameField, "blur");
+  expect(nameField).toHaveDisplayValue("My region 2");
 });
 
 test("a screen reader can shrink the selection", async () => {

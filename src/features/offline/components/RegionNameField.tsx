@@ -12,14 +12,20 @@ import { regionNameSchema } from "../utils/regionRules";
 interface Props extends Pick<TextInputProps, "autoFocus" | "onSubmitEditing"> {
   value: string;
   onChangeText: (text: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
 }
 
 /** The error takes the label's line, so that the field keeps its height. */
-export function RegionNameField({ value, ...inputProps }: Props) {
+export function RegionNameField({ value, onFocusChange, ...inputProps }: Props) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isValid = regionNameSchema.safeParse(value).success;
+
+  function handleFocusChange(nextIsFocused: boolean) {
+    setIsFocused(nextIsFocused);
+    onFocusChange?.(nextIsFocused);
+  }
 
   return (
     <View style={[styles.field, isFocused && styles.focused, !isValid && styles.invalid]}>
@@ -49,8 +55,8 @@ export function RegionNameField({ value, ...inputProps }: Props) {
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? "dark" : "light"}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
         style={styles.input}
       />
     </View>

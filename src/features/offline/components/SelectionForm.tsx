@@ -30,7 +30,9 @@ export const SelectionForm = memo(function SelectionForm({ bounds }: Props) {
 
   const [typedName, setTypedName] = useState<string | null>(null);
   const suggestedName = useSuggestedName(typedName === null && size ? bounds : null);
-  const name = typedName ?? suggestedName;
+  // A suggestion that arrived during focus would clear the text selection, and typing would append.
+  const [nameAtFocus, setNameAtFocus] = useState<string | null>(null);
+  const name = typedName ?? nameAtFocus ?? suggestedName;
   const [isSubmitting, setIsSubmitting] = useState(false);
   const canDownload =
     !problem && estimate.status !== "loading" && regionNameSchema.safeParse(name).success;
@@ -54,7 +56,11 @@ export const SelectionForm = memo(function SelectionForm({ bounds }: Props) {
         problem={problem}
         freeSpace={freeSpace}
       />
-      <RegionNameField value={name} onChangeText={setTypedName} />
+      <RegionNameField
+        value={name}
+        onChangeText={setTypedName}
+        onFocusChange={(isFocused) => setNameAtFocus(isFocused ? name : null)}
+      />
       {estimate.status === "failed" ? (
         <Button label={COMMON_STRINGS.retry} icon="mdi:refresh" onPress={estimate.retry} />
       ) : (
