@@ -1,42 +1,30 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, type RefObject, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "@/src/constant/theme";
 
-import type { SearchSession } from "../types/searchSession.types";
-
-const SCROLL_THROTTLE_MS = 100;
-
 interface Props {
-  session: SearchSession;
+  ref: RefObject<ScrollView | null>;
+  initialOffset: number;
   children: ReactNode;
 }
 
-/** Stores its scroll offset in `session`, and restores it on mount. */
-export function SearchScrollView({ session, children }: Props) {
+export function SearchScrollView({ ref, initialOffset, children }: Props) {
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const pendingOffsetRef = useRef(session.getScrollOffset());
-
-  function storeOffset(offset: number) {
-    // A throttled event can arrive after unmount, when its offset is no longer valid.
-    if (scrollViewRef.current) session.setScrollOffset(offset);
-  }
+  const pendingOffsetRef = useRef(initialOffset);
 
   function restoreOffset() {
     if (pendingOffsetRef.current === 0) return;
-    scrollViewRef.current?.scrollTo({ y: pendingOffsetRef.current, animated: false });
+    ref.current?.scrollTo({ y: pendingOffsetRef.current, animated: false });
     pendingOffsetRef.current = 0;
   }
 
   return (
     <ScrollView
-      ref={scrollViewRef}
+      ref={ref}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={SCROLL_THROTTLE_MS}
-      onScroll={(event) => storeOffset(event.nativeEvent.contentOffset.y)}
       onContentSizeChange={restoreOffset}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
     >

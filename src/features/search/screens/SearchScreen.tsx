@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { Keyboard, KeyboardAvoidingView, View } from "react-native";
+import { useRef } from "react";
+import { Keyboard, KeyboardAvoidingView, type ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "@/src/constant/theme";
@@ -25,6 +26,7 @@ export function SearchScreen() {
   const { database } = useServices();
   const session = useSearchSession();
   const state = useStore(session);
+  const scrollViewRef = useRef<ScrollView>(null);
   const { text, status, results, view } = state;
 
   function recordSearch() {
@@ -42,15 +44,20 @@ export function SearchScreen() {
     session.submitText(selectedText);
   }
 
-  function openPlace(place: Place) {
+  function leaveList() {
     Keyboard.dismiss();
     recordSearch();
+    const list = scrollViewRef.current?.getNativeScrollRef();
+    if (list) session.setScrollOffset(list.scrollTop);
+  }
+
+  function openPlace(place: Place) {
+    leaveList();
     router.navigate({ pathname: "/place", params: toPlaceParams(place) });
   }
 
   function showMap() {
-    Keyboard.dismiss();
-    recordSearch();
+    leaveList();
     session.setView("map");
   }
 
@@ -72,7 +79,11 @@ export function SearchScreen() {
         <SearchField text={text} onChangeText={session.changeText} onSubmit={submitField} />
         <CategoryChips text={text} onSelect={selectText} />
       </View>
-      <SearchScrollView key={results?.text} session={session}>
+      <SearchScrollView
+        key={results?.text}
+        ref={scrollViewRef}
+        initialOffset={session.getScrollOffset()}
+      >
         {status === "idle" ? (
           <SearchSuggestions onSelectText={selectText} onSelectPlace={openPlace} />
         ) : (
