@@ -31,11 +31,11 @@ export class JsonList<Item> {
     const json = JSON.stringify(item);
     this.byteCount += Buffer.byteLength(json);
     this.offsets.push(this.byteCount);
-    if (this.pendingItems.push(json) === MAX_PENDING_ITEM_COUNT) this.flush();
+    if (this.pendingItems.push(json) === MAX_PENDING_ITEM_COUNT) this.flushPendingItems();
   }
 
   get(index: number): Item {
-    this.flush();
+    this.flushPendingItems();
     const offsets = this.offsets.toArray();
     const bytes = Buffer.allocUnsafe(offsets[index + 1] - offsets[index]);
     readSync(this.file, bytes, 0, bytes.length, offsets[index]);
@@ -50,7 +50,7 @@ export class JsonList<Item> {
     closeSync(this.file);
   }
 
-  private flush(): void {
+  private flushPendingItems(): void {
     if (this.pendingItems.length === 0) return;
     writeFileSync(this.file, this.pendingItems.join(""));
     this.pendingItems = [];

@@ -39,7 +39,7 @@ export interface JourneyChange {
   revokedIds: AchievementId[];
 }
 
-/** The writes of one transaction. `finish` updates the rows that derive from them. */
+/** The writes of one transaction. `finishWrites` updates the rows that derive from them. */
 export class JourneyWriter {
   readonly changedDayKeys = new Set<DayKey>();
   private newCells: GridCell[] | "all" = [];
@@ -73,7 +73,7 @@ export class JourneyWriter {
     this.areDayMetricsStale = true;
   }
 
-  /** `finish` revokes it again unless the journey meets its target. */
+  /** `finishWrites` revokes it again unless the journey meets its target. */
   async addEarnedAchievement(achievement: EarnedAchievement): Promise<void> {
     await upsertEarnedAchievement(this.transaction, achievement);
     this.areDayMetricsStale = true;
@@ -103,7 +103,7 @@ export class JourneyWriter {
   }
 
   /** Resolves with null when nothing changed. */
-  async finish(now: number): Promise<JourneyChange | null> {
+  async finishWrites(now: number): Promise<JourneyChange | null> {
     const { transaction, newCells } = this;
     const exploredChange = newCells === "all" || newCells.length > 0 ? newCells : null;
     const hasDayChange = this.areDayMetricsStale || this.changedDayKeys.size > 0;

@@ -42,7 +42,7 @@ function createJourneyStore(services: JourneyServices): JourneyStore {
     async runWrite(task, { announcesAchievements } = { announcesAchievements: true }) {
       const { result, change } = await database.runTransaction(async (transaction) => {
         const writer = new JourneyWriter(transaction);
-        return { result: await task(writer), change: await writer.finish(clock.getTime()) };
+        return { result: await task(writer), change: await writer.finishWrites(clock.getTime()) };
       });
       if (change) publishChange(announcesAchievements ? change : { ...change, awardedIds: [] });
       return result;

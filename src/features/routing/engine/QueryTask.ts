@@ -48,7 +48,7 @@ export class QueryTask {
   };
 
   /** Like `yieldIfDue`, and rejects when the task has been aborted. */
-  async checkpoint(): Promise<void> {
+  async runCheckpoint(): Promise<void> {
     await this.yieldIfDue();
     this.throwIfAborted();
   }

@@ -7,7 +7,7 @@ export type Checkpoint = () => Promise<void>;
 
 export interface ColumnSource {
   reader: PbfReader;
-  checkpoint: Checkpoint;
+  runCheckpoint: Checkpoint;
 }
 
 /** Byte strings of varying length. Item `i` spans `offsets[i]` to `offsets[i + 1]` of `bytes`. */
@@ -43,11 +43,11 @@ export function readList<Item>(reader: PbfReader, readItem: (reader: PbfReader) 
 /** Calls `visitChunk` on consecutive index ranges that cover [0, count). */
 export async function forEachChunk(
   count: number,
-  checkpoint: Checkpoint,
+  runCheckpoint: Checkpoint,
   visitChunk: (start: number, end: number) => void,
 ): Promise<void> {
   for (let start = 0; start < count; start += VALUES_PER_CHUNK) {
-    await checkpoint();
+    await runCheckpoint();
     visitChunk(start, Math.min(count, start + VALUES_PER_CHUNK));
   }
 }
@@ -58,12 +58,12 @@ export function writeUnsignedColumn(writer: PbfWriter, values: Int32Array): void
 
 /** Reads `count` values, each of which must be less than `limit`. */
 export async function readUnsignedColumn(
-  { reader, checkpoint }: ColumnSource,
+  { reader, runCheckpoint }: ColumnSource,
   count: number,
   limit: number,
 ): Promise<Int32Array> {
   const values = new Int32Array(count);
-  await forEachChunk(count, checkpoint, (start, end) => {
+  await forEachChunk(count, runCheckpoint, (start, end) => {
     for (let index = start; index < end; index++) {
       const value = reader.readVarint();
       if (value >= limit) throw new Error(`value ${value} is not less than its limit ${limit}`);
@@ -78,12 +78,12 @@ export function writeDeltaColumn(writer: PbfWriter, values: Int32Array): void {
 }
 
 export async function readDeltaColumn(
-  { reader, checkpoint }: ColumnSource,
+  { reader, runCheckpoint }: ColumnSource,
   count: number,
 ): Promise<Int32Array> {
   const values = new Int32Array(count);
   let value = 0;
-  await forEachChunk(count, checkpoint, (start, end) => {
+  await forEachChunk(count, runCheckpoint, (start, end) => {
     for (let index = start; index < end; index++) {
       value += reader.readSVarint();
       values[index] = value;
@@ -119,11 +119,11 @@ export function writeBlobColumn(writer: PbfWriter, { offsets, bytes }: BlobColum
 }
 
 export async function readBlobColumn(
-  { reader, checkpoint }: ColumnSource,
+  { reader, runCheckpoint }: ColumnSource,
   count: number,
 ): Promise<BlobColumn> {
   const offsets = new Int32Array(count + 1);
-  await forEachChunk(count, checkpoint, (start, end) => {
+  await forEachChunk(count, runCheckpoint, (start, end) => {
     for (let index = start; index < end; index++) {
       offsets[index + 1] = offsets[index] + reader.readVarint();
     }

@@ -93,13 +93,13 @@ function writeArcTails(writer: PbfWriter, arcTails: Int32Array): void {
 }
 
 async function readArcTails(
-  { reader, checkpoint }: ColumnSource,
+  { reader, runCheckpoint }: ColumnSource,
   counts: { arcCount: number; nodeCount: number; neighborCount: number },
 ): Promise<Int32Array> {
   const { arcCount, nodeCount, neighborCount } = counts;
   const arcTails = new Int32Array(arcCount);
   let seenNodeCount = 0;
-  await forEachChunk(arcCount, checkpoint, (start, end) => {
+  await forEachChunk(arcCount, runCheckpoint, (start, end) => {
     for (let arc = start; arc < end; arc++) {
       const value = reader.readSVarint();
       if (value > seenNodeCount || value < -neighborCount)
@@ -144,7 +144,7 @@ export function encodeRoutingTile(tile: RoutingTile): Uint8Array {
  */
 export async function decodeRoutingTile(
   bytes: Uint8Array,
-  checkpoint: Checkpoint,
+  runCheckpoint: Checkpoint,
 ): Promise<RoutingTile> {
   const reader = new PbfReader(bytes);
   assertValid(
@@ -161,7 +161,7 @@ export async function decodeRoutingTile(
   const edgeCount = readCount(reader);
   const labelCount = readCount(reader);
   const arcCount = 2 * edgeCount;
-  const source = { reader, checkpoint };
+  const source = { reader, runCheckpoint };
 
   const neighbors = readList(reader, readTileId);
   const roadTypes = readList(reader, readRoadType);

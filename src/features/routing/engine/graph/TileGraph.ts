@@ -61,8 +61,8 @@ export class TileGraph extends RoadNetwork {
     );
   }
 
-  /** Awaits `checkpoint` at intervals. After a rejection the graph must be cleared. */
-  async addTile(tile: RoutingTile, checkpoint: Checkpoint): Promise<void> {
+  /** Awaits `runCheckpoint` at intervals. After a rejection the graph must be cleared. */
+  async addTile(tile: RoutingTile, runCheckpoint: Checkpoint): Promise<void> {
     const recordCount = tile.edgeTypes.length;
     const firstEdge = this.edgeCount;
     const firstNode = this.appendNodes(tile.nodeLons, tile.nodeLats, tile.nodeFlags);
@@ -75,7 +75,7 @@ export class TileGraph extends RoadNetwork {
     const edgesByRecord = new Int32Array(recordCount);
 
     for (let record = 0; record < recordCount; record++) {
-      if (record % EDGES_PER_CHECKPOINT === 0) await checkpoint();
+      if (record % EDGES_PER_CHECKPOINT === 0) await runCheckpoint();
       const from = arcTails[2 * record];
       const to = arcTails[2 * record + 1];
       let edge = firstEdge + record;

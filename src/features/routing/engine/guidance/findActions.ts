@@ -96,7 +96,7 @@ export async function findActions(route: TracedRoute, task: QueryTask): Promise<
   let ringJunctions: Junction[] = [];
 
   for (let legIndex = 1; legIndex < legs.length; legIndex++) {
-    if (legIndex % JUNCTIONS_PER_CHECKPOINT === 0) await task.checkpoint();
+    if (legIndex % JUNCTIONS_PER_CHECKPOINT === 0) await task.runCheckpoint();
     const junction = describeJunction(context, legs, legIndex);
     // Walkers may go either way around a roundabout, so they get plain turns.
     if (mode === "walk" || !isOnRoundabout(junction)) {

@@ -63,7 +63,7 @@ export async function tracePath(
       distanceM,
       durationS: turnS + costModel.getArcDurationS(arc) * share,
     });
-    if (index % 32 === 0) await task.checkpoint();
+    if (index % 32 === 0) await task.runCheckpoint();
   }
 
   if (geometry.length === 1) geometry.push(destination.coordinate);

@@ -52,7 +52,7 @@ export class BidirectionalSearch {
   /** The arc at which the two trees meet on the best path so far. */
   bestArc = NONE;
   settledCount = 0;
-  /** Set when `advance` has stopped at an arc whose head is in a tile that is not loaded. */
+  /** Set when `settleLabels` has stopped at an arc whose head is in a tile that is not loaded. */
   pendingArc = NONE;
   /** Arcs whose heads cannot be loaded; the search goes around them. */
   readonly unreachableArcs = new Set<number>();
@@ -88,7 +88,7 @@ export class BidirectionalSearch {
 
     forward.clear();
     backward.clear();
-    area.reset(
+    area.setEndpoints(
       origins[0].coordinate,
       destinations[0].coordinate,
       MODE_PROFILES[mode],
@@ -116,7 +116,7 @@ export class BidirectionalSearch {
    * Settles up to `stepCount` labels, and stops early at a `pendingArc`. Returns true once every
    * path that costs less than `bestCost + costMargin` has been found.
    */
-  advance(stepCount: number, costMargin: number): boolean {
+  settleLabels(stepCount: number, costMargin: number): boolean {
     const { forward, backward, unsettledRoots } = this;
     this.pendingArc = NONE;
     // Roots go first: a path that leaves an arc and returns to it meets only between them.

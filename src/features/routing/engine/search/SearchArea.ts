@@ -35,7 +35,12 @@ export class SearchArea {
   }
 
   /** `radiusFactor` scales the distance around both ends within which each level is searched. */
-  reset(origin: Coordinate, destination: Coordinate, profile: ModeProfile, radiusFactor: number) {
+  setEndpoints(
+    origin: Coordinate,
+    destination: Coordinate,
+    profile: ModeProfile,
+    radiusFactor: number,
+  ) {
     this.isMeasured.fill(0);
     const toUnits = (degrees: number) => Math.round(degrees * UNITS_PER_DEGREE);
     [this.originLon, this.originLat] = origin.map(toUnits);

@@ -60,7 +60,7 @@ export async function findNearbyEdges(
   const edges = new Set<number>();
   for (const nodes of tiles.flatMap((id) => graph.getNodeRange(id) ?? []).flatMap(splitNodeRange)) {
     for (const edge of findEdgesInReach(graph, nodes, circle)) edges.add(edge);
-    await task.checkpoint();
+    await task.runCheckpoint();
   }
   return edges;
 }

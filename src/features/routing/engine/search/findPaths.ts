@@ -21,13 +21,16 @@ async function runSearch(
   { loader, task }: SearchContext,
   { costMargin, maxSettledCount }: { costMargin: number; maxSettledCount: number },
 ): Promise<void> {
-  while (search.settledCount < maxSettledCount && !search.advance(STEPS_PER_CHECK, costMargin)) {
+  while (
+    search.settledCount < maxSettledCount &&
+    !search.settleLabels(STEPS_PER_CHECK, costMargin)
+  ) {
     const { pendingArc } = search;
     if (pendingArc !== NONE) {
       await loader.loadHeadTile(pendingArc);
       if (loader.graph.getHead(pendingArc) === NONE) search.unreachableArcs.add(pendingArc);
     }
-    if (task.isYieldDue()) await task.checkpoint();
+    if (task.isYieldDue()) await task.runCheckpoint();
   }
 }
 

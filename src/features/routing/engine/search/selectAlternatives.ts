@@ -55,7 +55,7 @@ async function findPlateaus(search: BidirectionalSearch, maxCost: number, task: 
   const { labeledArcs } = search.workspace.forward;
   const plateaus: Plateau[] = [];
   for (let index = 0; index < labeledArcs.length; index++) {
-    if (index % ARCS_PER_CHECKPOINT === 0) await task.checkpoint();
+    if (index % ARCS_PER_CHECKPOINT === 0) await task.runCheckpoint();
     const arc = labeledArcs[index];
     if (!search.isMeetingArc(arc) || search.getCostVia(arc) > maxCost) continue;
     const plateau = measurePlateau(search, arc);
@@ -97,7 +97,7 @@ export async function selectAlternatives(
   let shortestLengthM = bestLengthM;
   for (const plateau of plateaus) {
     if (offeredArcSets.length === maxPathCount) break;
-    await task.checkpoint();
+    await task.runCheckpoint();
     const path = search.getPathVia(plateau.firstArc);
     const lengthM = sumLengthsM(path.arcs);
     const sharedLengthsM = offeredArcSets.map((offeredArcs) => {

@@ -124,7 +124,7 @@ export async function snapToRoad(
         const candidate = isUsable && projectOntoArc(graph, arc, position, radiusM);
         if (candidate) candidates.push(candidate);
       }
-      if (task.isYieldDue()) await task.checkpoint();
+      if (task.isYieldDue()) await task.runCheckpoint();
     }
     if (nearestAnchors.length === 0) nearestAnchors = selectBestAnchors(candidates);
     if (nearestAnchors.some(isConnected)) return [nearestAnchors];
