@@ -60,7 +60,12 @@ export interface SkinDefinition<SkinPalette extends Palette = Palette> {
   styleVersion: number;
   /** Lights the extrusions. A skin that sets it has `supports3D`. */
   light?: LightSpecification;
-  fonts: { display: SkinFont; body: SkinFont };
+  fonts: {
+    display: SkinFont;
+    body: SkinFont;
+    /** The font of the controls' small text and digits. Defaults to "body". */
+    controlText?: "display" | "body";
+  };
   palette: SkinPalette;
   /** The first look is the free default. */
   looks: LookDefinition<SkinPalette>[];

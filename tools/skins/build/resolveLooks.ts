@@ -70,7 +70,7 @@ function resolveControls({ fonts }: SkinDefinition, { controls }: LookDefinition
     endButtonTextColor: "#ffffff",
     ...controls,
     displayFont: toControlFont(fonts.display),
-    bodyFont: toControlFont(fonts.body),
+    bodyFont: toControlFont(fonts[fonts.controlText ?? "body"]),
   };
 }
 

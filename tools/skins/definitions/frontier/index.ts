@@ -101,6 +101,8 @@ export const frontier: SkinDefinition<FrontierPalette> = {
   fonts: {
     display: { face: createFontFace("rye", "Rye_400Regular"), sizeScale: 0.95 },
     body: { face: createFontFace("im-fell-english", "IMFellEnglish_400Regular"), sizeScale: 1.12 },
+    // IM Fell English has old-style digits, in which a distance of 110 reads as "IIO".
+    controlText: "display",
   },
   palette: PALETTE,
   looks: LOOKS,
