@@ -63,9 +63,14 @@ export function formatDistance(distanceM: number, units: Units): string {
   return formatQuantity(getDistanceQuantity(distanceM, units));
 }
 
+/** Returns the whole minutes that the app shows for `durationS`: at least 1. */
+export function roundToMinutes(durationS: number): number {
+  return Math.max(1, Math.round(durationS / 60));
+}
+
 /** Returns minutes, hours, or both. The minimum is 1 min. */
 export function getDurationQuantities(durationS: number): Quantity[] {
-  const totalMinutes = Math.max(1, Math.round(durationS / 60));
+  const totalMinutes = roundToMinutes(durationS);
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
   return [

@@ -8,7 +8,7 @@ import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useStoreSelector } from "@/src/hooks/useStore";
 import { useServices } from "@/src/services/ServicesContext";
-import { formatDistance, formatDuration } from "@/src/utils/format";
+import { formatDistance, formatDuration, roundToMinutes } from "@/src/utils/format";
 import { formatClockTime } from "@/src/utils/formatClockTime";
 
 import { TripFigure } from "./TripFigure";
@@ -36,7 +36,7 @@ export function TripBar({ trip }: Props) {
     formatDistance(trip.line.lengthM - (current?.progressM ?? 0), units),
   );
   const minutesLeft = useStoreSelector(session, (current) =>
-    Math.max(1, Math.round(getRemainingDurationS(trip, current?.progressM ?? 0) / 60)),
+    roundToMinutes(getRemainingDurationS(trip, current?.progressM ?? 0)),
   );
   // The session changes at least once a second, which keeps this minute current.
   const currentMinute = useStoreSelector(session, () =>

@@ -1,3 +1,4 @@
+import { addMinutes } from "date-fns/addMinutes";
 import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
@@ -9,7 +10,12 @@ import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useSetting } from "@/src/hooks/useSetting";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 import type { Route } from "@/src/services/types/router.types";
-import { formatDistance, formatDuration, getDurationQuantities } from "@/src/utils/format";
+import {
+  formatDistance,
+  formatDuration,
+  getDurationQuantities,
+  roundToMinutes,
+} from "@/src/utils/format";
 import { formatClockTime } from "@/src/utils/formatClockTime";
 
 import { ROUTE_PREVIEW_STRINGS } from "../constants/strings";
@@ -42,7 +48,7 @@ export function RouteRow({
   const isLargeText = useIsLargeText();
   const summary = ROUTE_PREVIEW_STRINGS.formatSummary(
     formatDistance(route.distanceM, units),
-    formatClockTime(departureTime + route.durationS * 1000),
+    formatClockTime(addMinutes(departureTime, roundToMinutes(route.durationS)).getTime()),
   );
   const via = viaStreet && ROUTE_PREVIEW_STRINGS.formatVia(viaStreet);
   const visibleComparison =

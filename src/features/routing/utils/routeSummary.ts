@@ -1,5 +1,5 @@
 import type { Route } from "@/src/services/types/router.types";
-import { formatDuration } from "@/src/utils/format";
+import { formatDuration, roundToMinutes } from "@/src/utils/format";
 import { measureLine } from "@/src/utils/geo/measuredLine";
 
 import { ROUTE_PREVIEW_STRINGS } from "../constants/strings";
@@ -48,7 +48,7 @@ export function getViaStreets(routes: readonly Route[]): (string | undefined)[] 
  */
 export function getRouteComparisons(routes: readonly Route[]): RouteComparison[] {
   if (routes.length < 2) return [];
-  const minutes = routes.map((route) => Math.max(1, Math.round(route.durationS / 60)));
+  const minutes = routes.map((route) => roundToMinutes(route.durationS));
   const { fastest, suggested, sameTime, formatTimeDifference } = ROUTE_PREVIEW_STRINGS;
 
   return minutes.map((routeMinutes, index) => {
