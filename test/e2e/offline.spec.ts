@@ -149,6 +149,8 @@ test("Delete removes a region after a confirmation", async ({ page, openApp }) =
   await page.getByRole("button", { name: "More options for Riviera" }).click();
   await page.getByRole("button", { name: "Delete" }).click();
   await expect(page.getByText("Delete Riviera?")).toBeVisible();
+  // The two Delete buttons overlap, so an immediate click would count as a double tap.
+  await page.waitForTimeout(400);
   await page.getByRole("button", { name: "Delete" }).click();
   await expect(page.getByText("No offline maps yet")).toBeVisible();
 });
