@@ -9,7 +9,12 @@ import {
 } from "@/src/features/fog/data/exploredCellsTable";
 
 import { getDayMetrics } from "./achievements";
-import { updateAchievements, upsertEarnedAchievement } from "./achievementsTable";
+import {
+  backdateAchievements,
+  updateAchievements,
+  upsertEarnedAchievement,
+} from "./achievementsTable";
+import { getDayKey } from "./dayKeys";
 import {
   deleteDayRows,
   insertCompletedRoute,
@@ -114,7 +119,11 @@ export class JourneyWriter {
       exploredAreaKm2: (await selectExploredTotals(transaction)).areaKm2,
       ...(this.areDayMetricsStale && getDayMetrics(await selectDays(transaction))),
     };
-    return { exploredChange, ...(await updateAchievements(transaction, metrics, now)) };
+    const achievementChange = await updateAchievements(transaction, metrics, now);
+    const todayKey = getDayKey(now);
+    const hasAddedToPastDay = [...this.changedDayKeys].some((dayKey) => dayKey < todayKey);
+    if (hasAddedToPastDay && this.areDayMetricsStale) await backdateAchievements(transaction, now);
+    return { exploredChange, ...achievementChange };
   }
 
   private async updateDay(dayKey: DayKey): Promise<void> {

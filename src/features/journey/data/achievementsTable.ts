@@ -1,6 +1,7 @@
 import type { SqlExecutor } from "@/src/database/database.types";
 
 import { ACHIEVEMENT_RULES, type Metrics } from "./achievements";
+import { getDayKey } from "./dayKeys";
 import { findEarnedAt } from "./findEarnedAt";
 import type { AchievementId, EarnedAchievement } from "../types/journey.types";
 
@@ -44,4 +45,17 @@ export async function updateAchievements(
     }
   }
   return { awardedIds, revokedIds };
+}
+
+/** Moves each earned achievement to an earlier day if trips that were added since earn it there. */
+export async function backdateAchievements(transaction: SqlExecutor, now: number): Promise<void> {
+  const earnedAchievements = await selectEarnedAchievements(transaction);
+  for (const rule of ACHIEVEMENT_RULES) {
+    const stored = earnedAchievements.find(({ id }) => id === rule.id);
+    if (!stored) continue;
+    const earnedAt = await findEarnedAt(transaction, rule, now);
+    if (getDayKey(earnedAt) < getDayKey(stored.earnedAt)) {
+      await upsertEarnedAchievement(transaction, { id: rule.id, earnedAt });
+    }
+  }
 }

@@ -139,6 +139,19 @@ describe("importing", () => {
     expect((await importGpx(CLEAN_GPX)).distanceM).toBeGreaterThan(580);
   });
 
+  test("an earlier trip backdates an achievement that is already earned", async () => {
+    const { importGpx, journey, clock, recordFixes } = createJourneyFixture();
+    clock.advanceTime(getNoon(20) - clock.getTime());
+    await recordFixes(createWalk({ startTs: getNoon(20) }));
+
+    await importGpx(formatFile(formatSegment(createWalk({ startTs: getNoon(1) }))));
+
+    const { achievements } = await journey.getOverview();
+    expect(new Date(achievements.find(({ id }) => id === "countries-1").earnedAt).getDate()).toBe(
+      1,
+    );
+  });
+
   test("achievements are dated by the trips that earned them", async () => {
     const { importGpx, journey, clock } = createJourneyFixture();
     clock.advanceTime(getNoon(20) - clock.getTime());
