@@ -2,7 +2,6 @@ import type { CoastPalette } from "./palette";
 import { createColorAdjustment, createColorReplacement } from "../../colors";
 import type { LookDefinition } from "../../skin.types";
 
-
 const MOONLIGHT = createColorAdjustment({
   lightnessRange: [0.1, 0.52],
   chromaScale: 0.55,

@@ -2,7 +2,6 @@ import type { FrontierPalette } from "./palette";
 import { createColorReplacement, createGradientMap } from "../../colors";
 import type { LookDefinition } from "../../skin.types";
 
-
 const ATLAS_INK = createColorReplacement({
   "#f0dfb4": "#fbf3dc",
   "#b98a48": "#e2c68e",

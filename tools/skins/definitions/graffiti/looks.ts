@@ -2,7 +2,6 @@ import type { GraffitiPalette } from "./palette";
 import { createColorReplacement, createGradientMap, keepColor } from "../../colors";
 import type { LookDefinition } from "../../skin.types";
 
-
 const BLACKLIGHT_WALL = createGradientMap(["#05010d", "#05010d", "#0c0520", "#2a1652"]);
 const BLACKLIGHT_PAINT = createColorReplacement({ "#ff1f8f": "#d4ff1e" });
 const STENCIL_INK = createGradientMap(["#111111", "#111111", "#8d8a85", "#ffffff"]);

@@ -4,7 +4,6 @@ import type { PlaceGroup, PlaceIcon } from "../../art/placeIcons";
 import { createCenteredSvg, createSvg } from "../../art/svg";
 import type { SpriteSources } from "../../skin.types";
 
-
 const SIGN_ROLES: Record<PlaceGroup, keyof PixelPalette> = {
   food: "brownSign",
   shopping: "violetSign",

@@ -7,7 +7,6 @@ import {
 } from "../../colors";
 import type { LookDefinition } from "../../skin.types";
 
-
 const LCD_SHADES = createGradientMap(["#0f2410", "#0f2410", "#3c6430", "#9bbc3f", "#e3f2b0"]);
 const VOLCANIC_ROCK = createColorAdjustment({ lightnessRange: [0.1, 0.85], chromaScale: 0.7 });
 

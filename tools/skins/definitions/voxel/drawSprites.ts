@@ -5,7 +5,6 @@ import { createCenteredSvg, createSvg } from "../../art/svg";
 import { mixColors } from "../../colors";
 import type { SpriteSources } from "../../skin.types";
 
-
 /** Blocks are drawn on a grid of this size, then scaled to `blockSize`. */
 const GRID_SIZE = 8;
 const BLOCKS_PER_SIDE = 4;

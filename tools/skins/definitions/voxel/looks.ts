@@ -7,7 +7,6 @@ import {
 } from "../../colors";
 import type { LookDefinition } from "../../skin.types";
 
-
 const MOONLIGHT = createColorAdjustment({
   lightnessRange: [0.08, 0.55],
   chromaScale: 0.6,
