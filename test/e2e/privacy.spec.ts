@@ -6,6 +6,7 @@ import { leaveRoute, pressStart, travelRoute } from "./support/navigation";
 /** Each pattern leaves no room for a coordinate, search text or identifier. */
 const MAP_DATA_PATH_PATTERNS = [
   /^\/(manifest|style|skins\/catalog)\.json$/,
+  /^\/tiles\/coverage\.geojson$/,
   /^\/tiles\/(\d|1[0-4])\/\d+\/\d+\.pbf$/,
   /^\/(routing|places)\/[0-9a-f]{16}\/(\d|1[0-3])\/\d+\/\d+\.bin$/,
   /^\/index\/[0-9a-f]{16}\/(display|routing|places)\/\d\/\d+\/\d+\.bin$/,
