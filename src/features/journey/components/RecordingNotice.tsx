@@ -1,5 +1,6 @@
 import { Banner } from "@/src/components/common/Banner";
-import { useLocationPermissions, useLocationPipeline } from "@/src/hooks/useLocation";
+import { useLocationPermissions } from "@/src/hooks/useLocation";
+import { useRequestLocationAccess } from "@/src/hooks/useRequestLocationAccess";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useStore } from "@/src/hooks/useStore";
 import { useUpdateSettings } from "@/src/hooks/useUpdateSettings";
@@ -11,7 +12,7 @@ import { getRecordingFailure } from "../recording/recorder";
 /** Says why nothing is being recorded, and renders nothing while recording works. */
 export function RecordingNotice() {
   const permissions = useLocationPermissions();
-  const { requestLocationAccess } = useLocationPipeline();
+  const requestLocationAccess = useRequestLocationAccess();
   const isRecordingOn = useSetting("recordJourney");
   const updateSettings = useUpdateSettings();
   const hasFailed = useStore(getRecordingFailure(useServices()));

@@ -2,13 +2,12 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
 import { Icon } from "@/src/components/common/Icon";
-import { showErrorToast } from "@/src/components/common/toast";
 import { Touchable } from "@/src/components/common/Touchable";
 import { RADII, SIZES, SPACING } from "@/src/constant/theme";
 import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
 import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
-import { useLocationPipeline } from "@/src/hooks/useLocation";
+import { useRequestLocationAccess } from "@/src/hooks/useRequestLocationAccess";
 
 import { MAP_STRINGS } from "../constants/strings";
 
@@ -21,12 +20,8 @@ interface Props {
 
 export function LocationOffBanner({ isDenied }: Props) {
   const theme = useControlTheme();
-  const pipeline = useLocationPipeline();
+  const requestLocationAccess = useRequestLocationAccess();
   const { fontScale } = useWindowDimensions();
-
-  function requestAccess() {
-    pipeline.requestLocationAccess().catch(() => showErrorToast(MAP_STRINGS.settingsUnavailable));
-  }
 
   return (
     <SkinnedCard aria-live="polite" style={styles.card}>
@@ -41,7 +36,7 @@ export function LocationOffBanner({ isDenied }: Props) {
       </View>
       <Touchable
         aria-label={isDenied ? MAP_STRINGS.openSettingsLabel : MAP_STRINGS.allowLocationLabel}
-        onPress={requestAccess}
+        onPress={requestLocationAccess}
         style={[styles.button, { backgroundColor: theme.activeColor }]}
       >
         <SkinnedText size={14} color={theme.activeTextColor}>

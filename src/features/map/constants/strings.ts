@@ -9,8 +9,6 @@ export const MAP_STRINGS = {
   locationOffMessage: "Navigation and fog need it. Search still works.",
   openSettings: "Settings",
   openSettingsLabel: "Open location settings",
-  settingsUnavailable:
-    "Couldn’t open Settings. Allow location for Wanderglyph in your phone’s settings.",
   allowLocation: "Allow",
   allowLocationLabel: "Allow location",
 };

@@ -6,7 +6,7 @@ import { RADII, SIZES, SPACING } from "@/src/constant/theme";
 import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
 import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
-import { useLocationPipeline } from "@/src/hooks/useLocation";
+import { useRequestLocationAccess } from "@/src/hooks/useRequestLocationAccess";
 
 import { NAVIGATION_STRINGS } from "../constants/strings";
 import type { GuidanceNotice } from "../utils/guidanceNotice";
@@ -17,7 +17,7 @@ interface Props {
 
 export function NoticeCard({ notice: { icon, title, message, isWarning, opensSettings } }: Props) {
   const theme = useControlTheme();
-  const { requestLocationAccess } = useLocationPipeline();
+  const requestLocationAccess = useRequestLocationAccess();
   const color = isWarning ? theme.warningTextColor : theme.textColor;
   const warningStyle = { backgroundColor: theme.warningColor, borderColor: theme.warningColor };
 

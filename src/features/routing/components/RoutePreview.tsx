@@ -12,7 +12,7 @@ import { usePinOverlay } from "@/src/features/place/hooks/usePinOverlay";
 import { useResolvedPlace } from "@/src/features/place/hooks/useResolvedPlace";
 import { useSheetPadding } from "@/src/features/place/hooks/useSheetPadding";
 import type { PlaceTarget } from "@/src/features/place/utils/placeParams";
-import { useLocationPipeline } from "@/src/hooks/useLocation";
+import { useRequestLocationAccess } from "@/src/hooks/useRequestLocationAccess";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useServices } from "@/src/services/ServicesContext";
 import type { TravelMode } from "@/src/services/types/router.types";
@@ -44,7 +44,7 @@ interface Props extends NavigationProps {
 export function RoutePreview({ target, initialMapOrigin, startUnavailableReason, onStart }: Props) {
   const { settings } = useServices();
   const map = useMainMap();
-  const { requestLocationAccess } = useLocationPipeline();
+  const requestLocationAccess = useRequestLocationAccess();
   const mode = useSetting("travelMode");
   const [mapOrigin, setMapOrigin] = useState(initialMapOrigin);
   const { place: destination } = useResolvedPlace(target);

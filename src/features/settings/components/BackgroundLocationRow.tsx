@@ -1,5 +1,6 @@
 import { Row } from "@/src/components/common/Row";
 import { useLocationPermissions, useLocationPipeline } from "@/src/hooks/useLocation";
+import { useRequestLocationAccess } from "@/src/hooks/useRequestLocationAccess";
 import { useUpdateSettings } from "@/src/hooks/useUpdateSettings";
 import type { LocationPermissions } from "@/src/services/types/location.types";
 
@@ -16,6 +17,7 @@ function getCaption(permissions: LocationPermissions | null): string {
 export function BackgroundLocationRow() {
   const pipeline = useLocationPipeline();
   const permissions = useLocationPermissions();
+  const requestLocationAccess = useRequestLocationAccess();
   const updateSettings = useUpdateSettings();
 
   function handlePress() {
@@ -23,7 +25,7 @@ export function BackgroundLocationRow() {
       updateSettings({ hasAskedBackgroundLocation: true });
       void pipeline.requestBackgroundPermission();
     } else {
-      void pipeline.requestLocationAccess();
+      requestLocationAccess();
     }
   }
 

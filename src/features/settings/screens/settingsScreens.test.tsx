@@ -1,7 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
+import { toastQueue } from "@/src/components/common/toast";
+import { COMMON_STRINGS } from "@/src/constant/strings";
 import { selectExploredTotals } from "@/src/features/fog/data/exploredCellsTable";
 import { renderApp } from "@/test/support/renderApp";
+
+beforeEach(() => toastQueue.setState([]));
 
 async function pressButton(name) {
   const buttons = await screen.findAllByRole("button", { name });
@@ -53,6 +57,15 @@ test("Background location requests the permission", async () => {
   await pressButton(/Background location/);
 
   expect(await screen.findByText("On – works in your pocket")).toBeOnTheScreen();
+});
+
+test("Background location shows an error when system settings fail to open", async () => {
+  const { location } = await renderApp({ initialUrl: "/settings", permission: "denied" });
+  jest.spyOn(location, "openSystemSettings").mockRejectedValue(new Error("no activity"));
+
+  await pressButton(/Background location/);
+
+  expect(await screen.findByText(COMMON_STRINGS.systemSettingsUnavailable)).toBeOnTheScreen();
 });
 
 test("a credit expands to its notice", async () => {
