@@ -32,7 +32,7 @@ export interface TrackState {
 interface TrackUpdate {
   /** A segment that continues a stored one starts with that one's last point. */
   segments: TrackSegment[];
-  /** The start of each segment, and a point every 10 km. */
+  /** The first point of each day, and a point every 10 km after it. */
   countryLookups: { dayKey: DayKey; point: TrackPoint }[];
 }
 
@@ -65,17 +65,36 @@ function isOnward(first: TrackPoint, second: TrackPoint, third: TrackPoint): boo
   return getDistanceM(first, third) > rightAngleSpanM;
 }
 
-function startSegment(update: TrackUpdate, dayKey: DayKey, fix: Fix): TrackState {
+/** Requests a lookup of `point` if one is due, and returns the new distance since the last one. */
+function requestDueLookup(
+  update: TrackUpdate,
+  state: TrackState | null,
+  dayKey: DayKey,
+  point: TrackPoint,
+): number {
+  if (state?.dayKey === dayKey) {
+    const distanceM = state.distanceSinceLookupM + getDistanceM(state.lastPoint, point);
+    if (distanceM < COUNTRY_LOOKUP_INTERVAL_M) return distanceM;
+  }
+  update.countryLookups.push({ dayKey, point });
+  return 0;
+}
+
+function startSegment(
+  update: TrackUpdate,
+  previousState: TrackState | null,
+  dayKey: DayKey,
+  fix: Fix,
+): TrackState {
   const point = toTrackPoint(fix, 0);
   update.segments.push({ dayKey, points: [point] });
-  update.countryLookups.push({ dayKey, point });
   return {
     dayKey,
     lastFix: fix,
     lastPoint: point,
     previousPoint: null,
     pendingPoints: [],
-    distanceSinceLookupM: 0,
+    distanceSinceLookupM: requestDueLookup(update, previousState, dayKey, point),
   };
 }
 
@@ -90,11 +109,7 @@ function appendPoint(update: TrackUpdate, state: TrackState, point: TrackPoint):
     update.segments.push({ dayKey, points: [lastPoint, point] });
   }
 
-  state.distanceSinceLookupM += getDistanceM(lastPoint, point);
-  if (state.distanceSinceLookupM >= COUNTRY_LOOKUP_INTERVAL_M) {
-    update.countryLookups.push({ dayKey, point });
-    state.distanceSinceLookupM = 0;
-  }
+  state.distanceSinceLookupM = requestDueLookup(update, state, dayKey, point);
   state.previousPoint = lastPoint;
   state.lastPoint = point;
 }
@@ -147,7 +162,7 @@ export function buildTrack(
   for (const fix of fixes) {
     const dayKey = getDayKey(fix.ts);
     if (state?.dayKey === dayKey && !isGap(state.lastFix, fix)) advanceTrack(update, state, fix);
-    else state = startSegment(update, dayKey, fix);
+    else state = startSegment(update, state, dayKey, fix);
   }
   return { ...update, state };
 }
