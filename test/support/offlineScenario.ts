@@ -48,6 +48,14 @@ export function holdRequest(matchesPath, count = 1) {
   );
 }
 
+/** Adds a region, and resolves with its id once its download waits for a held request. */
+export async function startHeldDownload(bounds, matchesPath, count = 1) {
+  const heldRequest = holdRequest(matchesPath, count);
+  const id = await scenario.app.addRegion(bounds);
+  await heldRequest;
+  return id;
+}
+
 /** Resolves with the distinct editions that a cold start in flight mode finds in `bounds`. */
 export async function readOfflineEditions(bounds) {
   const [build] = await scenario.device.launchApp({ isOnline: false }).mapData.getBuilds();
@@ -68,13 +76,25 @@ export async function listStoredPaths(condition = "pin_count > 0") {
   return rows.map(({ path }) => `/${path}`).sort();
 }
 
-export async function startScenario(hostedBounds = HOSTED_BOUNDS) {
+async function startScenario(hostedBounds) {
   scenario.host = await startSyntheticHost(createTemporaryDirectory(), hostedBounds);
   scenario.device = await createOfflineDevice(scenario.host.url);
   scenario.app = scenario.device.launchApp();
 }
 
-export function stopScenario() {
+function stopScenario() {
   scenario.app.killProcess();
   return scenario.host.close();
+}
+
+/** Replaces the current test's scenario with one whose host serves `hostedBounds`. */
+export async function replaceScenario(hostedBounds) {
+  await stopScenario();
+  await startScenario(hostedBounds);
+}
+
+/** Call at the top level of a test file. Each test gets a new host, device and app. */
+export function setUpScenario() {
+  beforeEach(() => startScenario(HOSTED_BOUNDS));
+  afterEach(stopScenario);
 }

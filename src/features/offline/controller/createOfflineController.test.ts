@@ -3,23 +3,22 @@ import { millisecondsInDay } from "date-fns/constants";
 import {
   downloadRegion,
   EAST,
-  holdRequest,
   HOSTED_BOUNDS,
   isRoutingPath,
   isStreetTilePath,
   listStoredPaths,
   readOfflineEditions,
+  replaceScenario,
   restartApp,
   runUntilIdle,
   scenario,
-  startScenario,
-  stopScenario,
+  setUpScenario,
+  startHeldDownload,
   WEST,
 } from "@/test/support/offlineScenario";
 import { listDisplayUrls } from "@/test/support/syntheticMapData";
 
-beforeEach(() => startScenario());
-afterEach(stopScenario);
+setUpScenario();
 
 describe("a finished download", () => {
   test("is ready after a cold start offline, with every tile and no request", async () => {
@@ -49,8 +48,7 @@ describe("a finished download", () => {
 
   test("covers both sides of the antimeridian", async () => {
     const bounds = [179.97, -16.82, -179.97, -16.8];
-    await scenario.host.close();
-    await startScenario([179.9, -16.9, -179.9, -16.7]);
+    await replaceScenario([179.9, -16.9, -179.9, -16.7]);
 
     expect(scenario.app.getState(await downloadRegion(bounds))).toEqual({ name: "ready" });
     expect(await readOfflineEditions(bounds)).toEqual({ data: [1], display: [1] });
@@ -77,17 +75,13 @@ describe("a finished download", () => {
 
 describe("the queue", () => {
   test("downloads one region at a time", async () => {
-    const heldRequest = holdRequest(isRoutingPath);
-    const ids = [await scenario.app.addRegion(WEST), await scenario.app.addRegion(EAST)];
-    await heldRequest;
+    const ids = [await startHeldDownload(WEST, isRoutingPath), await scenario.app.addRegion(EAST)];
 
     expect(ids.map(scenario.app.getState)).toEqual([{ name: "downloading" }, { name: "queued" }]);
   });
 
   test("starts the next region when the user pauses the running region", async () => {
-    const heldRequest = holdRequest(isRoutingPath);
-    const ids = [await scenario.app.addRegion(WEST), await scenario.app.addRegion(EAST)];
-    await heldRequest;
+    const ids = [await startHeldDownload(WEST, isRoutingPath), await scenario.app.addRegion(EAST)];
     await runUntilIdle(scenario.app.controller.pauseRegion(ids[0]));
 
     expect(ids.map(scenario.app.getState)).toEqual([
@@ -97,9 +91,7 @@ describe("the queue", () => {
   });
 
   test("keeps a user's pause across a restart", async () => {
-    const heldRequest = holdRequest(isStreetTilePath);
-    const id = await scenario.app.addRegion(WEST);
-    await heldRequest;
+    const id = await startHeldDownload(WEST, isStreetTilePath);
     await scenario.app.controller.pauseRegion(id);
     await restartApp();
 
@@ -113,9 +105,7 @@ describe("the queue", () => {
     ["offline", "isOnline"],
     ["background", "isForeground"],
   ])("pauses with reason %s, and resumes by itself", async (reason, storeName) => {
-    const heldRequest = holdRequest(isStreetTilePath);
-    const id = await scenario.app.addRegion(WEST);
-    await heldRequest;
+    const id = await startHeldDownload(WEST, isStreetTilePath);
 
     await runUntilIdle(scenario.app[storeName].setState(false));
     expect(scenario.app.getState(id)).toEqual({ name: "paused", reason });
@@ -140,9 +130,7 @@ describe("the queue", () => {
   });
 
   test("resumes after process termination without requesting stored tiles again", async () => {
-    const heldRequest = holdRequest(isStreetTilePath, 7);
-    const id = await scenario.app.addRegion(WEST);
-    await heldRequest;
+    const id = await startHeldDownload(WEST, isStreetTilePath, 7);
     scenario.app.killProcess();
     const storedPaths = [
       ...(await listStoredPaths()),

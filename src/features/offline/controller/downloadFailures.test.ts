@@ -8,13 +8,11 @@ import {
   restartApp,
   runUntilIdle,
   scenario,
-  startScenario,
-  stopScenario,
+  setUpScenario,
   WEST,
 } from "@/test/support/offlineScenario";
 
-beforeEach(() => startScenario());
-afterEach(stopScenario);
+setUpScenario();
 
 describe("a failed download", () => {
   const createResponder = (status, body) => (response) => response.writeHead(status).end(body);

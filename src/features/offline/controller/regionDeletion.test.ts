@@ -1,20 +1,18 @@
 import {
   downloadRegion,
   EAST,
-  holdRequest,
   isStreetTilePath,
   listStoredPaths,
   restartApp,
   runUntilIdle,
   scenario,
-  startScenario,
-  stopScenario,
+  setUpScenario,
+  startHeldDownload,
   WEST,
 } from "@/test/support/offlineScenario";
 import { listDisplayUrls } from "@/test/support/syntheticMapData";
 
-beforeEach(() => startScenario());
-afterEach(stopScenario);
+setUpScenario();
 
 describe("deleteRegion", () => {
   test("frees exactly the tiles that no other region shares", async () => {
@@ -31,9 +29,7 @@ describe("deleteRegion", () => {
   });
 
   test("leaves no tile of a download that was running", async () => {
-    const heldRequest = holdRequest(isStreetTilePath, 3);
-    const id = await scenario.app.addRegion(WEST);
-    await heldRequest;
+    const id = await startHeldDownload(WEST, isStreetTilePath, 3);
     await scenario.app.controller.deleteRegion(id);
 
     expect(scenario.app.controller.regions.getState()).toEqual([]);
@@ -43,9 +39,7 @@ describe("deleteRegion", () => {
 
   test("does not take tiles from a running download that shares them", async () => {
     const westId = await downloadRegion(WEST);
-    const heldRequest = holdRequest(isStreetTilePath);
-    await scenario.app.addRegion(EAST);
-    await heldRequest;
+    await startHeldDownload(EAST, isStreetTilePath);
     await runUntilIdle(scenario.app.controller.deleteRegion(westId));
 
     expect(listDisplayUrls(EAST).filter((url) => !scenario.device.resources.has(url))).toEqual([]);

@@ -7,15 +7,13 @@ import {
   readOfflineEditions,
   runUntilIdle,
   scenario,
-  startScenario,
-  stopScenario,
+  setUpScenario,
   WEST,
 } from "@/test/support/offlineScenario";
 
 import { getUsedSize, isRegionUsable } from "../utils/regionRules";
 
-beforeEach(() => startScenario());
-afterEach(stopScenario);
+setUpScenario();
 
 describe("an update", () => {
   async function interruptUpdate(matchesPath) {
