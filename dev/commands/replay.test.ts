@@ -31,6 +31,15 @@ test("prints the journey of a track, by the days of TZ", () => {
   });
 });
 
+test("prints totals of zero for a flight", () => {
+  const flight = createWalk({ distanceM: 9500, speedMps: 240 });
+
+  expect(runReplay(formatGpx("2026-03-01", [flight]), "UTC")).toMatchObject({
+    output: { distanceM: 0, exploredCellCount: 0 },
+    status: 0,
+  });
+});
+
 test("prints an error for a file that is not GPX", () => {
   expect(runReplay("<kml/>", "UTC")).toEqual({
     output: { error: "Root element is <kml>; expected <gpx>" },

@@ -4,6 +4,7 @@ import { parseArgs } from "node:util";
 import { selectExploredTotals } from "@/src/features/fog/data/exploredCellsTable";
 import { getJourney } from "@/src/features/journey/data/journey";
 import { getJourneyTransfers } from "@/src/features/journey/transfer/journeyTransfers";
+import { TransferError } from "@/src/features/journey/transfer/transferError";
 import { runCommand } from "@/tools/shared/runCommand";
 
 import { createNodeJourneyServices } from "../node/createNodeJourneyServices";
@@ -12,7 +13,12 @@ async function replayTrack(trackPath: string) {
   const services = createNodeJourneyServices();
   services.fileExchange.setPickedFile(await readFile(trackPath));
   const { signal } = new AbortController();
-  await getJourneyTransfers(services).importGpx({ onProgress: () => undefined, signal });
+  try {
+    await getJourneyTransfers(services).importGpx({ onProgress: () => undefined, signal });
+  } catch (error) {
+    // A track that records nothing is a valid replay, with totals of zero.
+    if (!(error instanceof TransferError && error.code === "noUsablePoints")) throw error;
+  }
 
   const { totals, countries, days } = await getJourney(services).getOverview();
   return {

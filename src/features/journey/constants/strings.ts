@@ -117,12 +117,17 @@ export const TRANSFER_STRINGS = {
   formatAddedSavedPlaces: (count: number) => formatCount(count, "saved place"),
   nothingNew: "Everything in it was already in your journey.",
 
-  notBackup: "That file is not a Wanderglyph backup.",
-  notGpx: "That file is not a GPX track.",
+  notBackup: "That file is not a Wanderglyph backup. If it is zipped, unzip it first.",
+  notGpx: "That file is not a GPX track in UTF-8 text. If it is zipped, unzip it first.",
   damaged: "The file is damaged or incomplete. Try another copy.",
+  formatDamagedLine: (lineNumber: number) =>
+    `The file is damaged or cut off at line ${lineNumber}. Export it again.`,
+  formatInvalidValue: (lineNumber: number, value: string) =>
+    `“${value}” on line ${lineNumber} is not a valid GPX position or time. Export the file again.`,
   newerVersion: "A newer version of Wanderglyph made it. Update the app, then try again.",
   formatSizeLimitError: (limit: string) => `The file is larger than the ${limit} limit.`,
   empty: "The file holds no trips.",
+  noUsablePoints: "Its positions are all too inaccurate to count, or too fast, as on a flight.",
   unknownCause: "Check that your phone has free space, then try again.",
   unchanged: "Nothing was changed.",
 };

@@ -174,7 +174,7 @@ describe("refused files", () => {
 
     await expect(transfers.restoreBackup(createTransferOptions())).rejects.toMatchObject({
       code: "tooLarge",
-      maxByteCount: 250_000_000,
+      details: { maxByteCount: 250_000_000 },
     });
     expect(readBytes).not.toHaveBeenCalled();
   });

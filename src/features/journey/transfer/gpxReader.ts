@@ -46,15 +46,16 @@ function createGpxParser(parts: GpxSegmentPart[]): SaxesParser {
   let isGpx = false;
   let metersPerHdop = METERS_PER_HDOP;
 
-  function createDamageError(cause: string): TransferError {
-    return new TransferError("damaged", `Invalid GPX at line ${parser.line}: ${cause}`);
+  function createDamageError(cause: string, invalidValue?: string): TransferError {
+    const details = { lineNumber: parser.line, invalidValue };
+    return new TransferError("damaged", `Invalid GPX at line ${parser.line}: ${cause}`, details);
   }
 
   function parseDegrees(tag: SaxesTagPlain, attribute: "lat" | "lon", limit: number): number {
-    const value: string | undefined = tag.attributes[attribute];
-    const degrees = value?.trim() ? Number(value) : NaN;
+    const value = tag.attributes[attribute] ?? "";
+    const degrees = value.trim() ? Number(value) : NaN;
     if (Math.abs(degrees) <= limit) return degrees;
-    throw createDamageError(`${attribute} is "${value ?? ""}"; expected -${limit} to ${limit}`);
+    throw createDamageError(`${attribute} is "${value}"; expected -${limit} to ${limit}`, value);
   }
 
   function readRoot(tag: SaxesTagPlain): void {
@@ -73,7 +74,9 @@ function createGpxParser(parts: GpxSegmentPart[]): SaxesParser {
   function readPointField(target: GpxPoint, name: string, value: string): void {
     if (name === "time" && value !== "") {
       target.ts = parseDateTime(value);
-      if (Number.isNaN(target.ts)) throw createDamageError(`time is "${value}"; expected ISO 8601`);
+      if (Number.isNaN(target.ts)) {
+        throw createDamageError(`time is "${value}"; expected ISO 8601`, value);
+      }
     } else if (name === "hdop" && Number(value) > 0) {
       target.accuracyM = Number(value) * metersPerHdop;
     }

@@ -42,20 +42,27 @@ export async function importGpxFile(
   const options = { fogEnabled: true, recordJourney: true, reverseGeocoder };
   let state = INITIAL_RECORDER_STATE;
   let pointCount = 0;
+  let hasUsablePoint = false;
 
   await readGpx(file, async (parts, readFraction) => {
     for (const { points, isSegmentStart } of parts) {
       const { timedFixes, untimedFixes } = splitByTiming(points, clock.getTime());
       pointCount += points.length;
+      hasUsablePoint ||= untimedFixes.length > 0;
       if (isSegmentStart) state = { ...state, track: null };
       await writer.addCells(getCellsAround(untimedFixes));
       for (let start = 0; start < timedFixes.length; start += BATCH_FIX_COUNT) {
         const batch = timedFixes.slice(start, start + BATCH_FIX_COUNT);
         state = await recordBatch(writer, state, batch, options);
+        hasUsablePoint ||= state.track !== null;
         await reportProgress(readFraction);
       }
     }
     await reportProgress(readFraction);
   });
   if (pointCount === 0) throw new TransferError("empty", "GPX file has no track or route points");
+  if (!hasUsablePoint) {
+    const message = `None of the ${pointCount} points passes the accuracy and speed rules`;
+    throw new TransferError("noUsablePoints", message);
+  }
 }

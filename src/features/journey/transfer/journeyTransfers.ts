@@ -29,7 +29,7 @@ function validateFileSize({ byteCount }: PickedFile): void {
   if (byteCount === 0) throw new TransferError("empty", "File has 0 bytes");
   if (byteCount > MAX_FILE_BYTE_COUNT) {
     const message = `File has ${byteCount} bytes; the limit is ${MAX_FILE_BYTE_COUNT}`;
-    throw new TransferError("tooLarge", message, MAX_FILE_BYTE_COUNT);
+    throw new TransferError("tooLarge", message, { maxByteCount: MAX_FILE_BYTE_COUNT });
   }
 }
 

@@ -19,8 +19,11 @@ test.each([
   ["restoreBackup", "newerVersion", /Update the app/],
   ["importGpx", "tooLarge", /50 MB limit/],
   ["importGpx", "empty", /no trips/],
+  ["importGpx", "noUsablePoints", /too inaccurate/],
 ])("a %s failure with code %s names its cause", (kind, code, expected) => {
-  expect(describeFailure(kind, new TransferError(code, "", 50_000_000))).toMatch(expected);
+  const error = new TransferError(code, "", { maxByteCount: 50_000_000 });
+
+  expect(describeFailure(kind, error)).toMatch(expected);
 });
 
 test("an unexpected error does not expose its message", () => {

@@ -5,6 +5,8 @@ import { JOURNEY_STRINGS, TRANSFER_STRINGS } from "../constants/strings";
 import { TransferError } from "../transfer/transferError";
 import type { ImportSummary, JourneyTransfers } from "../types/transfer.types";
 
+const MAX_VALUE_LENGTH = 40;
+
 export type TransferKind = keyof JourneyTransfers;
 
 export function describeImport(summary: ImportSummary, units: Units): string {
@@ -24,11 +26,17 @@ export function describeImport(summary: ImportSummary, units: Units): string {
 function describeCause(kind: TransferKind, error: unknown): string {
   if (!(error instanceof TransferError)) return TRANSFER_STRINGS.unknownCause;
 
+  const { maxByteCount = 0, lineNumber, invalidValue } = error.details;
   switch (error.code) {
     case "wrongType":
       return kind === "importGpx" ? TRANSFER_STRINGS.notGpx : TRANSFER_STRINGS.notBackup;
     case "tooLarge":
-      return TRANSFER_STRINGS.formatSizeLimitError(formatBytes(error.maxByteCount ?? 0));
+      return TRANSFER_STRINGS.formatSizeLimitError(formatBytes(maxByteCount));
+    case "damaged":
+      if (lineNumber === undefined) return TRANSFER_STRINGS.damaged;
+      return invalidValue
+        ? TRANSFER_STRINGS.formatInvalidValue(lineNumber, invalidValue.slice(0, MAX_VALUE_LENGTH))
+        : TRANSFER_STRINGS.formatDamagedLine(lineNumber);
     default:
       return TRANSFER_STRINGS[error.code];
   }
