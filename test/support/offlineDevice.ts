@@ -82,6 +82,7 @@ export async function createOfflineDevice(mapDataUrl, platform = "android") {
     return {
       ...deviceStatus,
       controller,
+      database,
       mapData,
       offlinePacks,
       packManager,

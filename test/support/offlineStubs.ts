@@ -19,6 +19,7 @@ export function createOfflineStubs(): { mapDataHost: MapDataHost; offlinePacks: 
     offlinePacks: {
       downloadPack: rejectAsUnreachable,
       deletePacks: async () => undefined,
+      clearAmbientCache: async () => undefined,
       listRegionIds: async () => [],
     },
   };

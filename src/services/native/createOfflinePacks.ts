@@ -82,6 +82,8 @@ export function createOfflinePacks(manager: PackManager): OfflinePacks {
       await manager.clearAmbientCache();
     },
 
+    clearAmbientCache: () => manager.clearAmbientCache(),
+
     listRegionIds: async () =>
       (await manager.getPacks()).map((pack) => `${pack.metadata.regionId}`),
   };

@@ -35,6 +35,8 @@ export interface OfflinePacks {
   downloadPack: (download: PackDownload) => Promise<PackStatus>;
   /** Deletes the region's packs, and every stored display tile that no other pack holds. */
   deletePacks: (regionId: string) => Promise<void>;
+  /** Deletes every stored display tile that no pack holds. */
+  clearAmbientCache: () => Promise<void>;
   listRegionIds: () => Promise<string[]>;
 }
 

@@ -46,6 +46,8 @@ export interface OfflineController {
   cancelUpdate: (id: string) => Promise<void>;
   renameRegion: (id: string, name: string) => Promise<void>;
   deleteRegion: (id: string) => Promise<void>;
+  /** Deletes the display tiles that the map has cached and no region holds. */
+  clearAmbientCache: () => Promise<void>;
 }
 
 export function createOfflineController(
@@ -163,8 +165,10 @@ export function createOfflineController(
     renameRegion: (id, name) =>
       runCommand(() => regions.saveRegion(id, { name: regionNameSchema.parse(name) })),
 
-    // Deleting clears the ambient cache, which holds the tiles that a running pack has counted
-    // but not yet claimed. So any download stops first.
+    // Both clear the ambient cache, which holds the tiles that a running pack has counted but
+    // not yet claimed. So any download stops first.
+    clearAmbientCache: () =>
+      runCommand(() => scheduler.runWhileStopped(offlinePacks.clearAmbientCache)),
     deleteRegion: (id) =>
       runCommand(() =>
         scheduler.runWhileStopped(async () => {

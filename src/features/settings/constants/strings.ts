@@ -49,7 +49,7 @@ export const ERASE_DATA_STRINGS = {
   label: "Erase all journey data",
   title: "Erase all journey data?",
   message:
-    "This deletes every day and track, your countries, streaks and achievements, the explored area, recent searches, any route in progress and the widget’s map. Saved places, offline maps and purchases stay. This can’t be undone.",
+    "This deletes every day and track, your countries, streaks and achievements, the explored area, recent searches and viewed maps, any route in progress and the widget’s map. Saved places, offline maps and purchases stay. This can’t be undone.",
   done: "Journey data erased",
   failed: "Not everything could be erased. Try again.",
 };

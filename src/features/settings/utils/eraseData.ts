@@ -1,5 +1,7 @@
 import { getJourney } from "@/src/features/journey/data/journey";
 import { getNavigationController } from "@/src/features/navigation/controller/navigationController";
+import { getOfflineController } from "@/src/features/offline/controller/getOfflineController";
+import { eraseMapDataCache } from "@/src/features/offline/storage/mapDataTables";
 import { deleteRecentSearches } from "@/src/features/search/storage/recentSearchesTable";
 import { eraseWidgetData } from "@/src/features/widget/controller/widgetController";
 import type { Services } from "@/src/services/types/services.types";
@@ -14,7 +16,9 @@ export async function resetFog(services: Services): Promise<void> {
 export async function eraseJourneyData(services: Services): Promise<void> {
   await getNavigationController(services).eraseStoredTrip();
   await deleteRecentSearches(services.database);
+  await eraseMapDataCache(services.database);
   // Last among the database deletions, because it also truncates the write-ahead log.
   await getJourney(services).eraseAllData();
   await eraseWidgetData(services);
+  await getOfflineController(services).clearAmbientCache();
 }
