@@ -68,6 +68,11 @@ export function createOfflineController(
     });
   }
 
+  /** Stops any download first, and starts none until `command` has ended. */
+  function runExclusiveCommand(command: () => Promise<void>): Promise<void> {
+    return runCommand(() => scheduler.runWhileStopped(command));
+  }
+
   /** Stops the download first if it is this region's. */
   function runRegionCommand(id: string, command: (region: Region) => Promise<void>) {
     const runIfListed = async () => {
@@ -156,8 +161,9 @@ export function createOfflineController(
       }),
 
     cancelUpdate: (id) =>
-      runRegionCommand(id, async (region) => {
-        if (!isRegionUsable(region)) return;
+      runExclusiveCommand(async () => {
+        const region = regions.findRegion(id);
+        if (!region || !isRegionUsable(region)) return;
         await mapDataHost.releasePinSets(id, "incomplete");
         await regions.saveRegion(id, { status: "ready", failureReason: null });
       }),
@@ -167,14 +173,11 @@ export function createOfflineController(
 
     // Both clear the ambient cache, which holds the tiles that a running pack has counted but
     // not yet claimed. So any download stops first.
-    clearAmbientCache: () =>
-      runCommand(() => scheduler.runWhileStopped(offlinePacks.clearAmbientCache)),
+    clearAmbientCache: () => runExclusiveCommand(offlinePacks.clearAmbientCache),
     deleteRegion: (id) =>
-      runCommand(() =>
-        scheduler.runWhileStopped(async () => {
-          await regions.saveRegion(id, { status: "deleting" });
-          await removeRegion(id);
-        }),
-      ),
+      runExclusiveCommand(async () => {
+        await regions.saveRegion(id, { status: "deleting" });
+        await removeRegion(id);
+      }),
   };
 }

@@ -73,6 +73,20 @@ describe("an update", () => {
     expect(await listStoredPaths("path LIKE 'routing/%'")).toEqual(oldPaths.filter(isRoutingPath));
   });
 
+  test("does not start while it is being cancelled", async () => {
+    const { id } = await interruptUpdate(isRoutingPath);
+    const { mapData, isOnline } = scenario.app;
+    const { releasePinSets } = mapData;
+    mapData.releasePinSets = (...parameters) => {
+      isOnline.setState(true);
+      return releasePinSets(...parameters);
+    };
+
+    await runUntilIdle(scenario.app.controller.cancelUpdate(id));
+
+    expect(await readOfflineEditions(WEST)).toEqual({ data: [1], display: [1] });
+  });
+
   test("cannot be cancelled once the old pack is gone", async () => {
     const { id } = await interruptUpdate(isStreetTilePath);
     await scenario.app.controller.cancelUpdate(id);
