@@ -12,6 +12,7 @@ export function createOfflineStubs(): { mapDataHost: MapDataHost; offlinePacks: 
     mapDataHost: {
       isHostAvailable: createStore(true),
       checkHost: async () => undefined,
+      getBuilds: rejectAsUnreachable,
       fetchHostedBuild: rejectAsUnreachable,
       fetchDisplayTile: rejectAsUnreachable,
       releasePinSets: async () => undefined,

@@ -66,6 +66,8 @@ export interface MapDataHost {
   isHostAvailable: ReadableStore<boolean>;
   /** Updates `isHostAvailable` with one small request. Never rejects. */
   checkHost: () => Promise<void>;
+  /** Resolves with the hosted build and the stored ones. */
+  getBuilds: () => Promise<BuildIndex[]>;
   /** Asks the host for its current build. */
   fetchHostedBuild: () => Promise<HostedBuild>;
   /** Resolves with null when the host has no such tile. The bytes are unverified. */

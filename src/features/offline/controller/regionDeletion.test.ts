@@ -21,9 +21,7 @@ describe("deleteRegion", () => {
     const expectedUrls = [...scenario.device.resources.keys()];
     await scenario.app.controller.deleteRegion(await downloadRegion(EAST));
 
-    expect(await listStoredPaths()).toEqual(
-      expectedPaths.filter((path) => !path.includes("/display/")),
-    );
+    expect(await listStoredPaths()).toEqual(expectedPaths);
     expect(await listStoredPaths("1")).toEqual(expectedPaths);
     expect([...scenario.device.resources.keys()]).toEqual(expectedUrls);
   });

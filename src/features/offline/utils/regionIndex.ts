@@ -7,7 +7,13 @@ import type { Bounds } from "@/src/types/geo.types";
 import { fromMercatorX, fromMercatorY } from "@/src/utils/geo/tiles";
 
 import { expandBounds } from "./regionGeometry";
-import { getRangesAtAllZooms, getShardKeys, getTileRanges, visitRowRuns } from "./tileSelection";
+import {
+  getRangesAtAllZooms,
+  getShardKeys,
+  getTileRanges,
+  type TileRange,
+  visitRowRuns,
+} from "./tileSelection";
 
 /** Routing and place tiles reach this far past a region, for routes that briefly leave it. */
 const DATA_MARGIN_M = 1_000;
@@ -22,7 +28,7 @@ export interface RegionIndex {
 export interface RegionSize {
   /** In bytes, as an offline pack stores them. */
   displaySize: number;
-  /** The routing, place and details tiles with their index shards, in bytes. */
+  /** The routing, place and details tiles, and the index shards of every layer, in bytes. */
   dataSize: number;
   /** False when no street-level display tile lies in the region. */
   hasMapData: boolean;
@@ -46,6 +52,10 @@ export function getRegionShardKeys(bounds: Bounds): string[] {
   return getShardKeys(expandBounds(bounds, DATA_MARGIN_M));
 }
 
+export function getDataRanges(bounds: Bounds): TileRange[] {
+  return getRangesAtAllZooms(expandBounds(bounds, DATA_MARGIN_M));
+}
+
 export async function loadRegionIndex(
   build: BuildIndex,
   shardKeys: string[],
@@ -61,7 +71,7 @@ export async function loadRegionIndex(
 /** `index` must hold the shards of `getRegionShardKeys(bounds)`. */
 export function measureRegion(index: RegionIndex, bounds: Bounds): RegionSize {
   const displayRanges = getRangesAtAllZooms(bounds);
-  const dataRanges = getRangesAtAllZooms(expandBounds(bounds, DATA_MARGIN_M));
+  const dataRanges = getDataRanges(bounds);
   const size = { displaySize: 0, dataSize: 0, hasMapData: false };
 
   for (const { layer, file, shard } of index.shards) {
@@ -74,19 +84,19 @@ export function measureRegion(index: RegionIndex, bounds: Bounds): RegionSize {
         if (isDisplay && range.zoom === MAX_DISPLAY_ZOOM) size.hasMapData = true;
       });
     }
-    if (isDisplay) size.displaySize += tileSize;
-    else size.dataSize += file.size + tileSize;
+    size.dataSize += file.size;
+    size[isDisplay ? "displaySize" : "dataSize"] += tileSize;
   }
   return size;
 }
 
 /** Yields the files that `measureRegion` counts in `dataSize`. */
 export function* iterateDataFiles(index: RegionIndex, bounds: Bounds): Generator<MapDataFile> {
-  const ranges = getRangesAtAllZooms(expandBounds(bounds, DATA_MARGIN_M));
+  const ranges = getDataRanges(bounds);
 
   for (const { layer, file, shard } of index.shards) {
-    if (layer === "display") continue;
     yield file;
+    if (layer === "display") continue;
 
     const runs: [start: number, end: number][] = [];
     for (const range of ranges) visitRowRuns(shard, range, (start, end) => runs.push([start, end]));

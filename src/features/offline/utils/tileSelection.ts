@@ -13,7 +13,7 @@ import { splitAtAntimeridian } from "./regionGeometry";
 const MAX_TILE_ZOOM = 20;
 
 /** A rectangle of tiles, with inclusive limits. */
-interface TileRange {
+export interface TileRange {
   zoom: number;
   minX: number;
   maxX: number;
