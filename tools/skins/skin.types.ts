@@ -1,10 +1,11 @@
-import type { LayerSpecification, LightSpecification } from "@maplibre/maplibre-gl-style-spec";
+import type { LightSpecification } from "@maplibre/maplibre-gl-style-spec";
 
 import type { ControlTheme } from "@/src/features/skins/types/skin.types";
 
 import type { PlaceIcon } from "./art/placeIcons";
 import type { ColorTransform } from "./colors";
 import type { FontFace } from "./fonts";
+import type { BaseDesign } from "./layers/baseLayers";
 import type { LabelDesign } from "./layers/labels";
 import type { OverlayDesign } from "./layers/overlays";
 
@@ -15,9 +16,7 @@ export type Palette = Record<string, string>;
 export type SpriteSources = Record<string, string>;
 
 /** What a skin draws with one palette. */
-export interface SkinDesign {
-  /** Land, water, parks, buildings, roads and scenery, bottom first. */
-  baseLayers: LayerSpecification[];
+export interface SkinDesign extends BaseDesign {
   labels: LabelDesign;
   overlays: OverlayDesign;
   /** Returns the SVG document of a place icon. A `place-<id>.svg` file takes precedence. */

@@ -8,6 +8,7 @@ import { URL_PLACEHOLDERS } from "@/src/features/skins/utils/resolveStyleUrls";
 import { GLYPH_PATH_TEMPLATE } from "./glyphs";
 import { getLookPaths } from "./lookPaths";
 import type { ResolvedLook } from "./resolveLooks";
+import { createBaseLayers } from "../layers/baseLayers";
 import { SOURCE_IDS } from "../layers/features";
 import { createLocalLabelLayers, createOrientationLabelLayers } from "../layers/labels";
 import { createOverlayLayers } from "../layers/overlays";
@@ -41,7 +42,7 @@ function createStyle(
   look: ResolvedLook,
   baseUrls: { sprite: string; glyphs: string },
 ): StyleSpecification {
-  const { baseLayers, labels, overlays } = look.design;
+  const { labels, overlays } = look.design;
   const fonts = { display: skin.fonts.display.face.name, body: skin.fonts.body.face.name };
   const overlayLayers = createOverlayLayers(overlays, { ...labels.street, fontName: fonts.body });
   return {
@@ -52,7 +53,7 @@ function createStyle(
     light: skin.light,
     sources: SOURCES,
     layers: [
-      ...baseLayers,
+      ...createBaseLayers(look.design),
       ...createLocalLabelLayers(labels, fonts),
       ...overlayLayers.fog,
       ...createOrientationLabelLayers(labels, fonts),

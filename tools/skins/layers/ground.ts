@@ -20,7 +20,7 @@ export function selectWorldFeatures(sourceLayer: string, maxZoom: number): Featu
   return { source: SOURCE_IDS.world, sourceLayer, maxZoom };
 }
 
-interface GroundDesign {
+export interface GroundDesign {
   /** Must be opaque. */
   land: Surface;
   /** The sea of the world outline, by name, bottom first. It should match the skin's ocean. */

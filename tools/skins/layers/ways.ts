@@ -7,6 +7,7 @@ import {
   MAJOR_ROADS,
   OVERVIEW_ROADS,
   PATHS,
+  PIERS,
   RAILWAYS,
   ROADS,
   RUNWAYS,
@@ -28,7 +29,11 @@ export function createWaterwayLayer(color: string): LayerSpecification {
   return createLineLayer("waterways", WATERWAYS, { color, width });
 }
 
-interface MinorWayDesign {
+export function createPierLayers(marks: LineMarks): LayerSpecification[] {
+  return createLineLayers("piers", PIERS, marks, "way");
+}
+
+export interface MinorWayDesign {
   ferryColor: string;
   runwayColor: string;
   /** Tunnels are two dashed edges around a road of this `width`. */
@@ -71,7 +76,7 @@ export function createMinorWayLayers(design: MinorWayDesign): LayerSpecification
   ];
 }
 
-interface RoadDesign {
+export interface RoadDesign {
   /** Zoom 5 to 13, where the roads are too thin for `street`. */
   overview: Record<string, Stroke>;
   /** Every road above ground, from zoom 13. */
@@ -80,6 +85,8 @@ interface RoadDesign {
   bridge: Record<string, Stroke>;
   /** Major roads only, from zoom 15, such as a center line. */
   markings?: LineMarks;
+  /** Any other layers on the roads, such as marks on the minor ones. */
+  detailLayers?: LayerSpecification[];
 }
 
 export function createRoadLayers(design: RoadDesign): LayerSpecification[] {
@@ -91,5 +98,6 @@ export function createRoadLayers(design: RoadDesign): LayerSpecification[] {
     ...createLineLayers("roads", ROADS, design.street),
     ...bridgeStrokes,
     ...createLineLayers("road-markings", { ...MAJOR_ROADS, minZoom: 15 }, design.markings ?? {}),
+    ...(design.detailLayers ?? []),
   ];
 }

@@ -5,14 +5,13 @@ import type { PlaceGroup, PlaceIcon } from "../../art/placeIcons";
 import { createCenteredSvg } from "../../art/svg";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createFillLayer,
   createLineLayer,
   createLineLayers,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import { scaleByZoom } from "../../layers/zoomCurves";
 import type { SkinDefinition } from "../../skin.types";
 
@@ -39,11 +38,8 @@ function drawPlaceIcon(icon: PlaceIcon, palette: ArcadePalette): string {
   );
 }
 
-function createNatureLayers(palette: ArcadePalette) {
+function createTerrainLayers(palette: ArcadePalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { pattern: "block", opacity: 0.6 }),
-    createFillLayer("farmland", features.FARMLAND, { pattern: "park", opacity: 0.35 }),
-    createFillLayer("beaches", features.BEACHES, { color: palette.beach }),
     createFillLayer("greenery", features.GREENERY, { pattern: "park" }),
     createWaterwayLayer(palette.water),
     createFillLayer("water", features.WATER, { pattern: "water" }),
@@ -78,10 +74,10 @@ function createCorridorStroke(color: string, margin: number, minZoom?: number): 
   return { color, width: { major: major + margin, minor: minor + margin }, minZoom };
 }
 
-function createMazeLayers(palette: ArcadePalette) {
+function createRoadDesign(palette: ArcadePalette): RoadDesign {
   const wall = createCorridorStroke(palette.wall, 4.4);
   const corridor = createCorridorStroke(palette.screen, 0);
-  return createRoadLayers({
+  return {
     overview: { wall: { color: palette.wall, width: { major: 6, minor: 4 }, cap: "square" } },
     // The inner wall is drawn last, so it stays whole between two roads that run side by side.
     street: {
@@ -100,7 +96,7 @@ function createMazeLayers(palette: ArcadePalette) {
       },
     },
     bridge: { wall: { color: palette.wall, width: 2, gap: CORRIDOR_WIDTH } },
-  });
+  };
 }
 
 export const arcade: SkinDefinition<ArcadePalette> = {
@@ -114,28 +110,31 @@ export const arcade: SkinDefinition<ArcadePalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { color: palette.screen },
-        sea: { waves: { pattern: "water" } },
-        coastline: {
-          margin: { color: palette.screen, width: 7 },
-          wall: { color: palette.wall, width: 1.6, join: "miter" },
-        },
-        borderColor: palette.dimWall,
-      }),
-      ...createNatureLayers(palette),
-      ...createMinorWayLayers({
-        ferryColor: palette.waterText,
-        runwayColor: palette.dimWall,
-        tunnel: { color: palette.dimWall, width: CORRIDOR_WIDTH, opacity: 0.8 },
-        path: { color: palette.dimWall, width: 1.5, dash: [1, 2], minZoom: 16 },
-        service: { color: palette.dimWall, width: 1.5, cap: "square", minZoom: 15 },
-        railColor: palette.border,
-      }),
-      ...createMazeLayers(palette),
-      createBorderLayer(palette.border),
-    ],
+    ground: {
+      land: { color: palette.screen },
+      sea: { waves: { pattern: "water" } },
+      coastline: {
+        margin: { color: palette.screen, width: 7 },
+        wall: { color: palette.wall, width: 1.6, join: "miter" },
+      },
+      borderColor: palette.dimWall,
+    },
+    landCover: {
+      towns: { pattern: "block", opacity: 0.6 },
+      farmland: { pattern: "park", opacity: 0.35 },
+      beaches: { color: palette.beach },
+    },
+    terrainLayers: createTerrainLayers(palette),
+    minorWays: {
+      ferryColor: palette.waterText,
+      runwayColor: palette.dimWall,
+      tunnel: { color: palette.dimWall, width: CORRIDOR_WIDTH, opacity: 0.8 },
+      path: { color: palette.dimWall, width: 1.5, dash: [1, 2], minZoom: 16 },
+      service: { color: palette.dimWall, width: 1.5, cap: "square", minZoom: 15 },
+      railColor: palette.border,
+    },
+    roads: createRoadDesign(palette),
+    borderColor: palette.border,
     labels: {
       street: {
         size: 14,

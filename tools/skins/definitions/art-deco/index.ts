@@ -4,14 +4,13 @@ import type { PlaceIcon } from "../../art/placeIcons";
 import { createCenteredSvg, drawStroke } from "../../art/svg";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createFillLayer,
   createLineLayer,
   createLineLayers,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createPierLayers, createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import type { SkinDefinition } from "../../skin.types";
 
 const ROAD_WIDTH = { major: 11.5, minor: 6.5 };
@@ -21,11 +20,8 @@ function drawPlaceIcon({ path }: PlaceIcon, palette: ArtDecoPalette): string {
   return createCenteredSvg(34, diamond + drawStroke(path, palette.brightGold, 1.4));
 }
 
-function createNatureLayers(palette: ArtDecoPalette) {
+function createTerrainLayers(palette: ArtDecoPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { color: palette.town }),
-    createFillLayer("farmland", features.FARMLAND, { color: palette.field }),
-    createFillLayer("beaches", features.BEACHES, { color: palette.beach }),
     createFillLayer("greenery", features.GREENERY, { pattern: "park" }),
     createLineLayer("greenery-edge", features.GREENERY, {
       color: palette.gold,
@@ -44,15 +40,10 @@ function createNatureLayers(palette: ArtDecoPalette) {
       },
       "way",
     ),
-    ...createLineLayers(
-      "piers",
-      features.PIERS,
-      {
-        edge: { color: palette.ink, width: 7 },
-        deck: { color: palette.gold, width: 3, cap: "square" },
-      },
-      "way",
-    ),
+    ...createPierLayers({
+      edge: { color: palette.ink, width: 7 },
+      deck: { color: palette.gold, width: 3, cap: "square" },
+    }),
   ];
 }
 
@@ -81,10 +72,10 @@ function createBuildingLayers(palette: ArtDecoPalette) {
   ];
 }
 
-function createStreetLayers(palette: ArtDecoPalette) {
+function createRoadDesign(palette: ArtDecoPalette): RoadDesign {
   const edge: Stroke = { color: palette.ink, width: { major: 14, minor: 8.5 } };
   const paving: Stroke = { color: palette.road, width: ROAD_WIDTH };
-  return createRoadLayers({
+  return {
     overview: { paving: { color: palette.road, width: { major: 8, minor: 5 } } },
     street: { edge, paving },
     bridge: { edge, paving },
@@ -96,7 +87,7 @@ function createStreetLayers(palette: ArtDecoPalette) {
         cap: "butt",
       },
     },
-  });
+  };
 }
 
 export const artDeco: SkinDefinition<ArtDecoPalette> = {
@@ -110,29 +101,32 @@ export const artDeco: SkinDefinition<ArtDecoPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { pattern: "ground" },
-        sea: { fans: { pattern: "fan" } },
-        coastline: {
-          band: { color: palette.ink, width: 5 },
-          rim: { color: palette.brightGold, width: 1.4 },
-        },
-        borderColor: palette.service,
-      }),
-      ...createNatureLayers(palette),
-      ...createMinorWayLayers({
-        ferryColor: palette.road,
-        runwayColor: palette.service,
-        tunnel: { color: palette.road, width: ROAD_WIDTH, opacity: 0.45 },
-        path: { color: palette.service, width: 1, dash: [2, 2], minZoom: 16 },
-        service: { color: palette.service, width: 1.6 },
-        railColor: palette.ink,
-      }),
-      ...createBuildingLayers(palette),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.ink),
-    ],
+    ground: {
+      land: { pattern: "ground" },
+      sea: { fans: { pattern: "fan" } },
+      coastline: {
+        band: { color: palette.ink, width: 5 },
+        rim: { color: palette.brightGold, width: 1.4 },
+      },
+      borderColor: palette.service,
+    },
+    landCover: {
+      towns: { color: palette.town },
+      farmland: { color: palette.field },
+      beaches: { color: palette.beach },
+    },
+    terrainLayers: createTerrainLayers(palette),
+    minorWays: {
+      ferryColor: palette.road,
+      runwayColor: palette.service,
+      tunnel: { color: palette.road, width: ROAD_WIDTH, opacity: 0.45 },
+      path: { color: palette.service, width: 1, dash: [2, 2], minZoom: 16 },
+      service: { color: palette.service, width: 1.6 },
+      railColor: palette.ink,
+    },
+    buildingLayers: createBuildingLayers(palette),
+    roads: createRoadDesign(palette),
+    borderColor: palette.ink,
     labels: {
       street: {
         size: 10.5,

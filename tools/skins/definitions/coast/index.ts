@@ -4,7 +4,6 @@ import type { PlaceGroup, PlaceIcon } from "../../art/placeIcons";
 import { createCenteredSvg, drawStroke } from "../../art/svg";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createFillLayer,
   createLineLayer,
@@ -12,7 +11,7 @@ import {
   createStampLayer,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createPierLayers, createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import { interpolateByZoom } from "../../layers/zoomCurves";
 import type { SkinDefinition } from "../../skin.types";
 
@@ -60,23 +59,15 @@ function createWaterLayers(palette: CoastPalette) {
       width: 1.5,
       minZoom: 12,
     }),
-    ...createLineLayers(
-      "piers",
-      features.PIERS,
-      {
-        edge: { color: palette.foam, width: 4.5 },
-        planks: { color: palette.pier, width: 2.5, dash: [0.8, 0.2] },
-      },
-      "way",
-    ),
+    ...createPierLayers({
+      edge: { color: palette.foam, width: 4.5 },
+      planks: { color: palette.pier, width: 2.5, dash: [0.8, 0.2] },
+    }),
   ];
 }
 
-function createLandCoverLayers(palette: CoastPalette) {
+function createGreeneryLayers(palette: CoastPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { color: palette.town }),
-    createFillLayer("farmland", features.FARMLAND, { color: palette.field }),
-    createFillLayer("beaches", features.BEACHES, { color: palette.beach }),
     createFillLayer("greenery", features.GREENERY, { pattern: "lawn" }),
     createLineLayer("greenery-edge", features.GREENERY, {
       color: palette.lawnEdge,
@@ -108,7 +99,7 @@ function createBuildingLayers(palette: CoastPalette) {
   ];
 }
 
-function createStreetLayers(palette: CoastPalette) {
+function createRoadDesign(palette: CoastPalette): RoadDesign {
   const curb: Stroke = { color: palette.curb, width: { major: 13, minor: 9 } };
   const asphalt: Stroke = {
     color: [
@@ -122,12 +113,12 @@ function createStreetLayers(palette: CoastPalette) {
     ],
     width: ROAD_WIDTH,
   };
-  return createRoadLayers({
+  return {
     overview: { asphalt },
     street: { curb, asphalt },
     bridge: { curb, asphalt },
     markings: { "center-line": { color: palette.curb, width: 1, dash: [4, 4] } },
-  });
+  };
 }
 
 function createSceneryLayers() {
@@ -167,28 +158,30 @@ export const coast: SkinDefinition<CoastPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { pattern: "sand" },
-        sea: { water: { color: palette.sea }, waves: { pattern: "waves" } },
-        coastline: { surf: { color: palette.surf, width: 4, blur: 3 } },
-        borderColor: palette.border,
-      }),
-      ...createLandCoverLayers(palette),
-      ...createWaterLayers(palette),
-      ...createMinorWayLayers({
-        ferryColor: palette.foam,
-        runwayColor: palette.minorRoad,
-        tunnel: { color: palette.majorRoad, width: ROAD_WIDTH },
-        path: { color: palette.path, width: 1.7 },
-        service: { color: palette.curb, width: 2.5 },
-        railColor: palette.rail,
-      }),
-      ...createBuildingLayers(palette),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.border),
-      ...createSceneryLayers(),
-    ],
+    ground: {
+      land: { pattern: "sand" },
+      sea: { water: { color: palette.sea }, waves: { pattern: "waves" } },
+      coastline: { surf: { color: palette.surf, width: 4, blur: 3 } },
+      borderColor: palette.border,
+    },
+    landCover: {
+      towns: { color: palette.town },
+      farmland: { color: palette.field },
+      beaches: { color: palette.beach },
+    },
+    terrainLayers: [...createGreeneryLayers(palette), ...createWaterLayers(palette)],
+    minorWays: {
+      ferryColor: palette.foam,
+      runwayColor: palette.minorRoad,
+      tunnel: { color: palette.majorRoad, width: ROAD_WIDTH },
+      path: { color: palette.path, width: 1.7 },
+      service: { color: palette.curb, width: 2.5 },
+      railColor: palette.rail,
+    },
+    buildingLayers: createBuildingLayers(palette),
+    roads: createRoadDesign(palette),
+    borderColor: palette.border,
+    sceneryLayers: createSceneryLayers(),
     labels: {
       street: { size: 11, color: palette.text, haloColor: palette.halo, haloWidth: 1.6 },
       district: {

@@ -4,16 +4,14 @@ import type { PlaceIcon } from "../../art/placeIcons";
 import { createCenteredSvg, drawStroke } from "../../art/svg";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createBackgroundLayer,
   createFillLayer,
   createLineLayer,
-  createLineLayers,
   createStampLayer,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createPierLayers, createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import { scaleByZoom } from "../../layers/zoomCurves";
 import type { SkinDefinition } from "../../skin.types";
 
@@ -29,11 +27,8 @@ function drawPlaceIcon({ path }: PlaceIcon, palette: FrontierPalette): string {
   );
 }
 
-function createNatureLayers(palette: FrontierPalette) {
+function createTerrainLayers(palette: FrontierPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { pattern: "hatch", opacity: 0.45 }),
-    createFillLayer("farmland", features.FARMLAND, { color: palette.field, opacity: 0.6 }),
-    createFillLayer("beaches", features.BEACHES, { color: palette.beach }),
     createFillLayer("greenery", features.GREENERY, { pattern: "scrub" }),
     createLineLayer("greenery-edge", features.GREENERY, {
       pattern: "hachure",
@@ -54,15 +49,10 @@ function createNatureLayers(palette: FrontierPalette) {
       minZoom: 14,
     }),
     createLineLayer("water-edge", features.WATER, { color: palette.ink, width: 1.8 }),
-    ...createLineLayers(
-      "piers",
-      features.PIERS,
-      {
-        edge: { color: palette.ink, width: 4.5 },
-        planks: { color: palette.paper, width: 2.5, dash: [1, 0.3] },
-      },
-      "way",
-    ),
+    ...createPierLayers({
+      edge: { color: palette.ink, width: 4.5 },
+      planks: { color: palette.paper, width: 2.5, dash: [1, 0.3] },
+    }),
   ];
 }
 
@@ -81,17 +71,17 @@ function createBuildingLayers(palette: FrontierPalette) {
   ];
 }
 
-function createStreetLayers(palette: FrontierPalette) {
+function createRoadDesign(palette: FrontierPalette): RoadDesign {
   const ink: Stroke = { color: palette.ink, width: { major: 12.5, minor: 8.6 } };
   const dirt: Stroke = { color: palette.road, width: ROAD_WIDTH };
-  return createRoadLayers({
+  return {
     overview: { trail: { color: palette.rut, width: { major: 6, minor: 5 } } },
     street: { ink, dirt },
     bridge: { ink, dirt },
     markings: {
       ruts: { color: palette.rut, width: 0.6, gap: 2.4, dash: [9, 4, 3, 5], scale: "way" },
     },
-  });
+  };
 }
 
 export const frontier: SkinDefinition<FrontierPalette> = {
@@ -107,25 +97,30 @@ export const frontier: SkinDefinition<FrontierPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { pattern: "paper" },
-        sea: { engraving: { pattern: "sea" } },
-        coastline: {
-          wash: { color: palette.rut, width: 7, blur: 6, opacity: 0.5 },
-          ink: { color: palette.ink, width: 1.1 },
-        },
-        borderColor: palette.rut,
-      }),
-      ...createNatureLayers(palette),
-      ...createMinorWayLayers({
-        ferryColor: palette.ink,
-        runwayColor: palette.mutedRoute,
-        tunnel: { color: palette.ink, width: ROAD_WIDTH, opacity: 0.4 },
-        path: { color: palette.ink, width: 0.8, dash: [2, 3], opacity: 0.6, scale: "detail" },
-        service: { color: palette.ink, width: 1, dash: [4, 2.5], scale: "detail" },
-        railColor: palette.ink,
-      }),
+    ground: {
+      land: { pattern: "paper" },
+      sea: { engraving: { pattern: "sea" } },
+      coastline: {
+        wash: { color: palette.rut, width: 7, blur: 6, opacity: 0.5 },
+        ink: { color: palette.ink, width: 1.1 },
+      },
+      borderColor: palette.rut,
+    },
+    landCover: {
+      towns: { pattern: "hatch", opacity: 0.45 },
+      farmland: { color: palette.field, opacity: 0.6 },
+      beaches: { color: palette.beach },
+    },
+    terrainLayers: createTerrainLayers(palette),
+    minorWays: {
+      ferryColor: palette.ink,
+      runwayColor: palette.mutedRoute,
+      tunnel: { color: palette.ink, width: ROAD_WIDTH, opacity: 0.4 },
+      path: { color: palette.ink, width: 0.8, dash: [2, 3], opacity: 0.6, scale: "detail" },
+      service: { color: palette.ink, width: 1, dash: [4, 2.5], scale: "detail" },
+      railColor: palette.ink,
+    },
+    buildingLayers: [
       ...createBuildingLayers(palette),
       createStampLayer("forest-pines", features.WOODS, {
         icon: "pine",
@@ -141,10 +136,10 @@ export const frontier: SkinDefinition<FrontierPalette> = {
         size: 0.95,
         minZoom: 15,
       }),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.route),
-      createBackgroundLayer("grain", { pattern: "grain" }),
     ],
+    roads: createRoadDesign(palette),
+    borderColor: palette.route,
+    sceneryLayers: [createBackgroundLayer("grain", { pattern: "grain" })],
     labels: {
       street: { size: 14, color: palette.text, haloColor: palette.halo, haloWidth: 1.75 },
       district: {

@@ -4,15 +4,13 @@ import type { PlaceIcon } from "../../art/placeIcons";
 import { createCenteredSvg, drawStroke } from "../../art/svg";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createFillLayer,
   createLineLayer,
-  createLineLayers,
   createStampLayer,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createPierLayers, createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import { scaleByZoom } from "../../layers/zoomCurves";
 import type { SkinDefinition } from "../../skin.types";
 
@@ -29,11 +27,8 @@ function drawPlaceIcon({ path }: PlaceIcon, palette: FuturisticPalette): string 
   );
 }
 
-function createNatureLayers(palette: FuturisticPalette) {
+function createTerrainLayers(palette: FuturisticPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { color: palette.town, opacity: 0.7 }),
-    createFillLayer("farmland", features.FARMLAND, { color: palette.field, opacity: 0.7 }),
-    createFillLayer("beaches", features.BEACHES, { color: palette.beach }),
     createFillLayer("greenery", features.GREENERY, { pattern: "park" }),
     createLineLayer("greenery-edge", features.GREENERY, {
       color: palette.parkEdge,
@@ -57,15 +52,10 @@ function createNatureLayers(palette: FuturisticPalette) {
       dash: [0.2, 1.6],
       scale: "way",
     }),
-    ...createLineLayers(
-      "piers",
-      features.PIERS,
-      {
-        deck: { color: palette.void, width: 7 },
-        light: { color: palette.rail, width: 1.6 },
-      },
-      "way",
-    ),
+    ...createPierLayers({
+      deck: { color: palette.void, width: 7 },
+      light: { color: palette.rail, width: 1.6 },
+    }),
   ];
 }
 
@@ -100,7 +90,7 @@ function createBuildingLayers(palette: FuturisticPalette) {
   ];
 }
 
-function createStreetLayers(palette: FuturisticPalette) {
+function createRoadDesign(palette: FuturisticPalette): RoadDesign {
   const glow: Stroke = {
     color: palette.roadGlow,
     width: { major: 30, minor: 20 },
@@ -109,19 +99,19 @@ function createStreetLayers(palette: FuturisticPalette) {
   };
   const rails: Stroke = { color: palette.rail, width: { major: 11, minor: 7.6 } };
   const channel: Stroke = { color: palette.channel, width: CHANNEL_WIDTH };
-  return [
-    ...createRoadLayers({
-      overview: { beam: { color: palette.pulse, width: { major: 6, minor: 4 } } },
-      street: { glow, rails, channel },
-      bridge: { rails, channel },
-      markings: { pulse: { color: palette.pulse, width: 1.4, dash: [9, 3, 1, 3, 1, 14] } },
-    }),
-    createStampLayer("road-nodes", features.MINOR_ROADS, {
-      icon: "node",
-      spacing: 70,
-      minZoom: 15,
-    }),
-  ];
+  return {
+    overview: { beam: { color: palette.pulse, width: { major: 6, minor: 4 } } },
+    street: { glow, rails, channel },
+    bridge: { rails, channel },
+    markings: { pulse: { color: palette.pulse, width: 1.4, dash: [9, 3, 1, 3, 1, 14] } },
+    detailLayers: [
+      createStampLayer("road-nodes", features.MINOR_ROADS, {
+        icon: "node",
+        spacing: 70,
+        minZoom: 15,
+      }),
+    ],
+  };
 }
 
 export const futuristic: SkinDefinition<FuturisticPalette> = {
@@ -135,29 +125,32 @@ export const futuristic: SkinDefinition<FuturisticPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { pattern: "grid" },
-        sea: { cells: { pattern: "hex" } },
-        coastline: {
-          glow: { color: palette.roadGlow, width: 8, blur: 7, opacity: 0.7 },
-          edge: { color: palette.rail, width: 1 },
-        },
-        borderColor: palette.midWire,
-      }),
-      ...createNatureLayers(palette),
-      ...createMinorWayLayers({
-        ferryColor: palette.rail,
-        runwayColor: palette.river,
-        tunnel: { color: palette.service, width: CHANNEL_WIDTH },
-        path: { color: palette.service, width: 0.9, dash: [1, 2], minZoom: 16 },
-        service: { color: palette.service, width: 1 },
-        railColor: palette.parkEdge,
-      }),
-      ...createBuildingLayers(palette),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.highWire),
-    ],
+    ground: {
+      land: { pattern: "grid" },
+      sea: { cells: { pattern: "hex" } },
+      coastline: {
+        glow: { color: palette.roadGlow, width: 8, blur: 7, opacity: 0.7 },
+        edge: { color: palette.rail, width: 1 },
+      },
+      borderColor: palette.midWire,
+    },
+    landCover: {
+      towns: { color: palette.town, opacity: 0.7 },
+      farmland: { color: palette.field, opacity: 0.7 },
+      beaches: { color: palette.beach },
+    },
+    terrainLayers: createTerrainLayers(palette),
+    minorWays: {
+      ferryColor: palette.rail,
+      runwayColor: palette.river,
+      tunnel: { color: palette.service, width: CHANNEL_WIDTH },
+      path: { color: palette.service, width: 0.9, dash: [1, 2], minZoom: 16 },
+      service: { color: palette.service, width: 1 },
+      railColor: palette.parkEdge,
+    },
+    buildingLayers: createBuildingLayers(palette),
+    roads: createRoadDesign(palette),
+    borderColor: palette.highWire,
     labels: {
       street: {
         size: 12,

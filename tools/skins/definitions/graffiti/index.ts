@@ -4,14 +4,13 @@ import type { PlaceGroup, PlaceIcon } from "../../art/placeIcons";
 import { createCenteredSvg, drawStroke } from "../../art/svg";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createFillLayer,
   createLineLayer,
   createStampLayer,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import type { SkinDefinition } from "../../skin.types";
 
 const PAINT_ROLES: Record<PlaceGroup, keyof GraffitiPalette> = {
@@ -43,11 +42,8 @@ function drawPlaceIcon({ group, path }: PlaceIcon, palette: GraffitiPalette): st
   );
 }
 
-function createNatureLayers(palette: GraffitiPalette) {
+function createTerrainLayers(palette: GraffitiPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { color: palette.town }),
-    createFillLayer("farmland", features.FARMLAND, { color: palette.field }),
-    createFillLayer("beaches", features.BEACHES, { color: palette.beach }),
     createStampLayer("greenery-drips", features.GREENERY, {
       icon: "park-drip",
       spacing: 44,
@@ -100,7 +96,7 @@ function createBuildingLayers(palette: GraffitiPalette) {
   ];
 }
 
-function createStreetLayers(palette: GraffitiPalette) {
+function createRoadDesign(palette: GraffitiPalette): RoadDesign {
   const curb: Stroke = { color: palette.curb, width: { major: 13.5, minor: 10.5 } };
   const asphalt: Stroke = { color: palette.asphalt, width: ROAD_WIDTH };
   const overspray: Stroke = {
@@ -109,12 +105,12 @@ function createStreetLayers(palette: GraffitiPalette) {
     opacity: 0.4,
     minZoom: 15,
   };
-  return createRoadLayers({
+  return {
     overview: { asphalt },
     street: { overspray, curb, asphalt },
     bridge: { curb, asphalt },
     markings: { "center-line": { color: palette.laneLine, width: 1.3, dash: [4, 4] } },
-  });
+  };
 }
 
 export const graffiti: SkinDefinition<GraffitiPalette> = {
@@ -131,29 +127,32 @@ export const graffiti: SkinDefinition<GraffitiPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { pattern: "brick" },
-        sea: { paint: { pattern: "water" } },
-        coastline: {
-          outline: { color: palette.outline, width: 4 },
-          ink: { color: palette.ink, width: 1.6 },
-        },
-        borderColor: palette.border,
-      }),
-      ...createNatureLayers(palette),
-      ...createMinorWayLayers({
-        ferryColor: palette.outline,
-        runwayColor: palette.asphalt,
-        tunnel: { color: palette.asphalt, width: ROAD_WIDTH, opacity: 0.5 },
-        path: { color: palette.asphalt, width: 1, dash: [2, 2], minZoom: 16 },
-        service: { color: palette.asphalt, width: 2 },
-        railColor: palette.border,
-      }),
-      ...createBuildingLayers(palette),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.border),
-    ],
+    ground: {
+      land: { pattern: "brick" },
+      sea: { paint: { pattern: "water" } },
+      coastline: {
+        outline: { color: palette.outline, width: 4 },
+        ink: { color: palette.ink, width: 1.6 },
+      },
+      borderColor: palette.border,
+    },
+    landCover: {
+      towns: { color: palette.town },
+      farmland: { color: palette.field },
+      beaches: { color: palette.beach },
+    },
+    terrainLayers: createTerrainLayers(palette),
+    minorWays: {
+      ferryColor: palette.outline,
+      runwayColor: palette.asphalt,
+      tunnel: { color: palette.asphalt, width: ROAD_WIDTH, opacity: 0.5 },
+      path: { color: palette.asphalt, width: 1, dash: [2, 2], minZoom: 16 },
+      service: { color: palette.asphalt, width: 2 },
+      railColor: palette.border,
+    },
+    buildingLayers: createBuildingLayers(palette),
+    roads: createRoadDesign(palette),
+    borderColor: palette.border,
     labels: {
       street: {
         size: 13,

@@ -6,14 +6,13 @@ import type { PlaceGroup, PlaceIcon } from "../../art/placeIcons";
 import { createCenteredSvg, createSvg, drawStroke } from "../../art/svg";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createBackgroundLayer,
   createFillLayer,
   createLineLayer,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import type { SkinDefinition } from "../../skin.types";
 
 const BLIP_COLORS: Record<PlaceGroup, string> = {
@@ -38,11 +37,8 @@ function drawPlaceIcon({ group, path }: PlaceIcon): string {
   return createCenteredSvg(24, square + drawStroke(path, BLIP_INK, 1.7));
 }
 
-function createNatureLayers(palette: ModernDarkPalette) {
+function createTerrainLayers(palette: ModernDarkPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { color: palette.town }),
-    createFillLayer("farmland", features.FARMLAND, { color: palette.field }),
-    createFillLayer("beaches", features.BEACHES, { color: palette.beach }),
     createFillLayer("greenery", features.GREENERY, { pattern: "park" }),
     createFillLayer("sports-grounds", features.SPORTS_GROUNDS, { color: palette.pitch }),
     createWaterwayLayer(palette.water),
@@ -82,7 +78,7 @@ function createBuildingLayers(palette: ModernDarkPalette) {
   ];
 }
 
-function createStreetLayers(palette: ModernDarkPalette) {
+function createRoadDesign(palette: ModernDarkPalette): RoadDesign {
   const casing: Stroke = { color: palette.ink, width: { major: 15, minor: 9 }, cap: "butt" };
   const asphalt: Stroke = {
     color: [
@@ -104,12 +100,12 @@ function createStreetLayers(palette: ModernDarkPalette) {
     cap: "butt",
     minZoom: 15,
   };
-  return createRoadLayers({
+  return {
     overview: { asphalt },
     street: { casing, "racing-curbs": racingCurbs, asphalt },
     bridge: { casing, asphalt },
     markings: { "center-line": { color: palette.laneLine, width: 0.9, dash: [5, 5] } },
-  });
+  };
 }
 
 export const modernDark: SkinDefinition<ModernDarkPalette> = {
@@ -129,27 +125,32 @@ export const modernDark: SkinDefinition<ModernDarkPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { color: palette.land },
-        sea: { water: { color: palette.water } },
-        coastline: { edge: { color: palette.coastline, width: 1 } },
-        borderColor: palette.border,
-      }),
-      ...createNatureLayers(palette),
+    ground: {
+      land: { color: palette.land },
+      sea: { water: { color: palette.water } },
+      coastline: { edge: { color: palette.coastline, width: 1 } },
+      borderColor: palette.border,
+    },
+    landCover: {
+      towns: { color: palette.town },
+      farmland: { color: palette.field },
+      beaches: { color: palette.beach },
+    },
+    terrainLayers: [
+      ...createTerrainLayers(palette),
       createBackgroundLayer("grid", { pattern: "grid" }),
-      ...createMinorWayLayers({
-        ferryColor: palette.coastline,
-        runwayColor: palette.service,
-        tunnel: { color: palette.minorRoad, width: ROAD_WIDTH },
-        path: { color: palette.path, width: 1 },
-        service: { color: palette.service, width: 2 },
-        railColor: palette.border,
-      }),
-      ...createBuildingLayers(palette),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.border),
     ],
+    minorWays: {
+      ferryColor: palette.coastline,
+      runwayColor: palette.service,
+      tunnel: { color: palette.minorRoad, width: ROAD_WIDTH },
+      path: { color: palette.path, width: 1 },
+      service: { color: palette.service, width: 2 },
+      railColor: palette.border,
+    },
+    buildingLayers: createBuildingLayers(palette),
+    roads: createRoadDesign(palette),
+    borderColor: palette.border,
     labels: {
       street: {
         size: 11.5,

@@ -6,7 +6,6 @@ import type { PlaceGroup, PlaceIcon } from "../../art/placeIcons";
 import { createCenteredSvg, drawStroke } from "../../art/svg";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createFillLayer,
   createLineLayer,
@@ -14,7 +13,7 @@ import {
   createStampLayer,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createPierLayers, createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import type { SkinDefinition } from "../../skin.types";
 
 const SIGN_COLORS: Record<PlaceGroup, string> = {
@@ -49,11 +48,8 @@ function selectByRoadRank(major: string, minor: string): ExpressionSpecification
   return ["match", ["get", "class"], "minor", minor, major];
 }
 
-function createNatureLayers(palette: NeonPalette) {
+function createTerrainLayers(palette: NeonPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { pattern: "windows", opacity: 0.7 }),
-    createFillLayer("farmland", features.FARMLAND, { color: palette.field }),
-    createFillLayer("beaches", features.BEACHES, { color: palette.beach }),
     createLineLayer("street-bloom", features.ROADS, {
       color: palette.bloom,
       width: { major: 80, minor: 44 },
@@ -69,15 +65,10 @@ function createNatureLayers(palette: NeonPalette) {
       glow: { color: palette.shoreGlow, width: 9, blur: 8, scale: "way" },
       tube: { color: palette.shore, width: 1.1 },
     }),
-    ...createLineLayers(
-      "piers",
-      features.PIERS,
-      {
-        deck: { color: palette.night, width: 5 },
-        lights: { color: palette.pierLight, width: 2, dash: [0.1, 3], cap: "round" },
-      },
-      "way",
-    ),
+    ...createPierLayers({
+      deck: { color: palette.night, width: 5 },
+      lights: { color: palette.pierLight, width: 2, dash: [0.1, 3], cap: "round" },
+    }),
   ];
 }
 
@@ -93,7 +84,7 @@ function createBuildingLayers(palette: NeonPalette) {
   ];
 }
 
-function createStreetLayers(palette: NeonPalette) {
+function createRoadDesign(palette: NeonPalette): RoadDesign {
   const glow: Stroke = {
     color: selectByRoadRank(palette.majorGlow, palette.minorGlow),
     width: { major: 24, minor: 16 },
@@ -105,11 +96,11 @@ function createStreetLayers(palette: NeonPalette) {
     width: TUBE_WIDTH,
   };
   const core: Stroke = { color: palette.tubeCore, width: { major: 1.9, minor: 1.3 } };
-  return createRoadLayers({
+  return {
     overview: { glow, tube },
     street: { glow, tube, core },
     bridge: { parapets: { color: palette.tubeCore, width: 0.8, gap: { major: 10, minor: 8 } } },
-  });
+  };
 }
 
 export const neon: SkinDefinition<NeonPalette> = {
@@ -126,28 +117,33 @@ export const neon: SkinDefinition<NeonPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { color: palette.night },
-        sea: { reflections: { pattern: "water" } },
-        coastline: {
-          glow: { color: palette.majorGlow, width: 7, blur: 6, opacity: 0.8 },
-          tube: { color: palette.tubeCore, width: 0.9 },
-        },
-        borderColor: palette.service,
-      }),
-      ...createNatureLayers(palette),
-      ...createMinorWayLayers({
-        ferryColor: palette.shore,
-        runwayColor: palette.facade,
-        tunnel: { color: palette.minorTube, width: TUBE_WIDTH },
-        path: { color: palette.minorTube, width: 1.2, dash: [0.1, 2.5], cap: "round", minZoom: 16 },
-        service: { color: palette.service, width: 1.3 },
-        railColor: palette.rail,
-      }),
-      ...createBuildingLayers(palette),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.shore),
+    ground: {
+      land: { color: palette.night },
+      sea: { reflections: { pattern: "water" } },
+      coastline: {
+        glow: { color: palette.majorGlow, width: 7, blur: 6, opacity: 0.8 },
+        tube: { color: palette.tubeCore, width: 0.9 },
+      },
+      borderColor: palette.service,
+    },
+    landCover: {
+      towns: { pattern: "windows", opacity: 0.7 },
+      farmland: { color: palette.field },
+      beaches: { color: palette.beach },
+    },
+    terrainLayers: createTerrainLayers(palette),
+    minorWays: {
+      ferryColor: palette.shore,
+      runwayColor: palette.facade,
+      tunnel: { color: palette.minorTube, width: TUBE_WIDTH },
+      path: { color: palette.minorTube, width: 1.2, dash: [0.1, 2.5], cap: "round", minZoom: 16 },
+      service: { color: palette.service, width: 1.3 },
+      railColor: palette.rail,
+    },
+    buildingLayers: createBuildingLayers(palette),
+    roads: createRoadDesign(palette),
+    borderColor: palette.shore,
+    sceneryLayers: [
       createStampLayer("palms", features.GREENERY, {
         icon: "palm",
         spacing: 40,

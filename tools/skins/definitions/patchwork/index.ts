@@ -3,15 +3,13 @@ import { LOOKS } from "./looks";
 import { type PatchworkPalette, PALETTE } from "./palette";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createFillLayer,
   createLineLayer,
-  createLineLayers,
   createStampLayer,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createPierLayers, createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import type { SkinDefinition } from "../../skin.types";
 
 const HANDWRITING = createFontFace("caveat", "Caveat_700Bold");
@@ -23,11 +21,8 @@ function createSeam(color: string, inset: number, minZoom: number): Stroke {
   return { color, width: 1.1, offset: inset, dash: [2.5, 2], scale: "way", minZoom };
 }
 
-function createNatureLayers(palette: PatchworkPalette) {
+function createTerrainLayers(palette: PatchworkPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { pattern: "patch-dots", opacity: 0.6 }),
-    createFillLayer("farmland", features.FARMLAND, { pattern: "corduroy" }),
-    createFillLayer("beaches", features.BEACHES, { pattern: "patch-stripes" }),
     createFillLayer("greenery", features.GREENERY, { pattern: "gingham" }),
     createLineLayer("greenery-seam", features.GREENERY, createSeam(palette.thread, 2.5, 15)),
     createFillLayer("sports-grounds", features.SPORTS_GROUNDS, { color: palette.felt }),
@@ -40,15 +35,10 @@ function createNatureLayers(palette: PatchworkPalette) {
       scale: "way",
     }),
     createLineLayer("water-seam", features.ALL_SHORES, createSeam(palette.mustard, 3.8, 14)),
-    ...createLineLayers(
-      "piers",
-      features.PIERS,
-      {
-        strap: { color: palette.ribbonEdge, width: 5 },
-        seam: { color: palette.thread, width: 1, dash: [2.5, 2] },
-      },
-      "way",
-    ),
+    ...createPierLayers({
+      strap: { color: palette.ribbonEdge, width: 5 },
+      seam: { color: palette.thread, width: 1, dash: [2.5, 2] },
+    }),
   ];
 }
 
@@ -73,21 +63,21 @@ function createBuildingLayers(palette: PatchworkPalette) {
   ];
 }
 
-function createStreetLayers(palette: PatchworkPalette) {
+function createRoadDesign(palette: PatchworkPalette): RoadDesign {
   const edge: Stroke = { color: palette.ribbonEdge, width: { major: 12, minor: 9.5 } };
   const ribbon: Stroke = {
     color: ["match", ["get", "class"], "minor", palette.ribbon, palette.tape],
     width: ROAD_WIDTH,
   };
-  return [
-    ...createRoadLayers({
-      overview: { thread: { color: palette.ribbonEdge, width: ROAD_WIDTH } },
-      street: { edge, ribbon },
-      bridge: { edge, ribbon },
-      markings: { "measuring-tape": { pattern: "tape", width: ROAD_WIDTH, cap: "butt" } },
-    }),
-    createLineLayer("ribbon-seam", features.MINOR_ROADS, createSeam(palette.coral, 0, 15)),
-  ];
+  return {
+    overview: { thread: { color: palette.ribbonEdge, width: ROAD_WIDTH } },
+    street: { edge, ribbon },
+    bridge: { edge, ribbon },
+    markings: { "measuring-tape": { pattern: "tape", width: ROAD_WIDTH, cap: "butt" } },
+    detailLayers: [
+      createLineLayer("ribbon-seam", features.MINOR_ROADS, createSeam(palette.coral, 0, 15)),
+    ],
+  };
 }
 
 export const patchwork: SkinDefinition<PatchworkPalette> = {
@@ -101,25 +91,30 @@ export const patchwork: SkinDefinition<PatchworkPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { pattern: "linen" },
-        sea: { denim: { pattern: "denim" }, stitching: { pattern: "sashiko" } },
-        coastline: { "blanket-stitch": { color: palette.coral, width: 5, dash: [0.25, 0.7] } },
-        borderColor: palette.ribbonEdge,
-      }),
-      ...createNatureLayers(palette),
-      ...createMinorWayLayers({
-        ferryColor: palette.thread,
-        runwayColor: palette.lilac,
-        tunnel: { color: palette.ribbonEdge, width: ROAD_WIDTH },
-        path: { color: palette.ribbonEdge, width: 1.1, dash: [2.5, 2], minZoom: 15 },
-        service: { color: palette.ribbon, width: 3 },
-        railColor: palette.darkThread,
-      }),
-      ...createBuildingLayers(palette),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.darkThread),
+    ground: {
+      land: { pattern: "linen" },
+      sea: { denim: { pattern: "denim" }, stitching: { pattern: "sashiko" } },
+      coastline: { "blanket-stitch": { color: palette.coral, width: 5, dash: [0.25, 0.7] } },
+      borderColor: palette.ribbonEdge,
+    },
+    landCover: {
+      towns: { pattern: "patch-dots", opacity: 0.6 },
+      farmland: { pattern: "corduroy" },
+      beaches: { pattern: "patch-stripes" },
+    },
+    terrainLayers: createTerrainLayers(palette),
+    minorWays: {
+      ferryColor: palette.thread,
+      runwayColor: palette.lilac,
+      tunnel: { color: palette.ribbonEdge, width: ROAD_WIDTH },
+      path: { color: palette.ribbonEdge, width: 1.1, dash: [2.5, 2], minZoom: 15 },
+      service: { color: palette.ribbon, width: 3 },
+      railColor: palette.darkThread,
+    },
+    buildingLayers: createBuildingLayers(palette),
+    roads: createRoadDesign(palette),
+    borderColor: palette.darkThread,
+    sceneryLayers: [
       createStampLayer("trees", features.GREENERY, {
         icon: "tree",
         spacing: 44,

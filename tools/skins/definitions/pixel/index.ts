@@ -5,7 +5,6 @@ import { LOOKS } from "./looks";
 import { type PixelPalette, PALETTE } from "./palette";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createFillLayer,
   createLayerBase,
@@ -15,7 +14,7 @@ import {
   type Stamp,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import { interpolateByZoom, scaleByZoom } from "../../layers/zoomCurves";
 import type { SkinDefinition } from "../../skin.types";
 
@@ -23,6 +22,7 @@ import type { SkinDefinition } from "../../skin.types";
 const STEPPED_ZOOM = 15;
 const ROAD_WIDTH = { major: 7.5, minor: 5.5 };
 const SQUARE_ENDS = { cap: "square", join: "miter" } as const;
+const HARD_EDGE = { isAntialiased: false };
 
 const IS_MINOR_ROAD = features.hasClass("minor");
 const ROAD_STAMP_SIZE = interpolateByZoom({
@@ -35,26 +35,22 @@ function createSquareStamp(icon: string, spacing: number, size?: Stamp["size"]):
   return { icon, spacing, size, minZoom: STEPPED_ZOOM };
 }
 
-function createNatureLayers(palette: PixelPalette) {
-  const hardEdge = { isAntialiased: false };
+function createTerrainLayers(palette: PixelPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { color: palette.town, ...hardEdge }),
-    createFillLayer("farmland", features.FARMLAND, { color: palette.field, ...hardEdge }),
-    createFillLayer("beaches", features.BEACHES, { color: palette.sand, ...hardEdge }),
     createFillLayer("sports-grounds", features.SPORTS_GROUNDS, {
       color: palette.town,
-      ...hardEdge,
+      ...HARD_EDGE,
     }),
-    createFillLayer("plots", features.BUILDINGS, { pattern: "plot", ...hardEdge }),
+    createFillLayer("plots", features.BUILDINGS, { pattern: "plot", ...HARD_EDGE }),
     createLineLayer("plots-edge", features.BUILDINGS, {
       color: palette.border,
       width: 1.5,
       minZoom: 17,
       ...SQUARE_ENDS,
     }),
-    createFillLayer("greenery", features.GREENERY, { pattern: "forest", ...hardEdge }),
+    createFillLayer("greenery", features.GREENERY, { pattern: "forest", ...HARD_EDGE }),
     createWaterwayLayer(palette.river),
-    createFillLayer("water", features.WATER, { pattern: "water", ...hardEdge }),
+    createFillLayer("water", features.WATER, { pattern: "water", ...HARD_EDGE }),
     createLineLayer("water-edge", features.ALL_SHORES, {
       color: palette.sand,
       width: 4,
@@ -79,14 +75,14 @@ function createNatureLayers(palette: PixelPalette) {
   ];
 }
 
-function createStreetLayers(palette: PixelPalette) {
+function createRoadDesign(palette: PixelPalette): RoadDesign {
   const edge: Stroke = {
     color: palette.roadEdge,
     width: { major: 11.5, minor: 9.5 },
     ...SQUARE_ENDS,
   };
   const dirt: Stroke = { color: palette.road, width: ROAD_WIDTH, ...SQUARE_ENDS };
-  return createRoadLayers({
+  return {
     overview: { edge: { ...edge, minZoom: 8 }, dirt },
     street: {
       edge,
@@ -95,7 +91,7 @@ function createStreetLayers(palette: PixelPalette) {
       "stepped-dirt": createSquareStamp("road", 7, ROAD_STAMP_SIZE),
     },
     bridge: { edge: { ...edge, color: palette.ink }, dirt },
-  });
+  };
 }
 
 /** Houses replace the footprints, and invisible symbols on the roads keep them off the roads. */
@@ -130,29 +126,32 @@ export const pixel: SkinDefinition<PixelPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { pattern: "grass" },
-        sea: { water: { pattern: "water" } },
-        coastline: {
-          shallows: { icon: "shallows", spacing: 7, size: 0.45 },
-          shore: { icon: "shore", spacing: 4, size: 0.5 },
-        },
-        borderColor: palette.border,
-      }),
-      ...createNatureLayers(palette),
-      ...createMinorWayLayers({
-        ferryColor: palette.surf,
-        runwayColor: palette.mutedRoute,
-        tunnel: { color: palette.roadEdge, width: ROAD_WIDTH, opacity: 0.5 },
-        path: { color: palette.road, width: 2, dash: [1, 1], minZoom: 16 },
-        service: { color: palette.path, width: 3, ...SQUARE_ENDS },
-        railColor: palette.ink,
-      }),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.ink),
-      ...createHouseLayers(),
-    ],
+    ground: {
+      land: { pattern: "grass" },
+      sea: { water: { pattern: "water" } },
+      coastline: {
+        shallows: { icon: "shallows", spacing: 7, size: 0.45 },
+        shore: { icon: "shore", spacing: 4, size: 0.5 },
+      },
+      borderColor: palette.border,
+    },
+    landCover: {
+      towns: { color: palette.town, ...HARD_EDGE },
+      farmland: { color: palette.field, ...HARD_EDGE },
+      beaches: { color: palette.sand, ...HARD_EDGE },
+    },
+    terrainLayers: createTerrainLayers(palette),
+    minorWays: {
+      ferryColor: palette.surf,
+      runwayColor: palette.mutedRoute,
+      tunnel: { color: palette.roadEdge, width: ROAD_WIDTH, opacity: 0.5 },
+      path: { color: palette.road, width: 2, dash: [1, 1], minZoom: 16 },
+      service: { color: palette.path, width: 3, ...SQUARE_ENDS },
+      railColor: palette.ink,
+    },
+    roads: createRoadDesign(palette),
+    borderColor: palette.ink,
+    sceneryLayers: createHouseLayers(),
     labels: {
       street: { size: 15, color: palette.text, haloColor: palette.halo, haloWidth: 1.8 },
       district: {

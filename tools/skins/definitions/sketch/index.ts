@@ -4,7 +4,6 @@ import type { PlaceGroup, PlaceIcon } from "../../art/placeIcons";
 import { createCenteredSvg, drawStroke } from "../../art/svg";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createBackgroundLayer,
   createFillLayer,
@@ -12,7 +11,7 @@ import {
   createStampLayer,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import type { SkinDefinition } from "../../skin.types";
 
 const MARKER_ROLES: Record<PlaceGroup, keyof SketchPalette> = {
@@ -39,11 +38,8 @@ function drawPlaceIcon({ group, path }: PlaceIcon, palette: SketchPalette): stri
   );
 }
 
-function createNatureLayers(palette: SketchPalette) {
+function createTerrainLayers(palette: SketchPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { pattern: "hatch" }),
-    createFillLayer("farmland", features.FARMLAND, { pattern: "green", opacity: 0.3 }),
-    createFillLayer("beaches", features.BEACHES, { color: palette.highlighter, opacity: 0.35 }),
     createFillLayer("greenery", features.GREENERY, { pattern: "green", translate: [-2, 2] }),
     createLineLayer("greenery-edge", features.GREENERY, {
       pattern: "pencil",
@@ -74,7 +70,7 @@ function createBuildingLayers() {
   ];
 }
 
-function createStreetLayers(palette: SketchPalette) {
+function createRoadDesign(palette: SketchPalette): RoadDesign {
   const pen: Stroke = {
     pattern: "casing",
     width: { major: 17, minor: 13 },
@@ -82,7 +78,7 @@ function createStreetLayers(palette: SketchPalette) {
     minZoom: 14,
   };
   const paper: Stroke = { color: palette.paper, width: ROAD_WIDTH };
-  return createRoadLayers({
+  return {
     overview: { pen: { color: palette.pen, width: { major: 5, minor: 4 } } },
     street: {
       eraser: { color: palette.paper, width: { major: 16, minor: 12 } },
@@ -92,7 +88,7 @@ function createStreetLayers(palette: SketchPalette) {
       paper,
     },
     bridge: { pen, paper },
-  });
+  };
 }
 
 export const sketch: SkinDefinition<SketchPalette> = {
@@ -106,29 +102,34 @@ export const sketch: SkinDefinition<SketchPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { color: palette.paper },
-        sea: {
-          wash: { color: palette.waterWash },
-          crayon: { pattern: "crayon" },
-          doodles: { pattern: "wave" },
-        },
-        coastline: { pen: { color: palette.pen, width: 1.2 } },
-        borderColor: palette.mutedRoute,
-      }),
-      ...createNatureLayers(palette),
-      ...createMinorWayLayers({
-        ferryColor: palette.pen,
-        runwayColor: palette.mutedRoute,
-        tunnel: { color: palette.pen, width: ROAD_WIDTH, opacity: 0.35 },
-        path: { color: palette.pencil, width: 0.9, dash: [1.5, 3], opacity: 0.6, scale: "detail" },
-        service: { color: palette.pencil, width: 0.9, dash: [5, 4], scale: "detail" },
-        railColor: palette.pencil,
-      }),
-      ...createBuildingLayers(),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.pencil),
+    ground: {
+      land: { color: palette.paper },
+      sea: {
+        wash: { color: palette.waterWash },
+        crayon: { pattern: "crayon" },
+        doodles: { pattern: "wave" },
+      },
+      coastline: { pen: { color: palette.pen, width: 1.2 } },
+      borderColor: palette.mutedRoute,
+    },
+    landCover: {
+      towns: { pattern: "hatch" },
+      farmland: { pattern: "green", opacity: 0.3 },
+      beaches: { color: palette.highlighter, opacity: 0.35 },
+    },
+    terrainLayers: createTerrainLayers(palette),
+    minorWays: {
+      ferryColor: palette.pen,
+      runwayColor: palette.mutedRoute,
+      tunnel: { color: palette.pen, width: ROAD_WIDTH, opacity: 0.35 },
+      path: { color: palette.pencil, width: 0.9, dash: [1.5, 3], opacity: 0.6, scale: "detail" },
+      service: { color: palette.pencil, width: 0.9, dash: [5, 4], scale: "detail" },
+      railColor: palette.pencil,
+    },
+    buildingLayers: createBuildingLayers(),
+    roads: createRoadDesign(palette),
+    borderColor: palette.pencil,
+    sceneryLayers: [
       createBackgroundLayer("ruled-lines", { pattern: "rule" }),
       createStampLayer("trees", features.GREENERY, {
         icon: "tree",

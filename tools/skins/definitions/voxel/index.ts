@@ -10,25 +10,21 @@ import { LOOKS } from "./looks";
 import { type VoxelPalette, PALETTE } from "./palette";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createFillLayer,
   createLineLayer,
   createStampLayer,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import { interpolateByZoom, scaleByZoom } from "../../layers/zoomCurves";
 import type { SkinDefinition } from "../../skin.types";
 
 const ROAD_WIDTH = { major: 11, minor: 8 };
 const SQUARE_ENDS = { cap: "square", join: "miter" } as const;
 
-function createNatureLayers(palette: VoxelPalette) {
+function createTerrainLayers(palette: VoxelPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { pattern: "town" }),
-    createFillLayer("farmland", features.FARMLAND, { pattern: "field" }),
-    createFillLayer("beaches", features.BEACHES, { pattern: "sand" }),
     createFillLayer("sports-grounds", features.SPORTS_GROUNDS, { pattern: "field" }),
     createFillLayer("greenery", features.GREENERY, { pattern: GREENERY_PATTERN }),
     createWaterwayLayer(palette.river),
@@ -55,14 +51,14 @@ function createNatureLayers(palette: VoxelPalette) {
   ];
 }
 
-function createStreetLayers(palette: VoxelPalette) {
+function createRoadDesign(palette: VoxelPalette): RoadDesign {
   const curb: Stroke = { color: palette.curb, width: { major: 14, minor: 11 }, ...SQUARE_ENDS };
   const paving: Stroke = { pattern: "paving", width: ROAD_WIDTH, ...SQUARE_ENDS };
-  return createRoadLayers({
+  return {
     overview: { paving: { color: palette.road, width: ROAD_WIDTH, ...SQUARE_ENDS } },
     street: { curb, paving },
     bridge: { curb: { ...curb, color: palette.dirt }, paving },
-  });
+  };
 }
 
 export const voxel: SkinDefinition<VoxelPalette> = {
@@ -77,17 +73,22 @@ export const voxel: SkinDefinition<VoxelPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { pattern: "grass" },
-        sea: { water: { pattern: "water" } },
-        coastline: {
-          cliff: { color: palette.dirt, width: 3.5, translate: [0, 2.5], ...SQUARE_ENDS },
-          sand: { color: palette.sand, width: 2.5, ...SQUARE_ENDS },
-        },
-        borderColor: palette.curb,
-      }),
-      ...createNatureLayers(palette),
+    ground: {
+      land: { pattern: "grass" },
+      sea: { water: { pattern: "water" } },
+      coastline: {
+        cliff: { color: palette.dirt, width: 3.5, translate: [0, 2.5], ...SQUARE_ENDS },
+        sand: { color: palette.sand, width: 2.5, ...SQUARE_ENDS },
+      },
+      borderColor: palette.curb,
+    },
+    landCover: {
+      towns: { pattern: "town" },
+      farmland: { pattern: "field" },
+      beaches: { pattern: "sand" },
+    },
+    terrainLayers: [
+      ...createTerrainLayers(palette),
       createFillLayer("buildings-flat", features.BUILDINGS, {
         pattern: ROOF_PATTERN,
         maxZoom: EXTRUSION_ZOOM,
@@ -98,16 +99,18 @@ export const voxel: SkinDefinition<VoxelPalette> = {
         translate: [4, -2],
         minZoom: EXTRUSION_ZOOM,
       }),
-      ...createMinorWayLayers({
-        ferryColor: palette.road,
-        runwayColor: palette.stoneWall,
-        tunnel: { color: palette.curb, width: ROAD_WIDTH, opacity: 0.5 },
-        path: { color: palette.path, width: 2, dash: [1, 0.3] },
-        service: { color: palette.path, width: 3.5, ...SQUARE_ENDS },
-        railColor: palette.dirt,
-      }),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.curb),
+    ],
+    minorWays: {
+      ferryColor: palette.road,
+      runwayColor: palette.stoneWall,
+      tunnel: { color: palette.curb, width: ROAD_WIDTH, opacity: 0.5 },
+      path: { color: palette.path, width: 2, dash: [1, 0.3] },
+      service: { color: palette.path, width: 3.5, ...SQUARE_ENDS },
+      railColor: palette.dirt,
+    },
+    roads: createRoadDesign(palette),
+    borderColor: palette.curb,
+    sceneryLayers: [
       ...createTerraceLayers(),
       ...createBuildingLayers(),
       // Lets the streets show through the buildings that stand in front of them.

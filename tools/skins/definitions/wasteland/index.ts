@@ -4,16 +4,14 @@ import type { PlaceIcon } from "../../art/placeIcons";
 import { createCenteredSvg, drawStroke } from "../../art/svg";
 import { createFontFace } from "../../fonts";
 import * as features from "../../layers/features";
-import { createBorderLayer, createGroundLayers } from "../../layers/ground";
 import {
   createBackgroundLayer,
   createFillLayer,
   createLineLayer,
-  createLineLayers,
   createStampLayer,
   type Stroke,
 } from "../../layers/primitives";
-import { createMinorWayLayers, createRoadLayers, createWaterwayLayer } from "../../layers/ways";
+import { createPierLayers, createWaterwayLayer, type RoadDesign } from "../../layers/ways";
 import type { SkinDefinition } from "../../skin.types";
 
 const ROAD_WIDTH = { major: 7.5, minor: 5.5 };
@@ -28,10 +26,8 @@ function drawPlaceIcon({ path }: PlaceIcon, palette: WastelandPalette): string {
   );
 }
 
-function createNatureLayers(palette: WastelandPalette) {
+function createTerrainLayers(palette: WastelandPalette) {
   return [
-    createFillLayer("towns", features.BUILT_UP_AREAS, { pattern: "rubble", opacity: 0.4 }),
-    createFillLayer("farmland", features.FARMLAND, { pattern: "stripe", opacity: 0.35 }),
     createFillLayer("greenery", features.GREENERY, { pattern: "scrub" }),
     createWaterwayLayer(palette.dim),
     createLineLayer("ocean-glow", features.SEASHORE, {
@@ -50,20 +46,15 @@ function createNatureLayers(palette: WastelandPalette) {
       dash: [2, 3],
       scale: "way",
     }),
-    ...createLineLayers(
-      "piers",
-      features.PIERS,
-      {
-        margin: { color: palette.screen, width: 8 },
-        planks: { color: palette.phosphor, width: 2.5, dash: [3, 1, 1, 1] },
-      },
-      "way",
-    ),
+    ...createPierLayers({
+      margin: { color: palette.screen, width: 8 },
+      planks: { color: palette.phosphor, width: 2.5, dash: [3, 1, 1, 1] },
+    }),
   ];
 }
 
 /** The ruins stay dim, so that even minor streets are brighter than anything around them. */
-function createRuinLayers(palette: WastelandPalette) {
+function createBuildingLayers(palette: WastelandPalette) {
   const { BUILDINGS, selectBuildingVariant } = features;
   return [
     createFillLayer("buildings", BUILDINGS, { color: palette.screen }),
@@ -80,10 +71,10 @@ function createRuinLayers(palette: WastelandPalette) {
   ];
 }
 
-function createStreetLayers(palette: WastelandPalette) {
+function createRoadDesign(palette: WastelandPalette): RoadDesign {
   const margin: Stroke = { color: palette.screen, width: { major: 13, minor: 11 } };
   const roadbed: Stroke = { color: palette.road, width: ROAD_WIDTH };
-  return createRoadLayers({
+  return {
     overview: { trace: { color: palette.phosphor, width: { major: 6, minor: 4 } } },
     street: {
       glow: { color: palette.phosphor, width: { major: 24, minor: 18 }, blur: 12, opacity: 0.25 },
@@ -96,7 +87,7 @@ function createStreetLayers(palette: WastelandPalette) {
       },
     },
     bridge: { margin, roadbed },
-  });
+  };
 }
 
 export const wasteland: SkinDefinition<WastelandPalette> = {
@@ -110,28 +101,32 @@ export const wasteland: SkinDefinition<WastelandPalette> = {
   palette: PALETTE,
   looks: LOOKS,
   createDesign: (palette) => ({
-    baseLayers: [
-      ...createGroundLayers({
-        land: { pattern: "ground" },
-        sea: { static: { pattern: "static" } },
-        coastline: {
-          margin: { color: palette.screen, width: 6 },
-          trace: { color: palette.phosphor, width: 1.2 },
-        },
-        borderColor: palette.outline,
-      }),
-      ...createNatureLayers(palette),
-      ...createMinorWayLayers({
-        ferryColor: palette.phosphor,
-        runwayColor: palette.dim,
-        tunnel: { color: palette.dim, width: ROAD_WIDTH, opacity: 0.8 },
-        path: { color: palette.road, width: 1, dash: [1, 2], minZoom: 16 },
-        service: { color: palette.outline, width: 1.5, dash: [3, 2] },
-        railColor: palette.road,
-      }),
-      ...createRuinLayers(palette),
-      ...createStreetLayers(palette),
-      createBorderLayer(palette.text),
+    ground: {
+      land: { pattern: "ground" },
+      sea: { static: { pattern: "static" } },
+      coastline: {
+        margin: { color: palette.screen, width: 6 },
+        trace: { color: palette.phosphor, width: 1.2 },
+      },
+      borderColor: palette.outline,
+    },
+    landCover: {
+      towns: { pattern: "rubble", opacity: 0.4 },
+      farmland: { pattern: "stripe", opacity: 0.35 },
+    },
+    terrainLayers: createTerrainLayers(palette),
+    minorWays: {
+      ferryColor: palette.phosphor,
+      runwayColor: palette.dim,
+      tunnel: { color: palette.dim, width: ROAD_WIDTH, opacity: 0.8 },
+      path: { color: palette.road, width: 1, dash: [1, 2], minZoom: 16 },
+      service: { color: palette.outline, width: 1.5, dash: [3, 2] },
+      railColor: palette.road,
+    },
+    buildingLayers: createBuildingLayers(palette),
+    roads: createRoadDesign(palette),
+    borderColor: palette.text,
+    sceneryLayers: [
       createStampLayer("dead-trees", features.GREENERY, {
         icon: "snag",
         spacing: 36,
