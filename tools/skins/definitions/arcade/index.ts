@@ -111,7 +111,7 @@ export const arcade: SkinDefinition<ArcadePalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      land: { color: palette.screen },
+      landColor: palette.screen,
       sea: { waves: { pattern: "water" } },
       coastline: {
         margin: { color: palette.screen, width: 7 },

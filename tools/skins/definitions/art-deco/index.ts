@@ -102,7 +102,8 @@ export const artDeco: SkinDefinition<ArtDecoPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      land: { pattern: "ground" },
+      landColor: palette.land,
+      landPattern: "ground",
       sea: { fans: { pattern: "fan" } },
       coastline: {
         band: { color: palette.ink, width: 5 },

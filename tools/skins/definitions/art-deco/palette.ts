@@ -1,4 +1,5 @@
 export const PALETTE = {
+  land: "#96703c",
   ink: "#24160b",
   gold: "#d9a93f",
   brightGold: "#f2c85c",

@@ -159,7 +159,8 @@ export const coast: SkinDefinition<CoastPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      land: { pattern: "sand" },
+      landColor: palette.land,
+      landPattern: "sand",
       sea: { water: { color: palette.sea }, waves: { pattern: "waves" } },
       coastline: { surf: { color: palette.surf, width: 4, blur: 3 } },
       borderColor: palette.border,

@@ -98,7 +98,8 @@ export const frontier: SkinDefinition<FrontierPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      land: { pattern: "paper" },
+      landColor: palette.paper,
+      landPattern: "paper",
       sea: { engraving: { pattern: "sea" } },
       coastline: {
         wash: { color: palette.rut, width: 7, blur: 6, opacity: 0.5 },

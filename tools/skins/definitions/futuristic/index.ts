@@ -126,7 +126,8 @@ export const futuristic: SkinDefinition<FuturisticPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      land: { pattern: "grid" },
+      landColor: palette.void,
+      landPattern: "grid",
       sea: { cells: { pattern: "hex" } },
       coastline: {
         glow: { color: palette.roadGlow, width: 8, blur: 7, opacity: 0.7 },

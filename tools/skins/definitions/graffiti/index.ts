@@ -128,7 +128,8 @@ export const graffiti: SkinDefinition<GraffitiPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      land: { pattern: "brick" },
+      landColor: palette.land,
+      landPattern: "brick",
       sea: { paint: { pattern: "water" } },
       coastline: {
         outline: { color: palette.outline, width: 4 },

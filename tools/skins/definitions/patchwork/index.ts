@@ -83,7 +83,7 @@ function createRoadDesign(palette: PatchworkPalette): RoadDesign {
 export const patchwork: SkinDefinition<PatchworkPalette> = {
   id: "patchwork",
   name: "Patchwork",
-  styleVersion: 1,
+  styleVersion: 2,
   fonts: {
     display: { face: HANDWRITING, sizeScale: 1.3 },
     body: { face: HANDWRITING, sizeScale: 1.3 },
@@ -92,7 +92,8 @@ export const patchwork: SkinDefinition<PatchworkPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      land: { pattern: "linen" },
+      landColor: palette.linen,
+      landPattern: "linen",
       sea: { denim: { pattern: "denim" }, stitching: { pattern: "sashiko" } },
       coastline: { "blanket-stitch": { color: palette.coral, width: 5, dash: [0.25, 0.7] } },
       borderColor: palette.ribbonEdge,

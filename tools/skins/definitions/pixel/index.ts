@@ -127,7 +127,8 @@ export const pixel: SkinDefinition<PixelPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      land: { pattern: "grass" },
+      landColor: palette.land,
+      landPattern: "grass",
       sea: { water: { pattern: "water" } },
       coastline: {
         shallows: { icon: "shallows", spacing: 7, size: 0.45 },

@@ -103,7 +103,7 @@ export const sketch: SkinDefinition<SketchPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      land: { color: palette.paper },
+      landColor: palette.paper,
       sea: {
         wash: { color: palette.waterWash },
         crayon: { pattern: "crayon" },

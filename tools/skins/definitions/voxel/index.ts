@@ -74,7 +74,8 @@ export const voxel: SkinDefinition<VoxelPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      land: { pattern: "grass" },
+      landColor: palette.land,
+      landPattern: "grass",
       sea: { water: { pattern: "water" } },
       coastline: {
         cliff: { color: palette.dirt, width: 3.5, translate: [0, 2.5], ...SQUARE_ENDS },

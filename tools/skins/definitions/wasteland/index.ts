@@ -102,7 +102,8 @@ export const wasteland: SkinDefinition<WastelandPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      land: { pattern: "ground" },
+      landColor: palette.land,
+      landPattern: "ground",
       sea: { static: { pattern: "static" } },
       coastline: {
         margin: { color: palette.screen, width: 6 },
