@@ -2,10 +2,10 @@ import { readFileSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { isDeepStrictEqual, parseArgs } from "node:util";
 
+import { PROJECT_DIRECTORY } from "@/tools/shared/projectDirectory";
 import { runCommand } from "@/tools/shared/runCommand";
 import { runExpo } from "@/tools/shared/runExpo";
 
-const PROJECT_DIRECTORY = path.join(__dirname, "../..");
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, "dist");
 const PACKAGE_LIST_PATH = path.join(PROJECT_DIRECTORY, "tools/credits/bundledPackages.json");
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(.*node_modules\/)?(@[^/]+\/)?[^/]+/;

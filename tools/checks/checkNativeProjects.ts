@@ -3,13 +3,13 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { getErrorMessage } from "@/src/utils/getErrorMessage";
+import { PROJECT_DIRECTORY } from "@/tools/shared/projectDirectory";
 import { runCommand } from "@/tools/shared/runCommand";
 import { runExpo } from "@/tools/shared/runExpo";
 
 import { getAndroidChecks } from "./native/getAndroidChecks";
 import { getIosChecks } from "./native/getIosChecks";
 
-const PROJECT_DIRECTORY = path.join(__dirname, "../..");
 /** Prebuild may rewrite these. */
 const COPIED_ENTRIES = ["app.config.ts", "package.json"];
 const LINKED_ENTRIES = ["assets", "locales", "node_modules", "plugins", "src"];

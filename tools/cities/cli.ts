@@ -9,9 +9,10 @@ import { encodePlaceTile } from "@/src/features/search/engine/format/placeTile";
 import { WORLD_CITY_ID_PREFIX } from "@/src/features/search/engine/readDistinctPlaces";
 import { toLatLon } from "@/src/utils/geo/spherical";
 import { getCityImportance } from "@/tools/data/places/getImportance";
+import { PROJECT_DIRECTORY } from "@/tools/shared/projectDirectory";
 import { runCommand } from "@/tools/shared/runCommand";
 
-const OUTPUT_PATH = path.join(__dirname, "../../assets/generated/worldCities.json");
+const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, "assets/generated/worldCities.json");
 const MIN_POPULATION = 100_000;
 const CAPITAL_FEATURE_CODE = "PPLC";
 const CITY_SECTION_FEATURE_CODE = "PPLX";

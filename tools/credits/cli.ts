@@ -2,6 +2,7 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import type { Credit, Credits } from "@/src/features/settings/types/credits.types";
+import { PROJECT_DIRECTORY } from "@/tools/shared/projectDirectory";
 import { runCommand } from "@/tools/shared/runCommand";
 import { FALLBACK_FACES } from "@/tools/skins/build/glyphCoverage";
 import { BUNDLED_DEFINITIONS } from "@/tools/skins/definitions";
@@ -9,7 +10,6 @@ import { CATALOG_DEFINITIONS } from "@/tools/skins/definitions/catalog";
 
 import bundledPackages from "./bundledPackages.json";
 
-const PROJECT_DIRECTORY = path.join(__dirname, "../..");
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, "assets/generated/credits.json");
 const FONT_SCOPE_DIRECTORY = "node_modules/@expo-google-fonts/";
 

@@ -4,6 +4,7 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
 
+import { PROJECT_DIRECTORY } from "@/tools/shared/projectDirectory";
 import { runCommand } from "@/tools/shared/runCommand";
 
 import type { BuildOptions } from "./buildMapData";
@@ -11,7 +12,7 @@ import { removeUnfinishedOutput } from "./outputDirectory";
 
 const USAGE =
   "usage: npm run data:build -- EXTRACT.osm.pbf --output DIR [--tiles FILE.mbtiles] [--knowledge-base URL]";
-const KNOWLEDGE_BASE_CACHE_DIRECTORY = path.join(__dirname, "../../.cache/knowledge-base");
+const KNOWLEDGE_BASE_CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, ".cache/knowledge-base");
 
 /**
  * A build blocks its event loop for long periods and can run out of memory. This process stays

@@ -42,7 +42,7 @@ export interface MapDataWriter {
   finishBuild: () => Manifest;
 }
 
-/** Lays out one build in the empty `directory`. */
+/** Writes one build into the empty `directory`. */
 export function createMapDataWriter(directory: string): MapDataWriter {
   const indexes = {
     display: new TileIndexBuilder(),

@@ -6,6 +6,7 @@ import { Database } from "node-sqlite3-wasm";
 
 import { MAX_DISPLAY_ZOOM } from "@/src/api/formats/packStyle";
 import type { Bounds, TileId } from "@/src/types/geo.types";
+import { getErrorMessage } from "@/src/utils/getErrorMessage";
 
 const GZIP_FIRST_BYTE = 0x1f;
 const ZLIB_FIRST_BYTE = 0x78;
@@ -53,8 +54,8 @@ export async function readMbtiles<Result>(
     checkTileset(database);
     return await readTileset({ bounds: readBounds(database), tiles: iterateTiles(database) });
   } catch (cause) {
-    const { message } = cause as Error;
-    throw new Error(`Cannot export the MBTiles file ${filePath}: ${message}`, { cause });
+    const reason = getErrorMessage(cause);
+    throw new Error(`Cannot export the MBTiles file ${filePath}: ${reason}`, { cause });
   } finally {
     database?.close();
     rmSync(linkDirectory, { recursive: true, force: true });

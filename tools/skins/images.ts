@@ -1,11 +1,13 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
+import { createPuckFeature } from "@/src/features/map/utils/overlayData";
+import { PROJECT_DIRECTORY } from "@/tools/shared/projectDirectory";
 import { runCommand } from "@/tools/shared/runCommand";
 
 import { BUNDLED_DEFINITIONS } from "./definitions";
-import { getThumbnailPath, PROJECT_DIRECTORY, SAMPLE_TILES_PATH } from "./paths";
-import { createPuck, getSampleCamera, ONBOARDING_OVERLAYS, SCENES } from "./render/sampleScenes";
+import { getThumbnailPath, SAMPLE_TILES_PATH } from "./paths";
+import { getSampleCamera, ONBOARDING_OVERLAYS, SCENES } from "./render/sampleScenes";
 import { arrangeFigures, drawFigure } from "./render/sheet";
 import {
   findLooks,
@@ -18,7 +20,7 @@ import {
 const THUMBNAIL_SIZE = 176;
 const THUMBNAIL_PIXEL_RATIO = 1.5;
 const THUMBNAIL_CENTER: [number, number] = [7.42165, 43.7349];
-const THUMBNAIL_PUCK = [7.42127, 43.73503];
+const THUMBNAIL_PUCK = { lat: 43.73503, lon: 7.42127 };
 
 const ONBOARDING_PATH = path.join(PROJECT_DIRECTORY, "assets/images/onboarding-skins.jpg");
 const ONBOARDING_LOOK_IDS = [
@@ -29,7 +31,7 @@ const ONBOARDING_LOOK_IDS = [
   "art-deco-gilded",
 ];
 const ONBOARDING_SIZE = { width: 402, height: 450 };
-/** How far each strip leans to the right from bottom to top. */
+/** The horizontal offset of a strip's top edge from its bottom edge. */
 const STRIP_SLANT = 130;
 const STRIP_GAP = 3;
 
@@ -42,7 +44,7 @@ async function writeThumbnail(renderer: Renderer, skinLook: SkinLook): Promise<v
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
     pixelRatio: THUMBNAIL_PIXEL_RATIO,
-    overlays: { puck: createPuck(THUMBNAIL_PUCK, 0) },
+    overlays: { puck: createPuckFeature(THUMBNAIL_PUCK, 0) },
     hasText: false,
   });
   const outputPath = getThumbnailPath(skinLook.look.metadata.id);

@@ -1,6 +1,7 @@
 import path from "node:path";
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
+import { PROJECT_DIRECTORY } from "@/tools/shared/projectDirectory";
+
 export const DEFINITIONS_DIRECTORY = path.join(__dirname, "definitions");
 export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, "assets/skins");
 export const CATALOG_OUTPUT_DIRECTORY = path.join(

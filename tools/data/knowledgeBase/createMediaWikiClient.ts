@@ -121,8 +121,9 @@ export function createMediaWikiClient(options: MediaWikiOptions): MediaWikiClien
         if (error) throw new ApiError(error);
 
         const result = schema.safeParse(body);
-        if (!result.success)
+        if (!result.success) {
           throw new Error(`unexpected response: ${z.prettifyError(result.error)}`);
+        }
         return result.data;
       }),
 

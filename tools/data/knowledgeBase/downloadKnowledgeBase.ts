@@ -2,6 +2,7 @@ import type {
   KnowledgeBaseEntry,
   Thumbnail,
 } from "@/src/features/search/engine/format/detailsTile";
+import { getErrorMessage } from "@/src/utils/getErrorMessage";
 
 import { createMediaWikiClient, type MediaWikiOptions } from "./createMediaWikiClient";
 import { FileCache } from "./FileCache";
@@ -20,7 +21,7 @@ const MAX_THUMBNAIL_BYTES = 400_000;
 const THUMBNAIL_MIME_TYPES = new Set(["image/jpeg", "image/png", "image/webp", "image/gif"]);
 
 export interface KnowledgeBaseOptions extends MediaWikiOptions {
-  /** Keeps every answer, so that a rerun asks only for what is missing. */
+  /** Caches every response, so that a rerun requests only what is missing. */
   cacheDirectory: string;
 }
 
@@ -56,8 +57,9 @@ export async function downloadKnowledgeBase(
     );
     for (const [index, ids] of batches.entries()) {
       reportProgress(`reading entities, batch ${index + 1} of ${batches.length}`);
-      for (const [id, summary] of await fetchEntitySummaries(client, ids))
+      for (const [id, summary] of await fetchEntitySummaries(client, ids)) {
         summaries.set(id, summary);
+      }
     }
   }
 
@@ -83,7 +85,7 @@ export async function downloadKnowledgeBase(
         try {
           thumbnails.set(fileName, info && (await downloadThumbnail(info)));
         } catch (error) {
-          reportProgress(`skipped image "${fileName}": ${(error as Error).message}`);
+          reportProgress(`skipped image "${fileName}": ${getErrorMessage(error)}`);
         }
       }
     }
@@ -100,7 +102,7 @@ export async function downloadKnowledgeBase(
     await downloadSummaries();
     await downloadThumbnails();
   } catch (cause) {
-    const reason = (cause as Error).message;
+    const reason = getErrorMessage(cause);
     throw new Error(`Cannot read the knowledge base at ${apiUrl}: ${reason}. A rerun resumes.`, {
       cause,
     });

@@ -32,8 +32,9 @@ export async function buildSkins(
     ),
     writeWorld(output),
   ]);
-  for (const skin of skins)
+  for (const skin of skins) {
     output.writeFiles(skin.id, { [STYLE_MODULE_PATH]: createStyleModule(skin) });
+  }
   output.writeFiles(".", { "index.ts": createIndexModule(skins) });
   output.finishBuild();
 }

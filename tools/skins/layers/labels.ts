@@ -50,12 +50,12 @@ interface FontNames {
 
 /** From this zoom on, towns are labeled like cities instead of like villages. */
 const PROMINENT_TOWN_ZOOM = 12;
-/** From this zoom on, districts and villages take the place of cities. */
+/** From this zoom on, districts and villages replace cities. */
 const DISTRICT_ZOOM = 15;
 
 /** A world label has the zoom at which it appears as its `minZoom` attribute. */
-const WORLD_LABEL_RANK: ExpressionSpecification = ["get", "minZoom"];
-const IS_WORLD_LABEL_DUE: ExpressionSpecification = [">=", ["zoom"], WORLD_LABEL_RANK];
+const WORLD_LABEL_MIN_ZOOM: ExpressionSpecification = ["get", "minZoom"];
+const HAS_REACHED_MIN_ZOOM: ExpressionSpecification = [">=", ["zoom"], WORLD_LABEL_MIN_ZOOM];
 
 function createOneWayLayer(): LayerSpecification {
   // Planetiler writes -1 for a way that is one-way against its direction.
@@ -161,7 +161,7 @@ function createProminentNameLayer(
   );
 }
 
-/** Returns a layer of names in the street style, which shows until the districts take over. */
+/** Returns a layer of names in the street style, which shows below `DISTRICT_ZOOM`. */
 function createPlainNameLayer(
   id: string,
   features: FeatureSet,
@@ -219,12 +219,12 @@ function createWorldLabelLayers(design: LabelDesign, fonts: FontNames): LayerSpe
   const country = { ...design.country, fontName: fonts.display };
   const city = { ...design.street, fontName: fonts.body };
   const selectLabels = (sourceLayer: string, maxZoom: number) =>
-    narrowFeatures(selectWorldFeatures(sourceLayer, maxZoom), IS_WORLD_LABEL_DUE);
+    narrowFeatures(selectWorldFeatures(sourceLayer, maxZoom), HAS_REACHED_MIN_ZOOM);
   const layout: SymbolLayout = {
     "text-field": ["get", "name"],
     "text-max-width": 6,
     "text-padding": 6,
-    "symbol-sort-key": WORLD_LABEL_RANK,
+    "symbol-sort-key": WORLD_LABEL_MIN_ZOOM,
   };
 
   return [

@@ -1,10 +1,17 @@
-import type { Feature, Geometry, Position } from "geojson";
+import {
+  createFeatureCollection,
+  createLineFeature,
+  createPointFeature,
+  createPuckFeature,
+} from "@/src/features/map/utils/overlayData";
+import type { Coordinate } from "@/src/types/geo.types";
+import { toLatLon } from "@/src/utils/geo/spherical";
 
 import type { SkinDefinition } from "../skin.types";
 import type { Camera, MapView } from "./withRenderer";
 
 /** From La Condamine along Port Hercule to Monte Carlo, in the sample city. */
-const ROUTE: Position[] = [
+const ROUTE: Coordinate[] = [
   [7.42005, 43.73307],
   [7.42126, 43.73317],
   [7.42131, 43.73223],
@@ -47,7 +54,7 @@ const ROUTE: Position[] = [
   [7.42322, 43.73779],
 ];
 
-const ALTERNATIVE: Position[] = [
+const ALTERNATIVE: Coordinate[] = [
   [7.42005, 43.73307],
   [7.42035, 43.73234],
   [7.42034, 43.73224],
@@ -73,14 +80,14 @@ const ALTERNATIVE: Position[] = [
   [7.42212, 43.73702],
 ];
 
-const FOG_OPENING: Position[] = [
+const FOG_OPENING: Coordinate[] = [
   [7.4192, 43.7318],
   [7.4192, 43.7372],
   [7.4238, 43.7372],
   [7.4238, 43.7318],
   [7.4192, 43.7318],
 ];
-const FOG_EXTENT: Position[] = [
+const FOG_EXTENT: Coordinate[] = [
   [7.3, 43.6],
   [7.5, 43.6],
   [7.5, 43.8],
@@ -99,36 +106,16 @@ const SCRIPT_SAMPLES = [
   "渋谷 명동",
 ];
 
-function createFeature(geometry: Geometry, properties = {}): Feature {
-  return { type: "Feature", geometry, properties };
-}
-
-function createPoint(coordinates: Position, properties = {}): Feature {
-  return createFeature({ type: "Point", coordinates }, properties);
-}
-
-function createLine(coordinates: Position[]): Feature {
-  return createFeature({ type: "LineString", coordinates });
-}
-
-function collectFeatures(...features: Feature[]) {
-  return { type: "FeatureCollection" as const, features };
-}
-
-export function createPuck(position: Position, heading?: number): Feature {
-  return createPoint(position, { heading });
-}
-
 const ROUTE_SCENE = {
-  route: createLine(ROUTE),
-  pin: createPoint(ROUTE[ROUTE.length - 1]),
-  puck: createPuck(ROUTE[0], 84),
+  route: createLineFeature(ROUTE),
+  pin: createPointFeature(toLatLon(ROUTE[ROUTE.length - 1])),
+  puck: createPuckFeature(toLatLon(ROUTE[0]), 84),
 };
 
 /** The part of the route that runs along the harbor. */
 export const ONBOARDING_OVERLAYS = {
-  route: createLine([...ROUTE.slice(18, 27), [7.4262, 43.7378]]),
-  puck: createPuck(ROUTE[18], 8),
+  route: createLineFeature([...ROUTE.slice(18, 27), [7.4262, 43.7378]]),
+  puck: createPuckFeature(toLatLon(ROUTE[18]), 8),
 };
 
 /** Overlay data to draw a look with, by name. */
@@ -137,33 +124,37 @@ export const SCENES: Record<string, MapView["overlays"]> = {
   none: {},
   navigation: {
     ...ROUTE_SCENE,
-    alternatives: createLine(ALTERNATIVE),
-    travelled: createLine(ROUTE.slice(0, 3)),
-    maneuver: collectFeatures(
-      createLine(ROUTE.slice(4, 9)),
-      createPoint(ROUTE[8], { bearing: 20 }),
-    ),
-    routeLabels: collectFeatures(
-      createPoint(ROUTE[16], { label: "4 min", isSelected: true }),
-      createPoint(ALTERNATIVE[3], { label: "6 min", isSelected: false }),
-    ),
-    puck: createPuck(ROUTE[2], 175),
+    alternatives: createLineFeature(ALTERNATIVE),
+    travelled: createLineFeature(ROUTE.slice(0, 3)),
+    maneuver: createFeatureCollection([
+      createLineFeature(ROUTE.slice(4, 9)),
+      createPointFeature(toLatLon(ROUTE[8]), { bearing: 20 }),
+    ]),
+    routeLabels: createFeatureCollection([
+      createPointFeature(toLatLon(ROUTE[16]), { label: "4 min", isSelected: true }),
+      createPointFeature(toLatLon(ALTERNATIVE[3]), { label: "6 min", isSelected: false }),
+    ]),
+    puck: createPuckFeature(toLatLon(ROUTE[2]), 175),
   },
   scripts: {
-    results: collectFeatures(
-      ...SCRIPT_SAMPLES.map((name, index) =>
-        createPoint([7.42148, 43.7368 - index * 0.00065], { name }),
+    results: createFeatureCollection(
+      SCRIPT_SAMPLES.map((name, index) =>
+        createPointFeature({ lat: 43.7368 - index * 0.00065, lon: 7.42148 }, { name }),
       ),
     ),
   },
   explore: {
-    fog: collectFeatures(
-      createFeature({ type: "Polygon", coordinates: [FOG_EXTENT, FOG_OPENING] }, { opacity: 1 }),
-      createLine(FOG_OPENING),
-    ),
-    track: createLine(ALTERNATIVE),
-    results: createPoint(ROUTE[12], { name: "Port Hercule" }),
-    puck: createPuck(ROUTE[0]),
+    fog: createFeatureCollection([
+      {
+        type: "Feature",
+        properties: { opacity: 1 },
+        geometry: { type: "Polygon", coordinates: [FOG_EXTENT, FOG_OPENING] },
+      },
+      createLineFeature(FOG_OPENING),
+    ]),
+    track: createLineFeature(ALTERNATIVE),
+    results: createPointFeature(toLatLon(ROUTE[12]), { name: "Port Hercule" }),
+    puck: createPuckFeature(toLatLon(ROUTE[0])),
   },
 };
 

@@ -113,8 +113,8 @@ export function createCameraController(initialCamera: MapCamera): {
       setCoveredHeight(height) {
         if (height === coveredHeight) return;
         coveredHeight = height;
-        if (environment)
-          requestMove(() => ({ padding: requestedPadding, durationMs: SHEET_DURATION_MS }));
+        if (!environment) return;
+        requestMove(() => ({ padding: requestedPadding, durationMs: SHEET_DURATION_MS }));
       },
       fitBounds(bounds, { maxZoom = DEFAULT_FIT_MAX_ZOOM, ...options } = {}) {
         requestMove((size) => ({

@@ -5,7 +5,7 @@ import { downloadSkinFiles, STALL_TIMEOUT_MS } from "./downloadSkinFiles";
 const { skin } = createCatalogSkin();
 
 /** Starts a download whose files never finish, and resolves with its error. */
-function startEndlessDownload(handleStart = () => undefined) {
+function startStalledDownload(handleStart = () => undefined) {
   const downloadFile = (_url, _path, { signal, onProgress }) =>
     new Promise((_resolve, reject) => {
       signal.addEventListener("abort", () => reject(new Error("Aborted")));
@@ -20,13 +20,13 @@ afterEach(() => jest.useRealTimers());
 
 describe("downloadSkinFiles", () => {
   it("fails as unreachable when no data arrives within the timeout", async () => {
-    const download = startEndlessDownload();
+    const download = startStalledDownload();
     await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
     expect(await download).toMatchObject({ code: "unreachable" });
   });
 
   it("fails as corrupt as soon as a file exceeds its size in the catalog", async () => {
-    const download = startEndlessDownload((onProgress) => onProgress(1_000_000));
+    const download = startStalledDownload((onProgress) => onProgress(1_000_000));
     expect(await download).toMatchObject({ code: "corrupt" });
   });
 });

@@ -40,7 +40,7 @@ export function drawPlaceIcon({ group, path }: PlaceIcon, palette: PatchworkPale
   return createCenteredSvg(30, drawButton(12, color) + drawStroke(path, BUTTON_INK, 1.4));
 }
 
-function drawFabrics(palette: PatchworkPalette): SpriteSources {
+function drawFillPatterns(palette: PatchworkPalette): SpriteSources {
   const { thread } = palette;
   const printStyle = `fill="${thread}" fill-opacity="0.6"`;
   const twill = Array.from({ length: 24 }, (_, index) => `M${index * 4 - 48} 48l48-48`).join("");
@@ -78,7 +78,7 @@ function drawFabrics(palette: PatchworkPalette): SpriteSources {
   };
 }
 
-function drawNotions(palette: PatchworkPalette): SpriteSources {
+function drawLinePatternsAndIcons(palette: PatchworkPalette): SpriteSources {
   const { thread, yarn, yarnTwist, yarnCasing } = palette;
   const puck = `<circle r="24" fill="${yarnCasing}"/>${drawButton(21, palette.button)}`;
   return {
@@ -131,5 +131,5 @@ function drawNotions(palette: PatchworkPalette): SpriteSources {
 }
 
 export function drawSprites(palette: PatchworkPalette): SpriteSources {
-  return { ...drawFabrics(palette), ...drawNotions(palette) };
+  return { ...drawFillPatterns(palette), ...drawLinePatternsAndIcons(palette) };
 }
