@@ -14,7 +14,7 @@ const ACCESSED_API_REASONS = {
   NSPrivacyAccessedAPICategoryUserDefaults: ["CA92.1", "1C8F.1"],
   // Files in the app's containers, and a file that the user has picked.
   NSPrivacyAccessedAPICategoryFileTimestamp: ["C617.1", "3B52.1"],
-  // Checking for room before a download, and showing the free space.
+  // Checking the free space before a download, and showing it.
   NSPrivacyAccessedAPICategoryDiskSpace: ["E174.1", "85F4.1"],
   // React Native's timers.
   NSPrivacyAccessedAPICategorySystemBootTime: ["35F9.1"],
@@ -68,8 +68,12 @@ const config: ExpoConfig = {
       backgroundImage: "./assets/icons/adaptive-background.png",
       monochromeImage: "./assets/icons/adaptive-monochrome.png",
     },
-    // expo-task-manager schedules persisted jobs, which Android rejects without this permission.
-    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    permissions: [
+      // Shows the location service's notification on Android 13 and later.
+      "android.permission.POST_NOTIFICATIONS",
+      // expo-task-manager schedules persisted jobs, which Android rejects without this permission.
+      "android.permission.RECEIVE_BOOT_COMPLETED",
+    ],
     // The template and libraries declare these, or a store SDK would. The app needs none.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
@@ -100,6 +104,7 @@ const config: ExpoConfig = {
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: "./assets/icons/notification.png",
       },
     ],
     [

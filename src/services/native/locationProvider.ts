@@ -1,7 +1,8 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
-import { AppState, Linking, Platform } from "react-native";
+import { AppState, Linking, PermissionsAndroid, Platform } from "react-native";
 
+import { LIGHT_THEME } from "@/src/constant/theme";
 import type {
   Fix,
   LocationPermissions,
@@ -13,6 +14,7 @@ import type {
 type Accuracy = LocationUpdateOptions["accuracy"];
 
 const TASK_NAME = "wanderglyph.location";
+const ANDROID_13_API_LEVEL = 33;
 
 const ACCURACY_OPTIONS: Record<Accuracy, Location.LocationOptions> = {
   navigation: {
@@ -28,7 +30,7 @@ const ACCURACY_OPTIONS: Record<Accuracy, Location.LocationOptions> = {
 const FOREGROUND_SERVICE: Location.LocationTaskServiceOptions = {
   notificationTitle: "Wanderglyph is following your journey",
   notificationBody: "Your position stays on this phone.",
-  notificationColor: "#1A3A6B",
+  notificationColor: LIGHT_THEME.colors.navy,
   killServiceOnDestroy: false,
 };
 
@@ -97,6 +99,15 @@ async function startTask(accuracy: Accuracy): Promise<void> {
   });
 }
 
+/** Android 13 and later hide the foreground service's notification without POST_NOTIFICATIONS. */
+function canRequestNotificationPermission(): boolean {
+  return (
+    Platform.OS === "android" &&
+    Platform.Version >= ANDROID_13_API_LEVEL &&
+    AppState.currentState === "active"
+  );
+}
+
 async function stopTask(): Promise<void> {
   if (await TaskManager.isTaskRegisteredAsync(TASK_NAME)) {
     await Location.stopLocationUpdatesAsync(TASK_NAME);
@@ -110,6 +121,7 @@ async function stopTask(): Promise<void> {
 export function createNativeLocationProvider(): LocationProvider {
   let fixListener: (fixes: Fix[]) => Promise<void> = async () => undefined;
   let watcher: Location.LocationSubscription | undefined;
+  let hasRequestedNotificationPermission = false;
 
   TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
     TASK_NAME,
@@ -122,6 +134,17 @@ export function createNativeLocationProvider(): LocationProvider {
   function replaceWatcher(nextWatcher?: Location.LocationSubscription): void {
     watcher?.remove();
     watcher = nextWatcher;
+  }
+
+  /**
+   * The prompt backgrounds the app, and the return starts the updates again. That posts the
+   * notification after a grant, and would repeat the prompt after a denial.
+   */
+  function requestNotificationPermissionOnce(): void {
+    if (hasRequestedNotificationPermission || !canRequestNotificationPermission()) return;
+    hasRequestedNotificationPermission = true;
+    // The updates run whatever the outcome.
+    PermissionsAndroid.request("android.permission.POST_NOTIFICATIONS").catch(() => undefined);
   }
 
   return {
@@ -138,6 +161,7 @@ export function createNativeLocationProvider(): LocationProvider {
       if (continuesInBackground) {
         await startTask(accuracy);
         replaceWatcher();
+        requestNotificationPermissionOnce();
         return;
       }
       // The settings dialog would background the app, and returning would show it again.

@@ -1,16 +1,9 @@
-import { setImmediate as flushPromises } from "node:timers/promises";
-
-import * as Audio from "expo-audio";
 import * as Location from "expo-location";
-import * as ExpoSpeech from "expo-speech";
 import * as TaskManager from "expo-task-manager";
-import { AppState, Platform } from "react-native";
+import { AppState, PermissionsAndroid, Platform } from "react-native";
 
 import { createNativeLocationProvider } from "./locationProvider";
-import { createNativeSpeech } from "./speech";
 
-jest.mock("expo-audio", () => ({ setAudioModeAsync: jest.fn(), setIsAudioActiveAsync: jest.fn() }));
-jest.mock("expo-speech", () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock("expo-task-manager", () => ({
   defineTask: jest.fn(),
   getTaskOptionsAsync: jest.fn(),
@@ -137,35 +130,40 @@ describe("createNativeLocationProvider", () => {
   });
 });
 
-describe("createNativeSpeech", () => {
-  it("activates the iOS audio session only for the length of an utterance", async () => {
-    createNativeSpeech().speak("Turn left.");
-    await flushPromises();
+describe("the notification permission", () => {
+  function setUpSystem(version) {
+    jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+    return jest.spyOn(PermissionsAndroid, "request").mockResolvedValue("denied");
+  }
 
-    ExpoSpeech.speak.mock.calls[0][1].onDone();
-    await flushPromises();
+  it("is requested once when Android 13 starts the foreground service", async () => {
+    const request = setUpSystem(33);
+    const provider = createNativeLocationProvider();
 
-    const expectedCalls = Platform.OS === "ios" ? [[true], [false]] : [];
-    expect(Audio.setIsAudioActiveAsync.mock.calls).toEqual(expectedCalls);
+    await provider.startUpdates(GUIDANCE);
+    await provider.startUpdates(GUIDANCE);
+
+    expect(request.mock.calls).toEqual(
+      Platform.OS === "android" ? [["android.permission.POST_NOTIFICATIONS"]] : [],
+    );
   });
 
-  it("skips an utterance that was stopped before it began", async () => {
-    const speech = createNativeSpeech();
+  it.each([
+    ["on Android 12", 32, "active", GUIDANCE],
+    ["in the background", 33, "background", GUIDANCE],
+    ["for foreground-only updates", 33, "active", PUCK],
+  ])("is not requested %s", async (_name, version, appState, options) => {
+    const request = setUpSystem(version);
+    AppState.currentState = appState;
 
-    speech.speak("In 100 metres, turn left.");
-    speech.stop();
-    speech.speak("Turn left.");
-    await flushPromises();
+    await createNativeLocationProvider().startUpdates(options);
 
-    expect(ExpoSpeech.speak.mock.calls.map(([text]) => text)).toEqual(["Turn left."]);
+    expect(request).not.toHaveBeenCalled();
   });
 
-  it("speaks when the audio session is refused", async () => {
-    Audio.setAudioModeAsync.mockRejectedValueOnce(new Error("Session is busy"));
+  it("does not delay the updates while its prompt is open", async () => {
+    setUpSystem(33).mockReturnValue(new Promise(() => undefined));
 
-    createNativeSpeech().speak("Turn left.");
-    await flushPromises();
-
-    expect(ExpoSpeech.speak).toHaveBeenCalledTimes(1);
+    await expect(createNativeLocationProvider().startUpdates(GUIDANCE)).resolves.toBeUndefined();
   });
 });
