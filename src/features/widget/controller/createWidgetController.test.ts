@@ -173,6 +173,17 @@ describe("privacy", () => {
     expectNoStoredPosition(homeWidget);
   });
 
+  test("a snapshot that erasing aborted is not shown as a failure", async () => {
+    const { controller, homeWidget, moveTo } = await startWidget();
+    homeWidget.renderSnapshot.mockReturnValueOnce(new Promise(() => undefined));
+    await moveTo(HARBOR);
+    await controller.eraseData();
+
+    await controller.renderPreview();
+
+    expect(controller.renderStatus.getState()).toBe("idle");
+  });
+
   test("the first fix after erasing draws a new map", async () => {
     const { controller, getLastStyle, getTimeline, moveTo } = await startWidgetWithMap();
     await controller.eraseData();

@@ -120,11 +120,13 @@ export function createWidgetController(
   async function runUpdate(isPreview: boolean): Promise<void> {
     await Promise.all([settings.waitUntilLoaded(), skinLibrary.waitUntilLoaded()]);
     await record.updateRecord(applyTimeAndPermission);
+    // An earlier failure leaves nothing to retry once the scene is erased or up to date.
+    if (!getChangedScene()) return renderStatus.setState("idle");
 
     const now = clock.getTime();
     const canRender = deviceStatus.isForeground.getState() || homeWidget.host.canRenderInBackground;
     const isThrottled = !isPreview && Math.abs(now - lastAttemptAt) < RENDER_INTERVAL_MS;
-    if (!canRender || isThrottled || !getChangedScene()) return;
+    if (!canRender || isThrottled) return;
 
     lastAttemptAt = now;
     if (!isPreview && !(await homeWidget.host.isWidgetAdded())) return;
