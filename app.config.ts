@@ -100,7 +100,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           permissionTexts.ios.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. App Store Connect requires it, because expo-location links Core Motion.
+        motionUsagePermission: permissionTexts.ios.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
