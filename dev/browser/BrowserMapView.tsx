@@ -14,7 +14,7 @@ export function BrowserMapView(props: MapViewProps) {
     if (!containerRef.current) return;
     const map = createBrowserMap(containerRef.current, () => getProps());
     mapRef.current = map;
-    return map.remove;
+    return map.removeMap;
   }, []);
 
   useEffect(() => void mapRef.current?.setStyle(props.mapStyle), [props.mapStyle]);

@@ -4,7 +4,6 @@ import {
   Map as MapLibreMap,
   type MapOptions,
   type MapMouseEvent,
-  setWorkerUrl,
 } from "maplibre-gl";
 
 import type {
@@ -17,6 +16,7 @@ import { wrapBounds } from "@/src/utils/geo/bounds";
 import { toCoordinate } from "@/src/utils/geo/spherical";
 
 import { addPressListeners } from "./addPressListeners";
+import { configureMapWorker } from "./configureMapWorker";
 
 // For the browser tests, which do not depend on maplibre-gl themselves.
 export type { GeoJSONSource, MapLibreMap };
@@ -30,7 +30,7 @@ declare global {
 
 export interface BrowserMap {
   setStyle: (style: StyleSpecification) => void;
-  remove: () => void;
+  removeMap: () => void;
 }
 
 function getViewport(map: MapLibreMap): MapViewport {
@@ -73,7 +73,7 @@ function createHandle(map: MapLibreMap): MapViewHandle {
 export function createBrowserMap(container: HTMLElement, getProps: () => MapViewProps): BrowserMap {
   const { initialCamera, overlays, minZoom, maxZoom, isRotationEnabled } = getProps();
 
-  setWorkerUrl(new URL("/maplibre/maplibre-gl-worker.mjs", window.location.href).href);
+  configureMapWorker();
   const map = new MapLibreMap({
     ...initialCamera,
     container,
@@ -120,7 +120,7 @@ export function createBrowserMap(container: HTMLElement, getProps: () => MapView
   return {
     // Like MapLibre Native, this reloads the whole style.
     setStyle: (style) => map.setStyle(style as NonNullable<MapOptions["style"]>, { diff: false }),
-    remove() {
+    removeMap() {
       for (const unsubscribe of unsubscribers) unsubscribe();
       window.wanderglyphMaps = window.wanderglyphMaps?.filter((otherMap) => otherMap !== map);
       map.remove();

@@ -1,8 +1,10 @@
-import { Map as MapLibreMap, type MapOptions, setWorkerUrl } from "maplibre-gl";
+import { Map as MapLibreMap, type MapOptions } from "maplibre-gl";
 
 import type { MapSnapshotRequest } from "@/src/services/types/homeWidget.types";
 import { rejectOnAbort } from "@/src/utils/abort";
 import { toCoordinate } from "@/src/utils/geo/spherical";
+
+import { configureMapWorker } from "./configureMapWorker";
 
 const PIXEL_RATIO = 2;
 
@@ -15,7 +17,7 @@ export async function renderBrowserSnapshot(
   container.style.cssText = `position:fixed;left:-${2 * width}px;width:${width}px;height:${height}px`;
   document.body.append(container);
 
-  setWorkerUrl(new URL("/maplibre/maplibre-gl-worker.mjs", window.location.href).href);
+  configureMapWorker();
   const map = new MapLibreMap({
     ...camera,
     container,

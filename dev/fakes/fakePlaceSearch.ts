@@ -17,7 +17,9 @@ const PLACES = [CASH_MACHINE, ...MONACO_LANDMARKS.map(({ place }) => place)];
 /** Answers every query with the same places in Monaco, nearest first. */
 export const fakePlaceSearch: PlaceSearch = {
   async searchPlaces({ center }) {
-    const places = [...PLACES].sort((a, b) => getDistanceM(center, a) - getDistanceM(center, b));
+    const places = [...PLACES].sort(
+      (first, second) => getDistanceM(center, first) - getDistanceM(center, second),
+    );
     return { places, order: "distance", isLimited: false };
   },
   findNearestAddress: async () => "Place du Casino, Monaco",

@@ -2,7 +2,7 @@ import type { Router, Step, TravelMode } from "@/src/services/types/router.types
 import type { Coordinate } from "@/src/types/geo.types";
 import { getDistanceM, toCoordinate, toLatLon } from "@/src/utils/geo/spherical";
 
-const SPEEDS_M_PER_S: Record<TravelMode, number> = { drive: 10, walk: 1.4, cycle: 4.5 };
+const SPEEDS_MPS: Record<TravelMode, number> = { drive: 10, walk: 1.4, cycle: 4.5 };
 
 /** Answers every request with the same three steps: along a meridian, then along a parallel. */
 export const fakeRouter: Router = {
@@ -33,11 +33,11 @@ export const fakeRouter: Router = {
     const steps = actions.map((action, pointIndex): Step => {
       const [start, end = start] = geometry.slice(pointIndex).map(toLatLon);
       const distanceM = getDistanceM(start, end);
-      return { ...action, pointIndex, distanceM, durationS: distanceM / SPEEDS_M_PER_S[mode] };
+      return { ...action, pointIndex, distanceM, durationS: distanceM / SPEEDS_MPS[mode] };
     });
 
     const distanceM = steps.reduce((sum, step) => sum + step.distanceM, 0);
-    const durationS = distanceM / SPEEDS_M_PER_S[mode];
+    const durationS = distanceM / SPEEDS_MPS[mode];
     const id = `fake/${mode}/${geometry.join()}`;
     const streetNames = steps
       .slice(0, -1)

@@ -1,11 +1,7 @@
 import { replayTrip } from "@/dev/location/replayTrip";
 import { RouteError } from "@/src/services/routeError";
 
-import { createFixes, createRoute, samplePath } from "./navigationFixtures";
-
-// prettier-ignore
-export const CORNER = [[0, 0], [0, 1000], [600, 1000]];
-export const CORNER_ROUTE = createRoute(CORNER, { turns: [{ pointIndex: 1 }] });
+import { createFixes, samplePath } from "./navigationFixtures";
 
 export function createFailingRouter() {
   return { findRoutes: jest.fn().mockRejectedValue(new RouteError("noConnection", "Offline")) };

@@ -6,11 +6,8 @@ import { createLocationPipeline } from "@/src/services/location/locationPipeline
 import { RouteError } from "@/src/services/routeError";
 import { createStore } from "@/src/utils/store";
 
-import { createDestination, createRoute, toPosition } from "./navigationFixtures";
+import { CORNER_ROUTE, createDestination, createRoute, toPosition } from "./navigationFixtures";
 
-// prettier-ignore
-export const CORNER = [[0, 0], [0, 1000], [600, 1000]];
-export const ROUTE = createRoute(CORNER, { turns: [{ pointIndex: 1 }] });
 // prettier-ignore
 export const DETOUR = createRoute([[60, 0], [600, 0], [600, 1000]], { id: "detour" });
 export const INSTANT = { timeScale: Infinity };
@@ -48,9 +45,9 @@ export async function launchApp(database = createDatabase(openNodeConnection), p
     eventTypes,
     reroutes,
     getState: () => controller.session.getState()?.state ?? "idle",
-    leaveRoute: () => location.leaveLine(ROUTE.geometry, INSTANT),
+    leaveRoute: () => location.leaveLine(CORNER_ROUTE.geometry, INSTANT),
     travelRoute: (distanceM) =>
-      location.travelLine(ROUTE.geometry, { speedMps: 10, distanceM, ...INSTANT }),
+      location.travelLine(CORNER_ROUTE.geometry, { speedMps: 10, distanceM, ...INSTANT }),
     async failReroute() {
       reroutes.at(-1).reject(new RouteError("noConnection", "Offline"));
       await advanceTimers();
@@ -58,7 +55,7 @@ export async function launchApp(database = createDatabase(openNodeConnection), p
   };
 }
 
-export async function startNavigationFixture(route = ROUTE) {
+export async function startNavigationFixture(route = CORNER_ROUTE) {
   const fixture = await launchApp();
   fixture.controller.startNavigation(route, createDestination(route));
   await advanceTimers();

@@ -58,6 +58,10 @@ export function createRoute(points: LocalPoint[], options: RouteOptions = {}): R
   };
 }
 
+// prettier-ignore
+export const CORNER: LocalPoint[] = [[0, 0], [0, 1000], [600, 1000]];
+export const CORNER_ROUTE = createRoute(CORNER, { turns: [{ pointIndex: 1 }] });
+
 export function createDestination(route: Route): Place {
   const { lat, lon } = route.request.destination;
   return { id: "node/1", name: "Harbour Café", category: "cafe", address: "", lat, lon };

@@ -8,7 +8,7 @@ import { measureRoute } from "../guidance/measuredRoute";
 import { createSession } from "../guidance/session";
 
 // prettier-ignore
-const CORNER = [[0, 0], [0, 100], [50_000, 100]];
+const LONG_CORNER = [[0, 0], [0, 100], [50_000, 100]];
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -46,7 +46,7 @@ function createFixture(points, isMotionReduced = true) {
 
 describe("puck", () => {
   it("is interpolated along the route through a corner", () => {
-    const { setPuck, updateSession } = createFixture(CORNER, false);
+    const { setPuck, updateSession } = createFixture(LONG_CORNER, false);
     updateSession({ progressM: 80 });
     updateSession({ progressM: 120 });
 
@@ -57,7 +57,7 @@ describe("puck", () => {
   });
 
   it("is not drawn in the background", () => {
-    const { setPuck, isForeground, updateSession } = createFixture(CORNER);
+    const { setPuck, isForeground, updateSession } = createFixture(LONG_CORNER);
     isForeground.setState(false);
     setPuck.mockClear();
 
@@ -69,7 +69,7 @@ describe("puck", () => {
 
 describe("camera", () => {
   it("turns to the direction of travel", () => {
-    const { updateSession, getCameraMove } = createFixture(CORNER);
+    const { updateSession, getCameraMove } = createFixture(LONG_CORNER);
 
     updateSession({ progressM: 200 });
 
@@ -77,7 +77,7 @@ describe("camera", () => {
   });
 
   it("zooms out one level when the speed doubles", () => {
-    const { updateSession, getCameraMove } = createFixture(CORNER);
+    const { updateSession, getCameraMove } = createFixture(LONG_CORNER);
     updateSession({ progressM: 200, speedMps: 15 });
     const { zoom } = getCameraMove();
 
@@ -87,7 +87,7 @@ describe("camera", () => {
   });
 
   it("zooms out while the user is far from the route", () => {
-    const { updateSession, getCameraMove } = createFixture(CORNER);
+    const { updateSession, getCameraMove } = createFixture(LONG_CORNER);
     const { zoom } = getCameraMove();
 
     updateSession({ offRouteFixCount: 3, lastFix: toPosition([-180, 0]) });
@@ -98,7 +98,7 @@ describe("camera", () => {
 
 describe("travelled line", () => {
   it("covers only the last 3 km while the camera follows", () => {
-    const { updateSession, getTravelledLengthM } = createFixture(CORNER);
+    const { updateSession, getTravelledLengthM } = createFixture(LONG_CORNER);
 
     updateSession({ progressM: 40_000 });
 
@@ -106,7 +106,7 @@ describe("travelled line", () => {
   });
 
   it("covers everything once the camera is released", () => {
-    const { follower, updateSession, getTravelledLengthM } = createFixture(CORNER);
+    const { follower, updateSession, getTravelledLengthM } = createFixture(LONG_CORNER);
     updateSession({ progressM: 40_000 });
 
     follower.setCameraPadding(null);

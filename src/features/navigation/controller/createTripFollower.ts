@@ -18,9 +18,9 @@ import {
 } from "../utils/tripOverlays";
 
 /** Slightly longer than the fix interval, so that the puck does not stop between two fixes. */
-const MAX_GLIDE_DURATION_MS = 1100;
+const MAX_ANIMATION_DURATION_MS = 1100;
 const RECENTER_DURATION_MS = 700;
-const MAX_GLIDE_DISTANCE_M = 500;
+const MAX_ANIMATION_DISTANCE_M = 500;
 /** While the camera follows, the travelled line is sent only this far back. */
 const TRAVELLED_WINDOW_M = 3000;
 /** Otherwise all of it is sent, but only after it has grown by this ratio. */
@@ -89,8 +89,8 @@ export function createTripFollower({
 
     const now = performance.now();
     const elapsedMs = now - (target?.setAt ?? 0);
-    const jumps = isMotionReduced || distanceM > MAX_GLIDE_DISTANCE_M;
-    const durationMs = jumps ? 0 : Math.min(MAX_GLIDE_DURATION_MS, elapsedMs * 1.1);
+    const skipsAnimation = isMotionReduced || distanceM > MAX_ANIMATION_DISTANCE_M;
+    const durationMs = skipsAnimation ? 0 : Math.min(MAX_ANIMATION_DURATION_MS, elapsedMs * 1.1);
     target = { trip, pose, session, setAt: now };
     animator.animateTo(trip.line, pose, durationMs);
     moveCamera(durationMs, "linear");

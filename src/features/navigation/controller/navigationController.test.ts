@@ -1,12 +1,12 @@
 import {
   advanceTimers,
-  CORNER,
   DETOUR,
   relaunchApp,
-  ROUTE,
   startNavigationFixture,
 } from "@/test/support/navigationControllerFixture";
 import {
+  CORNER,
+  CORNER_ROUTE,
   createDestination,
   createFixes,
   createRoute,
@@ -30,7 +30,7 @@ describe("startNavigation", () => {
   it("ignores a second call with the same route", async () => {
     const { controller, speech } = await startNavigationFixture();
 
-    controller.startNavigation(ROUTE, createDestination(ROUTE));
+    controller.startNavigation(CORNER_ROUTE, createDestination(CORNER_ROUTE));
 
     expect(speech.speak).toHaveBeenCalledTimes(1);
   });
@@ -67,13 +67,21 @@ describe("location updates", () => {
     expect(location.state.getState().updateOptions).toBeNull();
   });
 
-  it("stop on End, together with the tick timer", async () => {
+  it("stop on End", async () => {
     const { controller, location } = await startNavigationFixture();
 
     controller.endNavigation();
     await advanceTimers();
 
     expect(location.state.getState().updateOptions).toBeNull();
+  });
+
+  it("leave no tick timer after End", async () => {
+    const { controller } = await startNavigationFixture();
+
+    controller.endNavigation();
+    await advanceTimers();
+
     expect(jest.getTimerCount()).toBe(0);
   });
 
@@ -182,7 +190,7 @@ describe("rerouting", () => {
     reroutes[0].resolve([DETOUR]);
     await advanceTimers();
 
-    expect(controller.trip.getState().route).toBe(ROUTE);
+    expect(controller.trip.getState().route).toBe(CORNER_ROUTE);
     expect(getState()).toBe("rerouting");
   });
 

@@ -5,10 +5,14 @@ import {
   INSTANT,
   launchApp,
   relaunchApp,
-  ROUTE,
   startNavigationFixture,
 } from "@/test/support/navigationControllerFixture";
-import { createDestination, createRoute, START_TS } from "@/test/support/navigationFixtures";
+import {
+  CORNER_ROUTE,
+  createDestination,
+  createRoute,
+  START_TS,
+} from "@/test/support/navigationFixtures";
 
 beforeEach(() => jest.useFakeTimers({ now: START_TS }));
 afterEach(() => jest.useRealTimers());
@@ -67,7 +71,7 @@ describe("resume", () => {
   it("stores the trip after a failed write", async () => {
     const fixture = await launchApp();
     jest.spyOn(fixture.database, "runTransaction").mockRejectedValueOnce(new Error("Disk full"));
-    fixture.controller.startNavigation(ROUTE, createDestination(ROUTE));
+    fixture.controller.startNavigation(CORNER_ROUTE, createDestination(CORNER_ROUTE));
     await advanceTimers(5000);
 
     expect((await relaunchApp(fixture)).getState()).toBe("navigating");

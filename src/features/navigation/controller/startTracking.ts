@@ -20,21 +20,21 @@ export function startTracking(
   { handleFixes, handleTick }: TrackingListener,
 ): Unsubscribe {
   let fixClockOffsetMs = 0;
-  let ticksSinceFixCount = 0;
+  let tickCountSinceFix = 0;
 
   const removeConsumer = pipeline.addConsumer({
     accuracy: "navigation",
     continuesInBackground: true,
     handleFixes(fixes) {
       fixClockOffsetMs = fixes[fixes.length - 1].ts - clock.getTime();
-      ticksSinceFixCount = 0;
+      tickCountSinceFix = 0;
       return handleFixes(fixes);
     },
   });
   const tickTimer = setInterval(() => {
-    ticksSinceFixCount++;
+    tickCountSinceFix++;
     // Android's quick settings switch location off and on without backgrounding the app.
-    if (ticksSinceFixCount % PERMISSION_CHECK_TICK_COUNT === 0) void pipeline.refreshPermissions();
+    if (tickCountSinceFix % PERMISSION_CHECK_TICK_COUNT === 0) void pipeline.refreshPermissions();
     handleTick(clock.getTime() + fixClockOffsetMs);
   }, TICK_INTERVAL_MS);
 

@@ -12,9 +12,10 @@ describe("arrival", () => {
     ["cycle", 272],
     ["walk", 288],
   ])("happens on a %s route at the first fix within the radius", async (mode, expectedM) => {
-    const { states } = await replayPositions(createRoute(STRAIGHT, { mode }), [
-      ...samplePath(STRAIGHT, 4),
-    ]);
+    const { states } = await replayPositions(
+      createRoute(STRAIGHT, { mode }),
+      samplePath(STRAIGHT, 4),
+    );
 
     expect(states.indexOf("arrived") * 4).toBe(expectedM);
   });

@@ -140,14 +140,19 @@ function applyOnRouteFix(
   return hasArrived ? applyArrival(nextSession, measuredRoute) : addDuePrompt(nextSession, context);
 }
 
-function applyOffRouteFix(session: NavSession, fix: Fix, route: MeasuredRoute): GuidanceResult {
+function applyOffRouteFix(
+  session: NavSession,
+  fix: Fix,
+  measuredRoute: MeasuredRoute,
+): GuidanceResult {
   const nextSession = { ...session, offRouteFixCount: session.offRouteFixCount + 1 };
   if (nextSession.offRouteFixCount < OFF_ROUTE_FIX_COUNT) {
-    return createResultWithoutPrompts(extrapolateProgress(nextSession, route));
+    return createResultWithoutPrompts(extrapolateProgress(nextSession, measuredRoute));
   }
-  if (isWithinArrivalRadius(fix, route)) return applyArrival(nextSession, route);
-  if (session.state !== "navigating")
+  if (isWithinArrivalRadius(fix, measuredRoute)) return applyArrival(nextSession, measuredRoute);
+  if (session.state !== "navigating") {
     return createResultWithoutPrompts(retryRerouteWhenDue(nextSession));
+  }
   return {
     session: { ...nextSession, state: "rerouting" },
     prompts: [{ text: VOICE_STRINGS.rerouting, interrupts: true }],

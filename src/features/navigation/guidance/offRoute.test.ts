@@ -1,7 +1,5 @@
 import { getDistanceM, offsetPosition } from "@/src/utils/geo/spherical";
 import {
-  CORNER,
-  CORNER_ROUTE,
   createFailingRouter,
   createFixedRouter,
   driveNorth,
@@ -9,6 +7,8 @@ import {
   replayPositions,
 } from "@/test/support/guidanceReplay";
 import {
+  CORNER,
+  CORNER_ROUTE,
   createFixes,
   createRoute,
   samplePath,

@@ -1,13 +1,13 @@
 import { offsetPosition } from "@/src/utils/geo/spherical";
 import {
-  CORNER,
-  CORNER_ROUTE,
   driveNorth,
   repeatValue,
   replayFixes,
   replayPositions,
 } from "@/test/support/guidanceReplay";
 import {
+  CORNER,
+  CORNER_ROUTE,
   createFixes,
   createRoute,
   samplePath,

@@ -1,14 +1,16 @@
 import fc from "fast-check";
 
 import { replayTrip } from "@/dev/location/replayTrip";
-import { createFixes, createRoute, samplePath } from "@/test/support/navigationFixtures";
+import {
+  CORNER,
+  CORNER_ROUTE,
+  createFixes,
+  createRoute,
+  samplePath,
+} from "@/test/support/navigationFixtures";
 
 import { formatSpokenDistance } from "./formatSpokenDistance";
 import { getStepLabel } from "../utils/tripProgress";
-
-// prettier-ignore
-const CORNER = [[0, 0], [0, 1000], [600, 1000]];
-const CORNER_ROUTE = createRoute(CORNER, { turns: [{ pointIndex: 1 }] });
 
 async function getPrompts(route, positions, units) {
   const { prompts } = await replayTrip({ route, fixes: createFixes(positions), units });

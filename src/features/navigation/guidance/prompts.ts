@@ -71,7 +71,7 @@ function getNowText(stepIndex: number, speedMps: number, { measuredRoute }: Guid
 /** Returns the prompt that is due for the upcoming maneuver, unless it has been given. */
 export function addDuePrompt(session: NavSession, context: GuidanceContext): GuidanceResult {
   const { stepIndex, step, distanceM, stage } = getUpcomingManeuver(session, context);
-  // The arrival prompt takes the place of the last step's "now" prompt.
+  // The arrival prompt replaces the last step's "now" prompt.
   if (!stage || (stage === "now" && step.maneuver === "arrive")) return { session, prompts: [] };
   const mark = { stepIndex, stage };
   if (!isAfter(mark, session.lastPrompt)) return { session, prompts: [] };

@@ -12,8 +12,8 @@ import {
 
 export interface RecordStore extends ReadableStore<WidgetRecord> {
   /**
-   * Stores the result of `getNextRecord`, publishes it to the widget, and deletes the images that it does
-   * not name. Calls run in order, after the stored record has loaded.
+   * Stores the result of `getNextRecord`, publishes it to the widget, and deletes the images that
+   * it does not name. Calls run in order, after the stored record has loaded.
    */
   updateRecord: (
     getNextRecord: (record: WidgetRecord) => WidgetRecord | Promise<WidgetRecord>,

@@ -27,7 +27,6 @@ const MOVE = {
   durationMs: 500,
   easing: "linear",
 };
-const LOOKS = BUNDLED_SKINS.flatMap((skin) => skin.looks);
 
 function createStyle(overlayLayers) {
   const source = { type: "geojson", data: EMPTY_COLLECTION };
@@ -139,17 +138,35 @@ describe("styles", () => {
       value: Array(4).fill({ type: "number", value: 2 }),
     });
   });
+});
 
-  it("keeps overlay data and the camera across a switch", async () => {
-    const { props, setStyle } = await renderMap();
-    act(() => props.overlays.route.setState(POINT));
-
-    setStyle(LOOKS[0].loadStyle());
+describe("a style switch", () => {
+  async function switchStyle({ setStyle }) {
+    setStyle(BUNDLED_SKINS[0].looks[0].loadStyle());
     await act(async () => fireMapEvent("didFinishLoadingStyle"));
+  }
+
+  it("keeps overlay data", async () => {
+    const map = await renderMap();
+    act(() => map.props.overlays.route.setState(POINT));
+
+    await switchStyle(map);
 
     expect(JSON.parse(getNativeView("MLRNGeoJSONSource", "route").props.data)).toEqual(POINT);
+  });
+
+  it("does not move the camera", async () => {
+    await switchStyle(await renderMap());
+
     expect(MLRNCameraModule.setStop).not.toHaveBeenCalled();
-    expect(props.onReady).toHaveBeenCalledTimes(1);
+  });
+
+  it("does not call onReady again", async () => {
+    const map = await renderMap();
+
+    await switchStyle(map);
+
+    expect(map.props.onReady).toHaveBeenCalledTimes(1);
   });
 });
 
