@@ -6,7 +6,7 @@ import { AndroidConfig, XML } from "expo/config-plugins";
 
 import widgetConfig from "@/src/constant/widget.json";
 
-import { readLibraryPermissions } from "./readLibraryPermissions";
+import { getLibraryDirectories, readLibraryPermissions } from "./readLibraryPermissions";
 
 const EXPECTED_PERMISSIONS = [
   "ACCESS_BACKGROUND_LOCATION",
@@ -18,6 +18,7 @@ const EXPECTED_PERMISSIONS = [
   "FOREGROUND_SERVICE_LOCATION",
   "INTERNET",
   "MODIFY_AUDIO_SETTINGS",
+  "POST_NOTIFICATIONS",
   "RECEIVE_BOOT_COMPLETED",
   "VIBRATE",
 ].map((name) => `android.permission.${name}`);
@@ -82,6 +83,13 @@ export async function getAndroidChecks(
         assert.equal($["android:targetCellWidth"], size === "small" ? "2" : "4");
         assert.equal($["android:updatePeriodMillis"], "1800000");
       }
+    },
+    "Android: expo-widgets is not linked, because its WorkManager classes would be duplicates"() {
+      const directories = getLibraryDirectories(projectDirectory);
+      assert.deepEqual(
+        directories.filter((directory) => directory.includes("expo-widgets")),
+        [],
+      );
     },
     "Android: the app handles the widget's URL"() {
       const [scheme] = widgetConfig.mapUrl.split(":");

@@ -66,7 +66,7 @@ export function getIosChecks(outputDirectory: string): Record<string, () => void
         assert(info.UIBackgroundModes.includes(mode), `UIBackgroundModes lacks "${mode}"`);
       }
     },
-    "iOS: location is the only permission, with the texts in locales/en.json"() {
+    "iOS: the only purpose strings are location and motion, from locales/en.json"() {
       const usageEntries = Object.entries(info).filter(
         ([key]) => key.endsWith("UsageDescription") && key !== DEBUG_ONLY_USAGE_KEY,
       );
@@ -74,6 +74,7 @@ export function getIosChecks(outputDirectory: string): Record<string, () => void
       assert.deepEqual(Object.keys(permissionTexts.ios), [
         "NSLocationWhenInUseUsageDescription",
         "NSLocationAlwaysAndWhenInUseUsageDescription",
+        "NSMotionUsageDescription",
       ]);
     },
     "iOS: the app and the widget bundle the privacy manifest"() {

@@ -26,7 +26,7 @@ function runAutolinking<Result>(command: string, projectDirectory: string): Resu
   );
 }
 
-function getLibraryDirectories(projectDirectory: string): string[] {
+export function getLibraryDirectories(projectDirectory: string): string[] {
   const { modules } = runAutolinking<ExpoModules>("resolve", projectDirectory);
   const { dependencies } = runAutolinking<ReactNativeModules>(
     "react-native-config",
