@@ -1,6 +1,6 @@
 import {
   findLowerBound,
-  getTileOrdinal,
+  getTileFromOrdinal,
   type IndexShard,
   ROOT_SHARD_KEY,
   SHARD_ZOOM,
@@ -40,15 +40,39 @@ export function getShardKeys(bounds: Bounds): string[] {
   return [ROOT_SHARD_KEY, ...getTilesInBounds(bounds, SHARD_ZOOM).map(getTileKey)];
 }
 
-/**
- * Returns what `findLowerBound` does. Ordinals are distinct integers, so the row lies no farther
- * ahead than its ordinal does; where no tile is absent, it lies exactly there and needs no search.
- */
-function findRow(shard: IndexShard, ordinal: number, start: number, end: number): number {
-  const { ordinals } = shard;
-  if (start === end || ordinals[start] >= ordinal) return start;
-  const limit = Math.min(end, start + ordinal - ordinals[start]);
-  return ordinals[limit - 1] < ordinal ? limit : findLowerBound(shard, ordinal, start, limit);
+/** The rows of a shard that have one zoom and one x; `end` is exclusive. */
+interface TileColumn {
+  x: number;
+  /** The ordinal of the column's tile at y = 0. */
+  firstOrdinal: number;
+  start: number;
+  end: number;
+}
+
+const columnsByShard = new WeakMap<IndexShard, TileColumn[][]>();
+
+/** Returns the columns of `shard` by zoom. A drag measures the same shards on every frame. */
+function getColumnsByZoom(shard: IndexShard): TileColumn[][] {
+  let columnsByZoom = columnsByShard.get(shard);
+  if (columnsByZoom) return columnsByZoom;
+
+  columnsByZoom = [];
+  for (let start = 0; start < shard.ordinals.length;) {
+    const { zoom, x, y } = getTileFromOrdinal(shard.ordinals[start]);
+    const firstOrdinal = shard.ordinals[start] - y;
+    const end = findLowerBound(shard, firstOrdinal + 2 ** zoom, start);
+    (columnsByZoom[zoom] ??= []).push({ x, firstOrdinal, start, end });
+    start = end;
+  }
+  columnsByShard.set(shard, columnsByZoom);
+  return columnsByZoom;
+}
+
+/** Returns what `findLowerBound` does, with no search when `ordinal` lies outside the column. */
+function findRow(shard: IndexShard, ordinal: number, { start, end }: TileColumn): number {
+  if (ordinal <= shard.ordinals[start]) return start;
+  if (ordinal > shard.ordinals[end - 1]) return end;
+  return findLowerBound(shard, ordinal, start, end);
 }
 
 /**
@@ -60,23 +84,10 @@ export function visitRowRuns(
   { zoom, minX, maxX, minY, maxY }: TileRange,
   visitRun: (start: number, end: number) => void,
 ): void {
-  const { ordinals } = shard;
-  const rowCount = ordinals.length;
-  const axisTileCount = 2 ** zoom;
-  const firstOrdinal = getTileOrdinal({ zoom, x: 0, y: 0 });
-  /** The most rows that one tile column can have in a shard. It narrows the searches. */
-  const columnHeight = 2 ** (zoom < SHARD_ZOOM ? zoom : zoom - SHARD_ZOOM);
-
-  let rowIndex = findLowerBound(shard, firstOrdinal + minX * axisTileCount);
-  while (rowIndex < rowCount) {
-    const x = Math.floor((ordinals[rowIndex] - firstOrdinal) / axisTileCount);
-    if (x > maxX) return;
-    const columnOrdinal = firstOrdinal + x * axisTileCount;
-    const columnLimit = Math.min(rowCount, rowIndex + columnHeight);
-    const columnEnd = findRow(shard, columnOrdinal + axisTileCount, rowIndex, columnLimit);
-    const start = findRow(shard, columnOrdinal + minY, rowIndex, columnEnd);
-    const end = findRow(shard, columnOrdinal + maxY + 1, start, columnEnd);
+  for (const column of getColumnsByZoom(shard)[zoom] ?? []) {
+    if (column.x < minX || column.x > maxX) continue;
+    const start = findRow(shard, column.firstOrdinal + minY, column);
+    const end = findRow(shard, column.firstOrdinal + maxY + 1, column);
     if (end > start) visitRun(start, end);
-    rowIndex = columnEnd;
   }
 }
