@@ -42,13 +42,13 @@ export function getCellsAround(positions: readonly (LatLon & { ts: number })[]):
   return cells;
 }
 
-/** Stores and returns those of `cells` that were unexplored. Must run in a transaction. */
+/** Stores those of `cells` that were unexplored, and returns their count. Needs a transaction. */
 export async function insertExploredCells(
   transaction: SqlExecutor,
   cells: readonly ExploredCell[],
-): Promise<ExploredCell[]> {
+): Promise<number> {
   const newCells = await setExploredBits(transaction, cells);
-  if (newCells.length === 0) return newCells;
+  if (newCells.length === 0) return 0;
 
   await transaction.executeStatement(
     "INSERT INTO explored_cells SELECT value ->> 0, value ->> 1 FROM json_each(?)",
@@ -60,7 +60,7 @@ export async function insertExploredCells(
      SET cell_count = cell_count + excluded.cell_count, area_km2 = area_km2 + excluded.area_km2`,
     [newCells.length, sumAreaKm2(newCells)],
   );
-  return newCells;
+  return newCells.length;
 }
 
 export async function selectExploredTotals(executor: SqlExecutor): Promise<ExploredTotals> {

@@ -35,7 +35,7 @@ async function createFixture({ center = MONACO, radiusM = 600, explored = [cente
     await services.database.runTransaction((transaction) =>
       insertExploredCells(transaction, cells),
     );
-    exploredCells.publishChange(cells);
+    exploredCells.publishChange();
   }
   await explorePositions(explored);
 

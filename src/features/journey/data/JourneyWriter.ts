@@ -1,6 +1,4 @@
 import type { SqlExecutor } from "@/src/database/database.types";
-import type { GridCell } from "@/src/features/fog/data/cellGrid";
-import type { ExploredChange } from "@/src/features/fog/data/exploredCells";
 import {
   deleteExploredCells,
   type ExploredCell,
@@ -35,11 +33,8 @@ import type {
   TrackSegment,
 } from "../types/journey.types";
 
-/** Above this many new cells, the fog is told that all may have changed. */
-const MAX_LISTED_CELL_COUNT = 5000;
-
 export interface JourneyChange {
-  exploredChange: ExploredChange | null;
+  hasCellChange: boolean;
   awardedIds: AchievementId[];
   revokedIds: AchievementId[];
 }
@@ -47,7 +42,7 @@ export interface JourneyChange {
 /** The writes of one transaction. `finishWrites` updates the rows that derive from them. */
 export class JourneyWriter {
   readonly changedDayKeys = new Set<DayKey>();
-  private newCells: GridCell[] | "all" = [];
+  private hasCellChange = false;
   /** Day metrics take a scan of all days, so they are evaluated only when one may have changed. */
   private areDayMetricsStale = false;
   private hasNewBackupTime = false;
@@ -56,10 +51,7 @@ export class JourneyWriter {
 
   async addCells(cells: readonly ExploredCell[]): Promise<void> {
     if (cells.length === 0) return;
-    const newCells = await insertExploredCells(this.transaction, cells);
-    if (this.newCells === "all") return;
-    const isListable = this.newCells.length + newCells.length <= MAX_LISTED_CELL_COUNT;
-    this.newCells = isListable ? this.newCells.concat(newCells) : "all";
+    if ((await insertExploredCells(this.transaction, cells)) > 0) this.hasCellChange = true;
   }
 
   async addSegment(segment: TrackSegment): Promise<void> {
@@ -96,7 +88,7 @@ export class JourneyWriter {
 
   async deleteCells(): Promise<void> {
     await deleteExploredCells(this.transaction);
-    this.newCells = "all";
+    this.hasCellChange = true;
   }
 
   async deleteAllDays(): Promise<void> {
@@ -109,10 +101,9 @@ export class JourneyWriter {
 
   /** Resolves with null when nothing changed. */
   async finishWrites(now: number): Promise<JourneyChange | null> {
-    const { transaction, newCells } = this;
-    const exploredChange = newCells === "all" || newCells.length > 0 ? newCells : null;
+    const { transaction, hasCellChange } = this;
     const hasDayChange = this.areDayMetricsStale || this.changedDayKeys.size > 0;
-    if (!exploredChange && !hasDayChange && !this.hasNewBackupTime) return null;
+    if (!hasCellChange && !hasDayChange && !this.hasNewBackupTime) return null;
 
     for (const dayKey of this.changedDayKeys) await this.updateDay(dayKey);
     const metrics = {
@@ -123,7 +114,7 @@ export class JourneyWriter {
     const todayKey = getDayKey(now);
     const hasAddedToPastDay = [...this.changedDayKeys].some((dayKey) => dayKey < todayKey);
     if (hasAddedToPastDay && this.areDayMetricsStale) await backdateAchievements(transaction, now);
-    return { exploredChange, ...achievementChange };
+    return { hasCellChange, ...achievementChange };
   }
 
   private async updateDay(dayKey: DayKey): Promise<void> {

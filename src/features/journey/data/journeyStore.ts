@@ -26,12 +26,12 @@ function createJourneyStore(services: JourneyServices): JourneyStore {
     unannouncedIds.setState(unannouncedIds.getState().filter((id) => !ids.includes(id)));
   }
 
-  function publishChange({ exploredChange, awardedIds, revokedIds }: JourneyChange): void {
+  function publishChange({ hasCellChange, awardedIds, revokedIds }: JourneyChange): void {
     removeUnannouncedIds(revokedIds);
     if (awardedIds.length > 0) {
       unannouncedIds.setState([...unannouncedIds.getState(), ...awardedIds]);
     }
-    if (exploredChange) getExploredCells(services).publishChange(exploredChange);
+    if (hasCellChange) getExploredCells(services).publishChange();
     revision.setState(revision.getState() + 1);
   }
 
