@@ -70,17 +70,16 @@ async function createDemoWalks({ clock, router }: Services): Promise<Fix[][]> {
 export async function loadDemoJourney(services: Services): Promise<void> {
   const store = getJourneyStore(services);
   const walks = await createDemoWalks(services);
-  const { reverseGeocoder } = services;
+  const { clock, reverseGeocoder } = services;
 
-  await store.runWrite(
-    async (writer) => {
-      for (const [index, fixes] of walks.entries()) {
-        const options = { fogEnabled: true, recordJourney: true, reverseGeocoder };
-        await recordBatch(writer, INITIAL_RECORDER_STATE, fixes, options);
-        if (index % 3 === 0) continue;
-        await writer.addCompletedRoute({ startedAt: fixes[0].ts, dayKey: getDayKey(fixes[0].ts) });
-      }
-    },
-    { announcesAchievements: false },
-  );
+  await store.runWrite(async (writer) => {
+    for (const [index, fixes] of walks.entries()) {
+      const options = { fogEnabled: true, recordJourney: true, reverseGeocoder };
+      await recordBatch(writer, INITIAL_RECORDER_STATE, fixes, options);
+      if (index % 3 === 0) continue;
+      await writer.addCompletedRoute({ startedAt: fixes[0].ts, dayKey: getDayKey(fixes[0].ts) });
+    }
+    // Awards the achievements now, so that `runWrite` finds none to announce.
+    await writer.finishWrites(clock.getTime());
+  });
 }

@@ -10,10 +10,7 @@ interface JourneyStore extends Pick<
   "revision" | "unannouncedAchievementIds" | "markAchievementsAnnounced"
 > {
   /** Runs `task` and the updates of derived rows as one transaction, then notifies subscribers. */
-  runWrite: <Result>(
-    task: (writer: JourneyWriter) => Promise<Result>,
-    options?: { announcesAchievements: boolean },
-  ) => Promise<Result>;
+  runWrite: <Result>(task: (writer: JourneyWriter) => Promise<Result>) => Promise<Result>;
 }
 
 function createJourneyStore(services: JourneyServices): JourneyStore {
@@ -39,12 +36,12 @@ function createJourneyStore(services: JourneyServices): JourneyStore {
     revision,
     unannouncedAchievementIds: unannouncedIds,
     markAchievementsAnnounced: removeUnannouncedIds,
-    async runWrite(task, { announcesAchievements } = { announcesAchievements: true }) {
+    async runWrite(task) {
       const { result, change } = await database.runTransaction(async (transaction) => {
         const writer = new JourneyWriter(transaction);
         return { result: await task(writer), change: await writer.finishWrites(clock.getTime()) };
       });
-      if (change) publishChange(announcesAchievements ? change : { ...change, awardedIds: [] });
+      if (change) publishChange(change);
       return result;
     },
   };
