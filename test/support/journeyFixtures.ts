@@ -9,6 +9,7 @@ import { offsetPosition, toCoordinate } from "@/src/utils/geo/spherical";
 
 import { createTestEnvironment, type TestEnvironmentOptions } from "./createTestEnvironment";
 
+export const LONDON = { lat: 51.5, lon: -0.12 };
 export const PARIS = { lat: 48.8566, lon: 2.3522 };
 export const TURIN = { lat: 45.0703, lon: 7.6869 };
 

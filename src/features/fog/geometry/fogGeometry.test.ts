@@ -13,7 +13,7 @@ import { getCellsAround, insertExploredCells } from "../data/exploredCellsTable"
 const MONACO = { lat: 43.7343, lon: 7.4196 };
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 10 };
 
-const positions = fc.record({
+const positionArbitrary = fc.record({
   lat: fc.integer({ min: -70e5, max: 70e5 }).map((value) => value / 1e5),
   lon: fc.oneof(
     fc.integer({ min: -179e5, max: 179e5 }).map((value) => value / 1e5),
@@ -64,7 +64,7 @@ test("the first data is solid fog", async () => {
 });
 
 test("an explored position is clear", async () => {
-  const property = fc.asyncProperty(positions, async (center) => {
+  const property = fc.asyncProperty(positionArbitrary, async (center) => {
     const { fog } = await createFixture({ center });
     expect(getFogOpacityAt(fog, center)).toBe(0);
   });
@@ -73,7 +73,7 @@ test("an explored position is clear", async () => {
 });
 
 test("unexplored positions are solid inside and outside the viewport", async () => {
-  const property = fc.asyncProperty(positions, async (center) => {
+  const property = fc.asyncProperty(positionArbitrary, async (center) => {
     const { fog } = await createFixture({ center });
     const probes = [600, 900, 1500, 50_000, 1_000_000].flatMap((radiusM) =>
       getRing(center, radiusM),
@@ -85,7 +85,7 @@ test("unexplored positions are solid inside and outside the viewport", async () 
 });
 
 test("thin fog has one opacity, so chunks neither overlap nor leave gaps", async () => {
-  const property = fc.asyncProperty(positions, async (center) => {
+  const property = fc.asyncProperty(positionArbitrary, async (center) => {
     const { fog } = await createFixture({ center, isThin: true });
     for (const probe of [600, 800, 1100, 3000].flatMap((radiusM) => getRing(center, radiusM))) {
       expect(getFogOpacityAt(fog, probe)).toBeCloseTo(0.3);

@@ -10,12 +10,12 @@ const MIN_THRESHOLD = 0.3;
 const MAX_THRESHOLD = 0.84;
 /** Next to a sample of this magnitude, every contour passes through the neighboring samples. */
 const EXTREME_DENSITY = 1e6;
-const LAST = CHUNK_INTERVAL_COUNT;
+const LAST_SAMPLE_INDEX = CHUNK_INTERVAL_COUNT;
 const CHUNK_OUTLINE: Position[] = [
   [0, 0],
-  [LAST, 0],
-  [LAST, LAST],
-  [0, LAST],
+  [LAST_SAMPLE_INDEX, 0],
+  [LAST_SAMPLE_INDEX, LAST_SAMPLE_INDEX],
+  [0, LAST_SAMPLE_INDEX],
   [0, 0],
 ];
 
@@ -34,8 +34,8 @@ const contourGenerator = contours().size([CHUNK_SAMPLE_COUNT, CHUNK_SAMPLE_COUNT
 
 function areOnSameBorder(first: Position, second: Position): boolean {
   return (
-    (first[0] === second[0] && first[0] % LAST === 0) ||
-    (first[1] === second[1] && first[1] % LAST === 0)
+    (first[0] === second[0] && first[0] % LAST_SAMPLE_INDEX === 0) ||
+    (first[1] === second[1] && first[1] % LAST_SAMPLE_INDEX === 0)
   );
 }
 
@@ -44,7 +44,7 @@ function areOnSameBorder(first: Position, second: Position): boolean {
  * Clamping moves those parts onto the border, where they meet the neighboring chunk exactly.
  */
 function clipRing(ring: Position[]): Position[] {
-  const toSampleUnits = (value: number) => clamp(value - 0.5, 0, LAST);
+  const toSampleUnits = (value: number) => clamp(value - 0.5, 0, LAST_SAMPLE_INDEX);
   const clippedRing: Position[] = [];
   for (const [x, y] of ring) {
     const point = [toSampleUnits(x), toSampleUnits(y)];
@@ -83,9 +83,13 @@ function createInteriorMask(density: number[]): boolean[] {
     if (value >= MAX_THRESHOLD) return;
     const x = index % CHUNK_SAMPLE_COUNT;
     const y = Math.floor(index / CHUNK_SAMPLE_COUNT);
-    for (let row = Math.max(0, y - 1); row <= Math.min(LAST, y + 1); row++) {
+    for (let row = Math.max(0, y - 1); row <= Math.min(LAST_SAMPLE_INDEX, y + 1); row++) {
       const rowStart = row * CHUNK_SAMPLE_COUNT;
-      mask.fill(false, rowStart + Math.max(0, x - 1), rowStart + Math.min(LAST, x + 1) + 1);
+      mask.fill(
+        false,
+        rowStart + Math.max(0, x - 1),
+        rowStart + Math.min(LAST_SAMPLE_INDEX, x + 1) + 1,
+      );
     }
   });
   return mask;

@@ -19,10 +19,10 @@ export function useAchievementToasts(): void {
   const isNavigating = useStoreSelector(useNavigationController().session, Boolean);
   const isJourneyOpen = usePathname() === "/journey";
   // The first fix earns "countries-1". Alone it waits for Journey, so as not to cover a new user's map.
-  const hasNews = ids.some((id) => id !== "countries-1" || isJourneyOpen);
+  const shouldAnnounce = ids.some((id) => id !== "countries-1" || isJourneyOpen);
 
   useEffect(() => {
-    if (!hasNews || !isForeground || isNavigating) return;
+    if (!shouldAnnounce || !isForeground || isNavigating) return;
     journey.markAchievementsAnnounced(ids);
     playAchievementHaptic();
     showToast({
@@ -33,5 +33,5 @@ export function useAchievementToasts(): void {
           : JOURNEY_STRINGS.formatAchievementsEarned(ids.length),
       detail: ids.map((id) => ACHIEVEMENT_STRINGS[id].title).join(", "),
     });
-  }, [ids, hasNews, isForeground, isNavigating, journey]);
+  }, [ids, shouldAnnounce, isForeground, isNavigating, journey]);
 }

@@ -1,22 +1,20 @@
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+
 import { createFixesAlong } from "@/dev/journey/createFixesAlong";
 import { toCoordinate } from "@/src/utils/geo/spherical";
-import { createWalk, getNoon, recordBatches, TURIN } from "@/test/support/journeyFixtures";
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const LONDON = { lat: 51.5, lon: -0.12 };
+import { createWalk, getNoon, LONDON, recordBatches, TURIN } from "@/test/support/journeyFixtures";
 
 describe("a flight from Turin over France to London", () => {
   const departure = createWalk({ from: TURIN });
-  const createFlight = (intervalMs, startTs = departure.at(-1).ts + MINUTE_MS) =>
+  const createFlight = (intervalMs, startTs = departure.at(-1).ts + millisecondsInMinute) =>
     createFixesAlong([departure.at(-1), LONDON].map(toCoordinate), {
       startTs,
       speedMps: 240,
       intervalMs,
     });
-  const arrival = createWalk({ from: LONDON, startTs: getNoon(1) + 10 * HOUR_MS });
+  const arrival = createWalk({ from: LONDON, startTs: getNoon(1) + 10 * millisecondsInHour });
 
-  test.each([10_000, 10 * MINUTE_MS])(
+  test.each([10_000, 10 * millisecondsInMinute])(
     "with a fix every %d ms counts neither France nor its cells",
     async (intervalMs) => {
       const flight = createFlight(intervalMs);
@@ -37,7 +35,7 @@ describe("a flight from Turin over France to London", () => {
   });
 
   test("a few fixes in the air, hours from any other, add no country", async () => {
-    const flight = createFlight(10_000, getNoon(1) + 5 * HOUR_MS).slice(200, 204);
+    const flight = createFlight(10_000, getNoon(1) + 5 * millisecondsInHour).slice(200, 204);
 
     const fixture = await recordBatches([...departure, ...flight, ...arrival]);
 

@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import fc from "fast-check";
 
 import { createFixesAlong } from "@/dev/journey/createFixesAlong";
@@ -5,12 +6,8 @@ import { SAMPLE_POSITION } from "@/dev/location/createSimulatedLocation";
 import { getCellAt } from "@/src/features/fog/data/cellGrid";
 import { getExploredCells } from "@/src/features/fog/data/exploredCells";
 import { getDistanceM, offsetPosition, toCoordinate } from "@/src/utils/geo/spherical";
-import { createWalk, getNoon, PARIS, recordBatches } from "@/test/support/journeyFixtures";
+import { createWalk, getNoon, LONDON, PARIS, recordBatches } from "@/test/support/journeyFixtures";
 import { createSeededRandom } from "@/test/support/seededRandom";
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const LONDON = { lat: 51.5, lon: -0.12 };
 
 async function measureDistanceM(fixes) {
   return (await (await recordBatches(fixes)).getTotals()).distanceM;
@@ -175,7 +172,7 @@ describe("the signal is lost for minutes", () => {
   test("a wait at a crossing without fixes is not a gap", async () => {
     const delayedFixes = walk.map((fix, index) => ({
       ...fix,
-      ts: fix.ts + (index > 99 ? 4 * MINUTE_MS : 0),
+      ts: fix.ts + (index > 99 ? 4 * millisecondsInMinute : 0),
     }));
     const { journey } = await recordBatches(delayedFixes);
 
@@ -186,10 +183,10 @@ describe("the signal is lost for minutes", () => {
 describe("the phone lies still while fixes scatter by 30 m", () => {
   const startTs = new Date(2026, 2, 1).getTime();
 
-  test.each([2000, 30_000, 5 * MINUTE_MS])(
+  test.each([2000, 30_000, 5 * millisecondsInMinute])(
     "a day with a fix every %d ms earns no distance and no streak",
     async (intervalMs) => {
-      const rest = createRest({ startTs, durationMs: 23 * HOUR_MS, intervalMs });
+      const rest = createRest({ startTs, durationMs: 23 * millisecondsInHour, intervalMs });
 
       const { getTotals } = await recordBatches(addScatter(rest, 30));
 
@@ -199,20 +196,24 @@ describe("the phone lies still while fixes scatter by 30 m", () => {
 
   test.each([1, 2, 3])("a rest after a walk adds under 100 m (seed %d)", async (seed) => {
     const walk = createWalk({ distanceM: 300 });
-    const rest = createRest({ at: walk.at(-1), startTs: walk.at(-1).ts, durationMs: 8 * HOUR_MS });
+    const rest = createRest({
+      at: walk.at(-1),
+      startTs: walk.at(-1).ts,
+      durationMs: 8 * millisecondsInHour,
+    });
 
     expect(await measureDistanceM([...walk, ...addScatter(rest, 30, seed)])).toBeLessThan(400);
   });
 
   test("a walk after a rest counts", async () => {
-    const rest = addScatter(createRest({ startTs, durationMs: 8 * HOUR_MS }), 30);
+    const rest = addScatter(createRest({ startTs, durationMs: 8 * millisecondsInHour }), 30);
     const walk = createWalk({ startTs: rest.at(-1).ts + 4000 });
 
     expect(await measureDistanceM([...rest, ...walk])).toBeGreaterThan(500);
   });
 
   test("one fix 150 m away earns no distance", async () => {
-    const rest = createRest({ startTs, durationMs: HOUR_MS });
+    const rest = createRest({ startTs, durationMs: millisecondsInHour });
     Object.assign(rest[100], offsetPosition(SAMPLE_POSITION, 0, 150));
 
     expect(await measureDistanceM(rest)).toBe(0);

@@ -134,7 +134,7 @@ describe("restoring", () => {
 
 describe("refused files", () => {
   const replaceByte = (index, value) =>
-    oldPhone.backup.map((byte, i) => (i === index ? value : byte));
+    oldPhone.backup.map((byte, byteIndex) => (byteIndex === index ? value : byte));
   const appendRecord = (record) => {
     const pbf = new PbfWriter();
     writeRecord(pbf, record);

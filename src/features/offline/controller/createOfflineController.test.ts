@@ -95,10 +95,9 @@ describe("the queue", () => {
     await scenario.app.controller.pauseRegion(id);
     await restartApp();
 
+    const [pack] = await scenario.app.packManager.getPacks();
     expect(scenario.app.getState(id)).toEqual({ name: "paused", reason: "user" });
-    expect(await (await scenario.app.packManager.getPacks())[0].status()).toMatchObject({
-      state: "inactive",
-    });
+    expect(await pack.status()).toMatchObject({ state: "inactive" });
   });
 
   test.each([

@@ -6,12 +6,12 @@ import type { FailureReason } from "../types/region.types";
 type StopReason = FailureReason | "lowStorage";
 
 export class DownloadError extends Error {
-  readonly reason: StopReason;
-
-  constructor(reason: StopReason, message: string) {
+  constructor(
+    readonly reason: StopReason,
+    message: string,
+  ) {
     super(message);
     this.name = "DownloadError";
-    this.reason = reason;
   }
 }
 

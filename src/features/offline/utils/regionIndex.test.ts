@@ -6,7 +6,7 @@ import { getTileKey, getTilesInBounds } from "@/src/utils/geo/tiles";
 
 import { getPackBounds, iterateDataFiles, measureRegion } from "./regionIndex";
 
-const PARAMETERS = { seed: 1, numRuns: 100 };
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 100 };
 const AREA = [179.8, -17, -179.8, -16.7];
 const ZOOMS = [0, 5, 11, 14];
 
@@ -61,7 +61,7 @@ test("measureRegion sums each intersecting display tile once", () => {
         sumValues(findTiles([bounds]).map(getTileSize)),
       );
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -71,7 +71,7 @@ test("iterateDataFiles yields the bytes that measureRegion counts", () => {
       const sizes = [...iterateDataFiles(INDEX, bounds)].map(({ size }) => size);
       expect(sumValues(sizes)).toBe(measureRegion(INDEX, bounds).dataSize);
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -80,7 +80,7 @@ test("getPackBounds holds exactly the region's street-level tiles", () => {
     fc.property(boundsArbitrary, (bounds) => {
       expect(findTiles(getPackBounds(INDEX, bounds), [14])).toEqual(findTiles([bounds], [14]));
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });
 

@@ -24,7 +24,7 @@ test("getFrameBounds wraps a frame that crosses the antimeridian", () => {
 });
 
 test.each([
-  ["follows the finger", { x: 100, y: 200 }, { left: 100, top: 200 }],
+  ["moves the corner to the point", { x: 100, y: 200 }, { left: 100, top: 200 }],
   ["stops at the limits", { x: -50, y: 0 }, { left: 40, top: 140 }],
   ["stops short of the opposite corner", { x: 999, y: 999 }, { left: 296, top: 496 }],
 ])("moveCorner %s", (_name, point, expectedEdges) => {
