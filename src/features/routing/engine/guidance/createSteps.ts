@@ -3,7 +3,7 @@ import { getBearingDegrees, getDistanceM, toLatLon, wrapDegrees } from "@/src/ut
 
 import type { QueryTask } from "../QueryTask";
 import { findActions } from "./findActions";
-import type { Action, TracedRoute } from "./guidance.types";
+import type { Action, Leg, TracedRoute } from "./guidance.types";
 import { formatAction, formatArrival, formatDeparture } from "./instructions";
 import { mergeActions } from "./mergeActions";
 
@@ -21,20 +21,33 @@ function getArrivalSide({ geometry, request }: TracedRoute): Side | undefined {
   return angle < 0 ? "left" : "right";
 }
 
+function measureStep(stepLegs: Leg[]) {
+  return {
+    distanceM: stepLegs.reduce((sum, leg) => sum + leg.distanceM, 0),
+    durationS: stepLegs.reduce((sum, leg) => sum + leg.durationS, 0),
+    pointIndex: stepLegs[0].pointIndex,
+  };
+}
+
+function createActionStep(action: Action, stepLegs: Leg[]): Step {
+  const { junction, exit, angle, isStreetAhead, ...stepFields } = action;
+  // A connector takes the name of the next street, which may start only at the next step.
+  const reachesStreet = stepLegs.some(({ name }) => name === action.streetName);
+  const startsLater = action.streetName !== "" && !reachesStreet;
+  return {
+    instruction: formatAction({ ...action, isStreetAhead: isStreetAhead || startsLater }),
+    ...stepFields,
+    ...measureStep(stepLegs),
+  };
+}
+
 export async function createSteps(route: TracedRoute, task: QueryTask): Promise<Step[]> {
   const { geometry, legs } = route;
   const actions = mergeActions(await findActions(route, task), legs);
   const arrivalSide = getArrivalSide(route);
 
-  /** Returns the extent of the step that starts with `legIndex` and ends at `nextAction`. */
-  function measureStep(legIndex: number, nextAction: Action | undefined) {
-    const stepLegs = legs.slice(legIndex, nextAction?.junction.legIndex);
-    return {
-      distanceM: stepLegs.reduce((sum, leg) => sum + leg.distanceM, 0),
-      durationS: stepLegs.reduce((sum, leg) => sum + leg.durationS, 0),
-      pointIndex: legs[legIndex].pointIndex,
-    };
-  }
+  const getStepLegs = (legIndex: number, nextAction: Action | undefined) =>
+    legs.slice(legIndex, nextAction?.junction.legIndex);
 
   const bearingDegrees = getBearingDegrees(toLatLon(geometry[0]), toLatLon(geometry[1]));
   return [
@@ -42,13 +55,11 @@ export async function createSteps(route: TracedRoute, task: QueryTask): Promise<
       instruction: formatDeparture(bearingDegrees, legs[0].name),
       maneuver: "depart",
       streetName: legs[0].name,
-      ...measureStep(0, actions[0]),
+      ...measureStep(getStepLegs(0, actions[0])),
     },
-    ...actions.map((action, index) => {
-      const { junction, exit, angle, isStreetAhead, ...stepFields } = action;
-      const instruction = formatAction(action);
-      return { instruction, ...stepFields, ...measureStep(junction.legIndex, actions[index + 1]) };
-    }),
+    ...actions.map((action, index) =>
+      createActionStep(action, getStepLegs(action.junction.legIndex, actions[index + 1])),
+    ),
     {
       instruction: formatArrival(arrivalSide),
       maneuver: "arrive",

@@ -58,6 +58,6 @@ export interface Action extends Pick<
   /** The leg on which it ends, which for a roundabout lies several junctions later. */
   exit: Leg;
   angle: number;
-  /** True when `streetName` names the street at the far end of an unnamed link. */
+  /** True when `streetName` names the street at the far end of an unnamed link or connector. */
   isStreetAhead: boolean;
 }
