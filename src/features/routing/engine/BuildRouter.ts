@@ -29,7 +29,9 @@ async function findRequestPaths(
   const { loader, task } = context;
   const { origin, destination, mode } = request;
   await loader.loadTiles(getInitialTiles(request));
-  const destinationSnaps = await snapToRoad(loader, destination, mode, task);
+  const destinationSnaps = await snapToRoad(loader, destination, mode, task, {
+    isDestination: true,
+  });
 
   // Walkers turn back freely. Others do only when the road ahead leads nowhere.
   const hasHeading = mode !== "walk" && origin.headingDegrees !== undefined;

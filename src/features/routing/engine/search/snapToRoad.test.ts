@@ -85,6 +85,33 @@ it("skips a nearer road that the mode cannot use", async () => {
   expect(await findNodes("1", "b")).toBe("2b");
 });
 
+describe("beside a motorway", () => {
+  const MOTORWAY = {
+    drawing: `
+      a----2----b
+           1
+
+      d----3----c`,
+    cellSizeM: 30,
+    ways: { ab: { highway: "motorway" }, bcda: {} },
+  };
+
+  it("ends on a street that is a little farther away", async () => {
+    const { findNodes } = await loadAsciiMap(MOTORWAY);
+    expect(await findNodes("a", "1")).toBe("ad3");
+  });
+
+  it("starts on the motorway", async () => {
+    const { findNodes } = await loadAsciiMap(MOTORWAY);
+    expect(await findNodes("1", "c")).toBe("2bc");
+  });
+
+  it("ends on the motorway when no street is near", async () => {
+    const { findNodes } = await loadAsciiMap({ ...MOTORWAY, cellSizeM: 200 });
+    expect(await findNodes("a", "2")).toBe("a2");
+  });
+});
+
 it("skips a disconnected fragment", async () => {
   const { findNodes } = await loadAsciiMap({
     drawing: `

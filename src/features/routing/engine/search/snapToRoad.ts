@@ -29,13 +29,15 @@ const SNAP_RADII_OUTSIDE_BOUNDS_M = [50, 300];
 const TIE_DISTANCE_M = 0.3;
 /** A segment at a right angle to the heading counts as this much farther away. */
 const HEADING_PENALTY_M = 25;
+/** No place is entered from a motorway, so for a destination it counts as this much farther away. */
+const MOTORWAY_PENALTY_M = 150;
 
 interface Candidate {
   arc: number;
   points: LatLon[];
   segmentIndex: number;
   segmentFraction: number;
-  /** The distance plus the heading penalty. */
+  /** The distance plus the penalties. */
   scoreM: number;
 }
 
@@ -49,12 +51,12 @@ function getHeadingPenaltyM(
   return HEADING_PENALTY_M * Math.min(1.5, (deviation / 90) ** 2);
 }
 
-/** Returns the best point of `arc` within `radiusM` of `position`; null when there is none. */
+/** Returns the best point of `arc` whose distance plus `penaltyM` is within `radiusM`, or null. */
 function projectOntoArc(
   graph: TileGraph,
   arc: number,
   position: SnapPosition,
-  radiusM: number,
+  { radiusM, penaltyM }: { radiusM: number; penaltyM: number },
 ): Candidate | null {
   const points = graph.getLine(arc).map(toLatLon);
   let best: Candidate | null = null;
@@ -62,8 +64,8 @@ function projectOntoArc(
     const start = points[segmentIndex];
     const end = points[segmentIndex + 1];
     const { distanceM, fraction } = projectOntoSegment(position, start, end);
-    if (distanceM > radiusM) continue;
-    const scoreM = distanceM + getHeadingPenaltyM(position.headingDegrees, start, end);
+    if (distanceM + penaltyM > radiusM) continue;
+    const scoreM = distanceM + penaltyM + getHeadingPenaltyM(position.headingDegrees, start, end);
     if (!best || scoreM < best.scoreM) {
       best = { arc, points, segmentIndex, segmentFraction: fraction, scoreM };
     }
@@ -98,6 +100,7 @@ export async function snapToRoad(
   position: SnapPosition,
   mode: TravelMode,
   task: QueryTask,
+  { isDestination = false } = {},
 ): Promise<Anchor[][]> {
   const { graph, build } = loader;
   const isInBounds = containsPosition(build.bounds, position);
@@ -119,9 +122,10 @@ export async function snapToRoad(
     const candidates: Candidate[] = [];
     for (const edge of edges) {
       for (const arc of [2 * edge, 2 * edge + 1]) {
-        const isUsable =
-          graph.getTraversal(arc, mode) && graph.getRoadType(arc).roadClass !== "ferry";
-        const candidate = isUsable && projectOntoArc(graph, arc, position, radiusM);
+        const { roadClass } = graph.getRoadType(arc);
+        if (roadClass === "ferry" || !graph.getTraversal(arc, mode)) continue;
+        const penaltyM = isDestination && roadClass === "motorway" ? MOTORWAY_PENALTY_M : 0;
+        const candidate = projectOntoArc(graph, arc, position, { radiusM, penaltyM });
         if (candidate) candidates.push(candidate);
       }
       if (task.isYieldDue()) await task.runCheckpoint();
