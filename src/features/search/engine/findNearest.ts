@@ -17,11 +17,15 @@ interface NearestSearch {
   onPartialResults?: (candidates: readonly Candidate[]) => void;
 }
 
+/** Selects one entry per place, so that places with many names do not fill the candidate list. */
 export function createCategorySelector(categoryIds: readonly string[]): EntrySelector {
   return (tile, onEntry) => {
     for (const categoryId of categoryIds) {
       const termIndex = tile.dictionary.findTerm(getCategoryTerm(categoryId));
-      if (termIndex !== -1) tile.visitPostings(termIndex, onEntry);
+      if (termIndex === -1) continue;
+      tile.visitPostings(termIndex, (entryIndex) => {
+        if (tile.isFirstEntry(entryIndex)) onEntry(entryIndex);
+      });
     }
   };
 }

@@ -183,6 +183,11 @@ export class PlaceTile {
     return this.lats.length;
   }
 
+  /** The entries of one place are consecutive. True for the first of them. */
+  isFirstEntry(entryIndex: number): boolean {
+    return this.recordOffsets[entryIndex] !== this.recordOffsets[entryIndex - 1];
+  }
+
   getPosition(entryIndex: number): LatLon {
     return {
       lat: this.lats[entryIndex] / UNITS_PER_DEGREE,
