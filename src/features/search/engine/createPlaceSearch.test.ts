@@ -115,6 +115,13 @@ describe("searchPlaces", () => {
     expect(results.places).toHaveLength(2);
   });
 
+  it("uses an older build when the preferred one has another tile version", async () => {
+    const hostedBuild = await createTwoLevelBuild("new");
+    for (const bytes of hostedBuild.tiles.values()) bytes[4] = 99;
+    const placeSearch = createSearchOver(hostedBuild, await createTwoLevelBuild("old"));
+    expect((await placeSearch.searchPlaces(query)).places).toHaveLength(2);
+  });
+
   it("searches the saved places when there is no build", async () => {
     const getBuilds = () => Promise.reject(new MapDataError("unreachable", "offline"));
     const placeSearch = createPlaceSearch({ mapData: { getBuilds } });

@@ -1,3 +1,4 @@
+import { MapDataError } from "@/src/api/mapDataError";
 import { DROPPED_PIN_CATEGORY_ID } from "@/src/features/place/constants/categories";
 import { createUnindexedPlace, formatCoordinates } from "@/src/features/place/utils/resolvePlace";
 import type { MapDataBuild, MapDataSource } from "@/src/services/types/mapData.types";
@@ -10,6 +11,7 @@ import type {
 } from "@/src/services/types/place.types";
 import type { LatLon } from "@/src/types/geo.types";
 
+import { MAX_QUERY_LENGTH } from "../constants/searchLimits";
 import { createTileCache } from "./createTileCache";
 import { findAddressAt, findAreaNameAt, findNamedPlaceAt } from "./findByPosition";
 import { encodePlaceTile, PlaceTile } from "./format/placeTile";
@@ -17,8 +19,6 @@ import { loadWorldCities } from "./loadWorldCities";
 import { isUnreachableError, PyramidReader } from "./PyramidReader";
 import { isCategoryText, searchText, type RankedPlaces } from "./searchText";
 import { parseCoordinates } from "./text/parseCoordinates";
-
-const MAX_TEXT_LENGTH = 100;
 
 interface PlaceSearchDependencies {
   mapData: MapDataSource;
@@ -80,8 +80,8 @@ export function createPlaceSearch({
     { signal, onPartialResults }: PlaceSearchOptions = {},
   ): Promise<PlaceResults> {
     const { text, savedPlaces = [] } = query;
-    if (text.length > MAX_TEXT_LENGTH) {
-      throw new RangeError(`text has ${text.length} characters; the limit is ${MAX_TEXT_LENGTH}`);
+    if (text.length > MAX_QUERY_LENGTH) {
+      throw new RangeError(`text has ${text.length} characters; the limit is ${MAX_QUERY_LENGTH}`);
     }
     const position = parseCoordinates(text);
     if (position) return { places: [createPin(position)], order: "relevance", isLimited: false };
@@ -90,9 +90,9 @@ export function createPlaceSearch({
     if (!isCategoryText(text)) localTiles.push(await getWorldCities());
     const savedPlacesById = new Map(savedPlaces.map((place) => [place.id, place]));
 
-    // Offline, an older build may hold more of this area than the preferred one does.
-    let best: PlaceResults = { places: [], order: "relevance", isLimited: true };
-    let bestTileCount = -1;
+    // An older build may hold more of this area, or be readable when the preferred one is not.
+    let best: { results: PlaceResults; tileCount: number } | undefined;
+    let firstError: MapDataError | undefined;
     for (const build of await getBuilds()) {
       const reader = new PyramidReader({ build, tileCache, localTiles, signal });
       const toResults = ({ places, order }: RankedPlaces): PlaceResults => ({
@@ -104,13 +104,20 @@ export function createPlaceSearch({
         if (partial.places.length > 0 && !signal?.aborted) onPartialResults?.(toResults(partial));
       };
 
-      const results = toResults(await searchText(reader, query, onPartialResults && reportPartial));
-      if (!results.isLimited) return results;
-      if (reader.visitedTiles.size > bestTileCount) {
-        [best, bestTileCount] = [results, reader.visitedTiles.size];
+      try {
+        const results = toResults(
+          await searchText(reader, query, onPartialResults && reportPartial),
+        );
+        if (!results.isLimited) return results;
+        const tileCount = reader.visitedTiles.size;
+        if (!best || tileCount > best.tileCount) best = { results, tileCount };
+      } catch (error) {
+        if (!(error instanceof MapDataError)) throw error;
+        firstError ??= error;
       }
     }
-    return best;
+    if (!best) throw firstError;
+    return best.results;
   }
 
   return {
@@ -118,6 +125,6 @@ export function createPlaceSearch({
     findNearestAddress: (position) => findInBuilds((reader) => findAddressAt(reader, position)),
     findAreaName: (position) => findInBuilds((reader) => findAreaNameAt(reader, position)),
     findPlaceAt: (position, name) =>
-      findInBuilds((reader) => findNamedPlaceAt(reader, position, name.slice(0, MAX_TEXT_LENGTH))),
+      findInBuilds((reader) => findNamedPlaceAt(reader, position, name.slice(0, MAX_QUERY_LENGTH))),
   };
 }

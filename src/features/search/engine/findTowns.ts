@@ -6,7 +6,7 @@ import { getTownTerm, TERM_ROLES, TOWN_RADII_M, TOWN_TERM_MARKER } from "./forma
 import type { PlaceTile } from "./format/placeTile";
 import type { PyramidReader } from "./PyramidReader";
 import { findTermMatches } from "./query/findTermMatches";
-import { getWordSpans } from "./query/parseQuery";
+import { getWordSpans, removePrepositions } from "./query/parseQuery";
 
 const MAX_TOWN_COUNT = 2;
 const MIN_TYPO_NAME_LENGTH = 6;
@@ -15,7 +15,7 @@ const MIN_TYPO_NAME_LENGTH = 6;
 export interface TownReading {
   center: LatLon;
   radiusM: number;
-  /** The query without the town's name. */
+  /** The query without the town's name and without prepositions. */
   remainingWords: string[];
   /** 1 when the town's name is exact, less with a typo. */
   quality: number;
@@ -67,10 +67,10 @@ export async function findTowns(
   );
   const matches: (TownMatch & { remainingWords: string[] })[] = [];
   for (const { start, end } of getWordSpans(words.length)) {
-    if (end - start === words.length) continue;
+    const remainingWords = removePrepositions([...words.slice(0, start), ...words.slice(end)]);
+    if (remainingWords.length === 0) continue;
     await reader.yieldIfNeeded();
     const match = findBestTown(tiles, words.slice(start, end), center);
-    const remainingWords = [...words.slice(0, start), ...words.slice(end)];
     if (match) matches.push({ ...match, remainingWords });
   }
 

@@ -27,6 +27,7 @@ describe("categories", () => {
     "cash point",
     "the nearest atm",
     "atm near me",
+    "cash machine close to me",
   ])("lists cash machines and banks that have one, nearest first, for %s", async (text) => {
     expect(await searchNames(places, text)).toEqual(["Union Bank", "Cash machine"]);
   });
@@ -83,6 +84,23 @@ describe("categories", () => {
 
   it("does not read one category as a misspelling of another", async () => {
     expect(await searchNames(places, "metro")).toEqual([]);
+  });
+
+  it("does not read a word as a category with another first letter", async () => {
+    expect(await searchNames(places, "light")).toEqual([]);
+  });
+
+  it.each(["public toilets", "bathroom"])("lists toilets for %s", async (text) => {
+    const toilets = createIndexedPlace("Toilets", { category: "toilets", names: [] });
+    expect(await searchNames([...places, toilets], text)).toEqual(["Toilets"]);
+  });
+
+  it("lists 30 places however many names each has", async () => {
+    const museums = Array.from({ length: 40 }, (_, index) => {
+      const names = ["Museum", "Musée", "Museo", "Музей"].map((word) => `${word} ${index}`);
+      return createIndexedPlace(names[0], { category: "museum", names, eastM: 100 * index });
+    });
+    expect(await searchNames(museums, "landmark")).toHaveLength(30);
   });
 
   it("searches names when the category has no places", async () => {

@@ -73,6 +73,17 @@ describe("partial and mistyped names", () => {
   });
 });
 
+describe("proximity phrases", () => {
+  it.each([
+    ["Starbucks", "starbucks near me"],
+    ["Starbucks", "the nearest starbucks"],
+    ["Lidl", "closest lidl to me"],
+    ["Lidl", "lidl nearby"],
+    ["Nearby", "nearby"],
+    ["Near Me", "near me"],
+  ])("finds %s by %s", expectToFind);
+});
+
 describe("abbreviations", () => {
   it.each([
     ["Boulevard Albert 1er", "Bd Albert"],
@@ -140,6 +151,14 @@ describe("ranking", () => {
     expect(await searchNames(places, "opera")).toEqual(["Opera Hall", "Opera Stop"]);
   });
 
+  it("puts the nearer branch first whether or not its name has an apostrophe", async () => {
+    const places = [
+      createIndexedPlace("McDonalds", { eastM: 5000 }),
+      createIndexedPlace("McDonald's", { eastM: 300 }),
+    ];
+    expect(await searchNames(places, "mcdonalds")).toEqual(["McDonald's", "McDonalds"]);
+  });
+
   it("does not match the last letter against a word that is already typed", async () => {
     const places = [
       createIndexedPlace("Valley Road"),
@@ -188,6 +207,7 @@ describe("addresses", () => {
     "Landstrasse Vaduz 12",
     "12 Landstrasse Vaduz",
     "12 Vaduz Landstrasse",
+    "Landstrasse 12, Vaduz, FL 9490, Liechtenstein",
   ])("finds the same address by %s", async (text) => {
     expect((await searchNames(places, text))[0]).toBe("Landstrasse 12, Vaduz");
   });
@@ -227,9 +247,18 @@ describe("town names", () => {
     expect((await searchNames(places, "central valletta"))[0]).toBe("Central Optics");
   });
 
+  it.each(["in", "near"])("ignores the word %s before the town of a name search", async (word) => {
+    const localShop = createIndexedPlace(`Central ${word} Style`);
+    const [name] = await searchNames([...places, localShop], `central ${word} valletta`);
+    expect(name).toBe("Central Optics");
+  });
+
   it("puts a place that is named like the query before the town's places", async () => {
-    const namesake = createIndexedPlace("Valletta Pharmacy", { category: "pharmacy", eastM: 100 });
-    expect(await searchNames([...places, namesake], "Valletta Pharmacy")).toEqual([
+    const namedPlace = createIndexedPlace("Valletta Pharmacy", {
+      category: "pharmacy",
+      eastM: 100,
+    });
+    expect(await searchNames([...places, namedPlace], "Valletta Pharmacy")).toEqual([
       "Valletta Pharmacy",
       "Empire",
       "Royal",

@@ -9,9 +9,8 @@ import { createCategorySelector, findNearest, type EntrySelector } from "./findN
 import { findTowns, type TownReading } from "./findTowns";
 import type { PyramidReader } from "./PyramidReader";
 import { matchEntries } from "./query/matchEntries";
-import { parseCategoryIds, parseQueryWords } from "./query/parseQuery";
+import { parseCategoryIds, parseQueryWords, splitQueryWords } from "./query/parseQuery";
 import { MAX_RESULT_COUNT, readDistinctPlaces } from "./readDistinctPlaces";
-import { splitWords } from "./text/splitWords";
 
 /** Leaves room for the duplicates that are removed later. */
 const NEAREST_CANDIDATE_COUNT = 2 * MAX_RESULT_COUNT;
@@ -21,10 +20,12 @@ const MAX_USER_OFFSET_M = 2_000;
 const TOWN_CATEGORY_RADIUS_M = 20_000;
 /** Ranks "Point" in the town of Sliema below a place whose name starts with "Sliema Point". */
 const TOWN_SCORE_FACTOR = 0.72;
-const MAX_NAMESAKE_COUNT = 3;
+const MAX_NAME_MATCH_COUNT = 3;
 /** Above bus stops and plain buildings, which repeat the name of the landmark next to them. */
 const MIN_NOTABLE_IMPORTANCE = 0.19;
 const EXACT_TEXT_SCORE = 0.99;
+/** A postal address starts with a street and a town. Its state and country are not indexed. */
+const INDEXED_ADDRESS_PART_COUNT = 2;
 
 export type RankedPlaces = Omit<PlaceResults, "isLimited">;
 type ResultsListener = (results: RankedPlaces) => void;
@@ -85,13 +86,16 @@ function isInTown({ tile, entryIndex }: Candidate, town: TownReading): boolean {
 }
 
 /** Returns the places that have the town and the category in their name: "Victoria Hotel". */
-function getNamesakes(candidates: readonly NameCandidate[], town: TownReading): NameCandidate[] {
+function selectNameMatches(
+  candidates: readonly NameCandidate[],
+  town: TownReading,
+): NameCandidate[] {
   return candidates
     .filter((candidate) => {
       const { isInName, isWholeName, startsName } = candidate.match;
       return isInName && (isWholeName || startsName || isInTown(candidate, town));
     })
-    .slice(0, MAX_NAMESAKE_COUNT);
+    .slice(0, MAX_NAME_MATCH_COUNT);
 }
 
 async function searchName(
@@ -107,7 +111,7 @@ async function searchName(
   });
   const hasExactName = candidates.some(({ match }) => match.score >= EXACT_TEXT_SCORE);
 
-  const isAnsweredIn = (town: TownReading) =>
+  const hasQualifiedMatchIn = (town: TownReading) =>
     candidates.some((item) => item.match.isQualified && isInTown(item, town));
 
   const townCandidates: Candidate[] = [];
@@ -121,9 +125,9 @@ async function searchName(
         radiusM: TOWN_CATEGORY_RADIUS_M,
       });
       if (members.length > 0) {
-        return rankByRelevance([...getNamesakes(candidates, town), ...members]);
+        return rankByRelevance([...selectNameMatches(candidates, town), ...members]);
       }
-    } else if (!hasExactName && !isAnsweredIn(town)) {
+    } else if (!hasExactName && !hasQualifiedMatchIn(town)) {
       const { remainingWords, radiusM, quality } = town;
       const found = await findByName(reader, {
         words: remainingWords,
@@ -138,7 +142,7 @@ async function searchName(
 }
 
 export function isCategoryText(text: string): boolean {
-  return parseCategoryIds(splitWords(text)) !== null;
+  return parseCategoryIds(splitQueryWords(text)) !== null;
 }
 
 /** Searches by category when the text names one, and by name otherwise. */
@@ -147,7 +151,7 @@ export async function searchText(
   query: PlaceQuery,
   onPartialResults?: ResultsListener,
 ): Promise<RankedPlaces> {
-  const words = splitWords(query.text);
+  const words = splitQueryWords(query.text);
   if (words.length === 0) return rankByRelevance([]);
 
   const categoryIds = parseCategoryIds(words);
@@ -156,5 +160,11 @@ export async function searchText(
     const results = await searchCategory(reader, query, selectEntries, onPartialResults);
     if (results.places.length > 0) return results;
   }
-  return searchName(reader, words, query.center, onPartialResults);
+  const results = await searchName(reader, words, query.center, onPartialResults);
+  const addressParts = query.text.split(",");
+  if (results.places.length > 0 || addressParts.length <= INDEXED_ADDRESS_PART_COUNT)
+    return results;
+
+  const text = addressParts.slice(0, INDEXED_ADDRESS_PART_COUNT).join(",");
+  return searchText(reader, { ...query, text }, onPartialResults);
 }

@@ -133,7 +133,9 @@ export function matchEntries(
     const isInName = hasAllWords && (roles & ~NAME_ROLES) === 0;
     const isWholeName = isInName && coverage === 1;
     const isWholeAddress = isAddress && hasAllWords && coverage === 1;
-    const startsName = totals.nameStartFlags[entryIndex] === 1;
+    // A joined spelling, such as "mcdonalds" for "McDonald's", is not indexed as the first word.
+    const isJoinedName = isWholeName && words.length === 1;
+    const startsName = totals.nameStartFlags[entryIndex] === 1 || isJoinedName;
     const quality = totals.weightedQualities[entryIndex] / queryWeight;
     const isQualified = hasAllWords && !isInName && quality >= MIN_QUALIFIED_QUALITY;
     const nameFit =

@@ -3,6 +3,7 @@ import { getCategoryTerm } from "../format/indexTerms";
 import { TermDictionary } from "../format/TermDictionary";
 import { getEquivalentWords } from "../text/abbreviations";
 import { CATEGORY_IDS_BY_PHRASE } from "../text/categoryPhrases";
+import { splitWords } from "../text/splitWords";
 
 const MAX_PHRASE_WORD_COUNT = 3;
 const MIN_CATEGORY_PREFIX_LENGTH = 3;
@@ -13,8 +14,10 @@ const EARLIER_PREFIX_QUALITY = 0.8;
 const EQUIVALENT_WORD_QUALITY = 0.97;
 const JOINED_WORDS_QUALITY = 0.97;
 
-/** Words that may surround a category without changing it: "nearest cash machine to me". */
-const FILLER_WORDS = /^(the )?(nearest|closest) |\b(in|at|near|nearby|around|to|me|here)\b/g;
+/** Every search prefers near places, so these phrases add nothing: "nearest Lidl to me". */
+const PROXIMITY_PHRASES =
+  /^(the )?(nearest|closest) |\bnearby\b|\b(near|around|close to|next to|to) (me|here)$/g;
+const PREPOSITIONS = new Set(["in", "at", "near", "around", "to"]);
 
 const CATEGORY_PHRASES = [...CATEGORY_IDS_BY_PHRASE.keys()].sort();
 const CATEGORY_PHRASE_DICTIONARY = TermDictionary.fromSortedTerms(CATEGORY_PHRASES);
@@ -31,6 +34,17 @@ export interface QueryWord {
   lookups: TermLookup[];
 }
 
+/** Returns the words of `text` without its proximity phrases, unless it has no other word. */
+export function splitQueryWords(text: string): string[] {
+  const words = splitWords(text);
+  return words.join(" ").replace(PROXIMITY_PHRASES, "").match(/\S+/g) ?? words;
+}
+
+/** Removes the words that link a query to a town: "pizza in Sliema". */
+export function removePrepositions(words: readonly string[]): string[] {
+  return words.filter((word) => !PREPOSITIONS.has(word));
+}
+
 /** Returns every span of up to three words. */
 export function getWordSpans(wordCount: number): WordSpan[] {
   const spans: WordSpan[] = [];
@@ -43,8 +57,7 @@ export function getWordSpans(wordCount: number): WordSpan[] {
 
 /** Returns the categories that `words` name as a whole, or null when they name none. */
 export function parseCategoryIds(words: readonly string[]): string[] | null {
-  const phrase = words.join(" ").replace(FILLER_WORDS, "").replaceAll(" ", "");
-  return CATEGORY_IDS_BY_PHRASE.get(phrase) ?? null;
+  return CATEGORY_IDS_BY_PHRASE.get(removePrepositions(words).join("")) ?? null;
 }
 
 function createExactLookup(text: string, quality: number, wordCount: number): TermLookup {
@@ -71,7 +84,10 @@ function createCategoryLookups(textLookup: TermLookup): TermLookup[] {
 
   const qualitiesByCategory = new Map<string, number>();
   for (const { termIndex, quality } of phraseMatches) {
-    for (const id of CATEGORY_IDS_BY_PHRASE.get(CATEGORY_PHRASES[termIndex]) ?? []) {
+    const phrase = CATEGORY_PHRASES[termIndex];
+    // With another first letter it is usually another word: "light" is no misspelling of "sight".
+    if (phrase[0] !== textLookup.text[0]) continue;
+    for (const id of CATEGORY_IDS_BY_PHRASE.get(phrase) ?? []) {
       qualitiesByCategory.set(id, Math.max(quality, qualitiesByCategory.get(id) ?? 0));
     }
   }

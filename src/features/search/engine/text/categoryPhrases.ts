@@ -54,7 +54,7 @@ const SYNONYMS: [phrases: string, categoryIds: CategoryId[]][] = [
   ["pool", ["swimmingPool"]],
   ["chemist, drugstore", ["pharmacy"]],
   ["doctor, clinic, gp", ["doctor"]],
-  ["toilet, wc, restroom, loo", ["toilets"]],
+  ["toilet, public toilet, wc, restroom, bathroom, loo", ["toilets"]],
   ["mailbox", ["postBox"]],
   ["police station", ["police"]],
   ["motel, guest house", ["hotel"]],
