@@ -7,11 +7,9 @@ import { runCommand } from "@/tools/shared/runCommand";
 
 import { openMapDataDirectory } from "../node/openMapDataDirectory";
 import { processJsonLines } from "../node/processJsonLines";
+import { latLonSchema } from "./schemas";
 
-const querySchema = z.object({
-  text: z.string(),
-  center: z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) }),
-});
+const querySchema = z.object({ text: z.string(), center: latLonSchema });
 
 runCommand(async () => {
   const { values } = parseArgs({ options: { data: { type: "string" } } });

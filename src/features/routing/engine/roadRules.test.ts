@@ -15,6 +15,14 @@ const DIRECT = "abxcd";
 const DETOUR = "abefcd";
 
 describe("access", () => {
+  /** Returns the nodes of the drive, cycle and walk routes across the detour map. */
+  async function findNodesByMode(tags) {
+    const { findNodes } = await loadDetourMap(tags);
+    const nodes = [];
+    for (const mode of ["drive", "cycle", "walk"]) nodes.push(await findNodes("a", "d", mode));
+    return nodes;
+  }
+
   it.each([
     [{ oneway: "-1" }, DETOUR, DETOUR, DIRECT],
     [{ oneway: "-1", "oneway:bicycle": "no" }, DETOUR, DIRECT, DIRECT],
@@ -25,10 +33,7 @@ describe("access", () => {
     [{ highway: "steps" }, DETOUR, DETOUR, DIRECT],
     [{ surface: "mud" }, DETOUR, DETOUR, DIRECT],
   ])("with %j: drive %s, cycle %s, walk %s", async (direct, ...expectedNodes) => {
-    const { findNodes } = await loadDetourMap({ direct });
-    const nodes = [];
-    for (const mode of ["drive", "cycle", "walk"]) nodes.push(await findNodes("a", "d", mode));
-    expect(nodes).toEqual(expectedNodes);
+    expect(await findNodesByMode({ direct })).toEqual(expectedNodes);
   });
 
   it.each([
@@ -38,10 +43,7 @@ describe("access", () => {
     [{ barrier: "gate", access: "private", foot: "yes" }, DETOUR, DETOUR, DIRECT],
     [{ barrier: "wall" }, DETOUR, DETOUR, DETOUR],
   ])("past a node with %j: drive %s, cycle %s, walk %s", async (x, ...expectedNodes) => {
-    const { findNodes } = await loadDetourMap({ nodes: { x } });
-    const nodes = [];
-    for (const mode of ["drive", "cycle", "walk"]) nodes.push(await findNodes("a", "d", mode));
-    expect(nodes).toEqual(expectedNodes);
+    expect(await findNodesByMode({ nodes: { x } })).toEqual(expectedNodes);
   });
 
   it.each(["private", "destination"])(

@@ -21,11 +21,11 @@ export class CandidateList<Item extends Candidate = Candidate> {
 
   add(item: Item): void {
     if (item.score < this.minScore) return;
-    if (this.items.push(item) >= 2 * this.capacity) this.getSorted();
+    if (this.items.push(item) >= 2 * this.capacity) this.sortAndTruncate();
   }
 
   /** Returns the candidates, best first, and brings `minScore` up to date. */
-  getSorted(): readonly Item[] {
+  sortAndTruncate(): readonly Item[] {
     this.items.sort((a, b) => b.score - a.score);
     if (this.items.length >= this.capacity) {
       this.items.length = this.capacity;

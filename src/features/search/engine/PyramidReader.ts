@@ -72,7 +72,7 @@ export class PyramidReader {
     const { center, getPriority, shouldRead, onTile, onWait } = traversal;
     const { build, tileCache, localTiles } = this.options;
     const visitTile = async (tile: PlaceTile) => {
-      await this.yieldIfNeeded();
+      await this.runCheckpoint();
       this.visitedTiles.add(tile);
       onTile(tile);
     };
@@ -106,7 +106,7 @@ export class PyramidReader {
   }
 
   /** Lets input and rendering run when the time slice is over. Rejects once aborted. */
-  async yieldIfNeeded(): Promise<void> {
+  async runCheckpoint(): Promise<void> {
     if (this.slicer.isExpired()) await this.slicer.yieldToEventLoop();
     if (this.options.signal?.aborted) throw new Error("the search was aborted");
   }

@@ -36,15 +36,15 @@ function getNames({ places }) {
 describe("searchPlaces", () => {
   const query = { text: "linden", center: CENTER };
 
-  it("returns a pin for coordinates, without reading a tile", async () => {
+  it("returns a pin for coordinates", async () => {
+    const text = "33.95° S, 151.14° E";
+    const { places } = await createSearchOver().searchPlaces({ ...query, text });
+    expect(places).toMatchObject([{ category: "droppedPin", lat: -33.95, lon: 151.14 }]);
+  });
+
+  it("reads no tile for coordinates", async () => {
     const build = await createTwoLevelBuild();
-    const { places } = await createSearchOver(build).searchPlaces({
-      ...query,
-      text: "33.95° S, 151.14° E",
-    });
-    expect(places).toEqual([
-      expect.objectContaining({ category: "droppedPin", lat: -33.95, lon: 151.14 }),
-    ]);
+    await createSearchOver(build).searchPlaces({ ...query, text: "33.95° S, 151.14° E" });
     expect(build.readTile).not.toHaveBeenCalled();
   });
 

@@ -63,7 +63,7 @@ export async function findByName(
 
   const getResults = () =>
     candidates
-      .getSorted()
+      .sortAndTruncate()
       .filter(({ match }) => match.score >= bestTextScore * MIN_RELATIVE_TEXT_SCORE);
 
   await reader.traverseTiles({

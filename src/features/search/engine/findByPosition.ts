@@ -48,7 +48,7 @@ async function findNearestStreet(
   });
   let nearest: NearbyPlace | null = null;
   for (const { tile, entryIndex } of candidates) {
-    await reader.yieldIfNeeded();
+    await reader.runCheckpoint();
     const { place, shape } = tile.readRecord(entryIndex);
     const distanceM = getDistanceToShapeM(center, shape);
     if (distanceM < (nearest?.distanceM ?? MAX_STREET_DISTANCE_M)) nearest = { place, distanceM };

@@ -45,9 +45,10 @@ export async function findNearest(
         const distanceM = getDistanceM(center, tile.getPosition(entryIndex));
         if (distanceM <= radiusM) candidates.add({ tile, entryIndex, score: -distanceM });
       });
-      candidates.getSorted();
+      // Updates `minScore`, which decides whether the next tile is read.
+      candidates.sortAndTruncate();
     },
-    onWait: onPartialResults && (() => onPartialResults(candidates.getSorted())),
+    onWait: onPartialResults && (() => onPartialResults(candidates.sortAndTruncate())),
   });
-  return candidates.getSorted();
+  return candidates.sortAndTruncate();
 }

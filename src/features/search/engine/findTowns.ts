@@ -69,7 +69,7 @@ export async function findTowns(
   for (const { start, end } of getWordSpans(words.length)) {
     const remainingWords = removePrepositions([...words.slice(0, start), ...words.slice(end)]);
     if (remainingWords.length === 0) continue;
-    await reader.yieldIfNeeded();
+    await reader.runCheckpoint();
     const match = findBestTown(tiles, words.slice(start, end), center);
     if (match) matches.push({ ...match, remainingWords });
   }

@@ -42,9 +42,7 @@ export const DRIVE_RULES: ModeRules = {
   getDefaultAccess({ roadClass, tags }) {
     if (roadClass === "steps" || tags.area === "yes") return "never";
     if (tags.service === "emergency_access" || tags.smoothness === "impassable") return "no";
-    return roadClass in SPEEDS_KMH && !["busway", "bus_guideway"].includes(tags.highway ?? "")
-      ? "yes"
-      : "no";
+    return roadClass in SPEEDS_KMH && tags.highway !== "busway" ? "yes" : "no";
   },
 
   getPace({ roadClass, isLink, tags }, direction) {

@@ -12,6 +12,7 @@ import type { Path } from "../search/search.types";
 const MIN_END_LEG_LENGTH_M = 0.5;
 /** Less than the precision of stored coordinates. */
 const SAME_POINT_DEGREES = 5e-7;
+const ARCS_PER_CHECKPOINT = 32;
 
 function isSamePoint([lonA, latA]: Coordinate, [lonB, latB]: Coordinate): boolean {
   return Math.abs(lonA - lonB) < SAME_POINT_DEGREES && Math.abs(latA - latB) < SAME_POINT_DEGREES;
@@ -63,7 +64,7 @@ export async function tracePath(
       distanceM,
       durationS: turnS + costModel.getArcDurationS(arc) * share,
     });
-    if (index % 32 === 0) await task.runCheckpoint();
+    if (index % ARCS_PER_CHECKPOINT === 0) await task.runCheckpoint();
   }
 
   if (geometry.length === 1) geometry.push(destination.coordinate);
