@@ -5,9 +5,9 @@ import { z } from "zod";
 import { createPlaceSearch } from "@/src/features/search/engine/createPlaceSearch";
 import { runCommand } from "@/tools/shared/runCommand";
 
+import { latLonSchema } from "./schemas";
 import { openMapDataDirectory } from "../node/openMapDataDirectory";
 import { processJsonLines } from "../node/processJsonLines";
-import { latLonSchema } from "./schemas";
 
 const querySchema = z.object({ text: z.string(), center: latLonSchema });
 

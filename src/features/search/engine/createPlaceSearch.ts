@@ -11,13 +11,13 @@ import type {
 } from "@/src/services/types/place.types";
 import type { LatLon } from "@/src/types/geo.types";
 
-import { MAX_QUERY_LENGTH } from "../constants/searchLimits";
 import { createTileCache } from "./createTileCache";
 import { findAddressAt, findAreaNameAt, findNamedPlaceAt } from "./findByPosition";
 import { encodePlaceTile, PlaceTile } from "./format/placeTile";
 import { loadWorldCities } from "./loadWorldCities";
 import { isUnreachableError, PyramidReader } from "./PyramidReader";
 import { isCategoryText, searchText, type RankedPlaces } from "./searchText";
+import { MAX_QUERY_LENGTH } from "../constants/searchLimits";
 import { parseCoordinates } from "./text/parseCoordinates";
 
 interface PlaceSearchDependencies {
