@@ -55,6 +55,16 @@ function interceptPath(pathPart, respond) {
     request.url.includes(pathPart) ? respond(response) : next();
 }
 
+/** Resolves with a source that has a manifest and a failed host check. No request is answered. */
+async function createSourceWithUnresponsiveHost() {
+  const source = createSource();
+  await readTile(source, TILE_A);
+  interceptPath("style.json", (response) => response.destroy());
+  await source.checkHost();
+  interceptPath("/", () => undefined);
+  return source;
+}
+
 beforeEach(async () => {
   directory = createTemporaryDirectory();
   database = createDatabase(openNodeConnection);
@@ -115,6 +125,20 @@ describe("readTile", () => {
     interceptRequest = (_request, _response, next) => next();
 
     expect(await readTile(source, TILE_A)).toEqual(createTileBytes(1));
+  });
+
+  test("times out after 2 s while the host is unavailable", async () => {
+    const source = await createSourceWithUnresponsiveHost();
+    await expect(readTile(source, TILE_B)).rejects.toThrow("timeout of 2000ms exceeded");
+  });
+
+  test("requests the manifest again after a timeout, which detects a recovered host", async () => {
+    const source = await createSourceWithUnresponsiveHost();
+    await readTile(source, TILE_B).catch(() => undefined);
+    interceptRequest = (_request, _response, next) => next();
+
+    await source.getBuilds();
+    expect(source.isHostAvailable.getState()).toBe(true);
   });
 
   test("rejects when the signal aborts during the request", async () => {

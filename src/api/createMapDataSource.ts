@@ -14,6 +14,7 @@ import {
   fetchPackStyle,
   fetchVerifiedFile,
   getResponseStatus,
+  isTimeoutError,
 } from "./mapData.api";
 import { MapDataError } from "./mapDataError";
 import { openBuild } from "./openBuild";
@@ -23,6 +24,8 @@ import { loadPinnedBuildIds, openPinSet, releasePinSets } from "./storage/pinSet
 const DEFAULT_MAX_CACHE_SIZE = 64_000_000;
 /** A phone's timeout covers the whole body, and a region's files download side by side. */
 const DEFAULT_DOWNLOAD_TIMEOUT_MS = 45_000;
+/** A weak signal counts as online. Queries then wait only this long for a tile that is not stored. */
+const UNAVAILABLE_HOST_TIMEOUT_MS = 2_000;
 
 interface MapDataSourceOptions {
   mapDataUrl: string;
@@ -69,12 +72,16 @@ export function createMapDataSource(options: MapDataSourceOptions): MapDataSourc
 
     assertOnline(file.path);
     try {
-      const bytes = await fetchVerifiedFile(client, file, { signal });
+      const timeout = isHostAvailable.getState() ? undefined : UNAVAILABLE_HOST_TIMEOUT_MS;
+      const bytes = await fetchVerifiedFile(client, file, { signal, timeout });
       // The caller neither waits for the cache nor fails with it.
       cache.writeFile(buildId, file.path, bytes).catch(() => undefined);
       return bytes;
     } catch (error) {
-      if (suggestsReplacedBuild(error)) manifestProvider.invalidateBuild(buildId);
+      // The next manifest request finds a new build, and updates `isHostAvailable`.
+      if (suggestsReplacedBuild(error) || isTimeoutError(error)) {
+        manifestProvider.invalidateBuild(buildId);
+      }
       throw error;
     }
   }
