@@ -29,15 +29,15 @@ async function findRequestPaths(
   const { loader, task } = context;
   const { origin, destination, mode } = request;
   await loader.loadTiles(getInitialTiles(request));
-  const destinationSnaps = await snapToRoad(loader, destination, mode, task, {
-    isDestination: true,
-  });
+  const destinationSnaps = await snapToRoad(loader, destination, mode, task, "destination");
 
+  const isMoving = origin.headingDegrees !== undefined;
+  const originEnd = isMoving ? "movingOrigin" : "stationaryOrigin";
   // Walkers turn back freely. Others do only when the road ahead leads nowhere.
-  const hasHeading = mode !== "walk" && origin.headingDegrees !== undefined;
+  const followsHeading = isMoving && mode !== "walk";
   const position = { lat: origin.lat, lon: origin.lon };
-  for (const start of hasHeading ? [origin, position] : [position]) {
-    const originSnaps = await snapToRoad(loader, start, mode, task);
+  for (const start of followsHeading ? [origin, position] : [position]) {
+    const originSnaps = await snapToRoad(loader, start, mode, task, originEnd);
     const queries = originSnaps.flatMap((origins) =>
       destinationSnaps.flatMap((destinations) =>
         RADIUS_FACTORS.map((radiusFactor) => ({ mode, origins, destinations, radiusFactor })),

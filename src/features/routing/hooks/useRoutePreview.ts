@@ -10,6 +10,7 @@ import type { TravelMode } from "@/src/services/types/router.types";
 import type { LatLon } from "@/src/types/geo.types";
 
 import type { PreviewState } from "../types/routePreview.types";
+import { toRouteOrigin } from "../utils/toRouteOrigin";
 
 /**
  * Finds routes to `destination` from the user's position, or from `mapOrigin` when precise
@@ -33,7 +34,7 @@ export function useRoutePreview(destination: Place, mode: TravelMode, mapOrigin:
       if (!origin)
         throw new RouteError("cancelled", "origin is null at the time of the route request");
       return router.findRoutes(
-        { origin: { lat: origin.lat, lon: origin.lon }, destination: { lat, lon, placeId }, mode },
+        { origin: toRouteOrigin(origin), destination: { lat, lon, placeId }, mode },
         { signal },
       );
     };

@@ -132,5 +132,7 @@ export function getRoadLabel(tags: OsmTags): RoadLabel {
     name: tags.name?.trim() ?? "",
     ref: splitList(tags.ref)[0] ?? "",
     signposts: [getSignpost(tags, "forward"), getSignpost(tags, "backward")],
+    // Other values, such as "building_passage", are at street level.
+    isTunnel: tags.tunnel === "yes",
   };
 }

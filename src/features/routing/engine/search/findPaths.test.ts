@@ -57,7 +57,7 @@ async function routeRandomPairs(seed, sideCount, spacingM, pairCount) {
     const ends = [random(), random()].map((value) => Math.floor(value * network.nodeCount));
     const anchors = [];
     for (const [lon, lat] of ends.map((node) => network.getCoordinate(node))) {
-      anchors.push((await snapToRoad(loader, { lat, lon }, mode, task)).at(-1));
+      anchors.push((await snapToRoad(loader, { lat, lon }, mode, task, "stationaryOrigin")).at(-1));
     }
     const isAtNode = (end, i) =>
       getKey(anchors[i][0].coordinate) === getKey(network.getCoordinate(end));

@@ -112,6 +112,54 @@ describe("beside a motorway", () => {
   });
 });
 
+describe.each(["drive", "cycle", "walk"])("above a tunnel, mode %s", (mode) => {
+  const TUNNEL = {
+    drawing: `
+      a----2----b
+           1
+
+      d----3----c`,
+    cellSizeM: 20,
+    ways: { ab: { tunnel: "yes" }, bcda: {} },
+  };
+
+  it("ends on a surface road that is farther away", async () => {
+    const { findNodes } = await loadAsciiMap({ ...TUNNEL, cellSizeM: 100 });
+    expect(await findNodes("a", "2", mode)).toBe("ad3");
+  });
+
+  it("ends in the tunnel when no surface road is near", async () => {
+    const { findNodes } = await loadAsciiMap({ ...TUNNEL, ways: { ab: { tunnel: "yes" } } });
+    expect(await findNodes("a", "1", mode)).toBe("a2");
+  });
+
+  it("ends in a building passage", async () => {
+    const ways = { ab: { tunnel: "building_passage" }, bcda: {} };
+    const { findNodes } = await loadAsciiMap({ ...TUNNEL, ways });
+    expect(await findNodes("a", "1", mode)).toBe("a2");
+  });
+
+  it("starts on a surface road without a heading", async () => {
+    const { findNodes } = await loadAsciiMap(TUNNEL);
+    expect(await findNodes("1", "c", mode)).toBe("3c");
+  });
+
+  it("starts in the tunnel without a heading when no surface road is near", async () => {
+    const { findNodes } = await loadAsciiMap({ ...TUNNEL, cellSizeM: 100 });
+    expect(await findNodes("2", "c", mode)).toBe("2bc");
+  });
+
+  it("starts in the tunnel with a heading", async () => {
+    const { findNodes } = await loadAsciiMap(TUNNEL);
+    expect(await findNodes("1", "c", mode, 90)).toBe("2bc");
+  });
+
+  it("passes through the tunnel", async () => {
+    const { findNodes } = await loadAsciiMap(TUNNEL);
+    expect(await findNodes("a", "b", mode)).toBe("ab");
+  });
+});
+
 it("skips a disconnected fragment", async () => {
   const { findNodes } = await loadAsciiMap({
     drawing: `

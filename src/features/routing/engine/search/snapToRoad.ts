@@ -29,8 +29,18 @@ const SNAP_RADII_OUTSIDE_BOUNDS_M = [50, 300];
 const TIE_DISTANCE_M = 0.3;
 /** A segment at a right angle to the heading counts as this much farther away. */
 const HEADING_PENALTY_M = 25;
-/** No place is entered from a motorway, so for a destination it counts as this much farther away. */
-const MOTORWAY_PENALTY_M = 150;
+
+type RouteEnd = "movingOrigin" | "stationaryOrigin" | "destination";
+
+/**
+ * How much farther away a road counts. No place is entered from a motorway or a tunnel, and a
+ * stationary user is more likely above a tunnel than in it.
+ */
+const ROAD_PENALTIES_M: Record<RouteEnd, { motorway: number; tunnel: number }> = {
+  movingOrigin: { motorway: 0, tunnel: 0 },
+  stationaryOrigin: { motorway: 0, tunnel: 150 },
+  destination: { motorway: 150, tunnel: 1_000 },
+};
 
 interface Candidate {
   arc: number;
@@ -49,6 +59,12 @@ function getHeadingPenaltyM(
   if (headingDegrees === undefined) return 0;
   const deviation = Math.abs(wrapDegrees(getBearingDegrees(start, end) - headingDegrees));
   return HEADING_PENALTY_M * Math.min(1.5, (deviation / 90) ** 2);
+}
+
+function getRoadPenaltyM(graph: TileGraph, arc: number, routeEnd: RouteEnd): number {
+  const { motorway, tunnel } = ROAD_PENALTIES_M[routeEnd];
+  const isMotorway = graph.getRoadType(arc).roadClass === "motorway";
+  return (isMotorway ? motorway : 0) + (graph.getLabel(arc).isTunnel ? tunnel : 0);
 }
 
 /** Returns the best point of `arc` whose distance plus `penaltyM` is within `radiusM`, or null. */
@@ -100,7 +116,7 @@ export async function snapToRoad(
   position: SnapPosition,
   mode: TravelMode,
   task: QueryTask,
-  { isDestination = false } = {},
+  routeEnd: RouteEnd,
 ): Promise<Anchor[][]> {
   const { graph, build } = loader;
   const isInBounds = containsPosition(build.bounds, position);
@@ -124,7 +140,7 @@ export async function snapToRoad(
       for (const arc of [2 * edge, 2 * edge + 1]) {
         const { roadClass } = graph.getRoadType(arc);
         if (roadClass === "ferry" || !graph.getTraversal(arc, mode)) continue;
-        const penaltyM = isDestination && roadClass === "motorway" ? MOTORWAY_PENALTY_M : 0;
+        const penaltyM = getRoadPenaltyM(graph, arc, routeEnd);
         const candidate = projectOntoArc(graph, arc, position, { radiusM, penaltyM });
         if (candidate) candidates.push(candidate);
       }
