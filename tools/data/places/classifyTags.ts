@@ -1,6 +1,7 @@
 import type { CategoryId } from "@/src/features/place/constants/categories";
 
 import type { OsmTags } from "../osm/osm.types";
+import { splitTagValues } from "../osm/splitTagValues";
 
 /** For each category, the space-separated values of one OpenStreetMap key. "*" is any value. */
 type Rule = [key: string, valuesByCategory: Partial<Record<CategoryId, string>>];
@@ -137,10 +138,6 @@ const CATEGORY_TABLES = RULES.map(([key, valuesByCategory]) => {
   );
   return { key, categoriesByValue: new Map(pairs) };
 });
-
-export function splitTagValues(value: string | undefined): string[] {
-  return (value?.split(";") ?? []).map((part) => part.trim()).filter(Boolean);
-}
 
 /** Returns the distinct categories that `tags` give an element, its main category first. */
 export function classifyTags(tags: OsmTags): CategoryId[] {

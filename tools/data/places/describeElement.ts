@@ -5,9 +5,10 @@ import {
 } from "@/src/features/place/constants/categories";
 import type { Place } from "@/src/services/types/place.types";
 
-import { classifyTags, splitTagValues } from "./classifyTags";
+import { classifyTags } from "./classifyTags";
 import { getImportance, UNNAMED_IMPORTANCE } from "./getImportance";
 import type { OsmTags } from "../osm/osm.types";
+import { splitTagValues } from "../osm/splitTagValues";
 
 const MAX_NAME_COUNT = 16;
 const OTHER_NAME_KEYS = [

@@ -1,6 +1,7 @@
 import type { AccessKind } from "@/src/features/routing/engine/format/roadType";
 import type { TravelMode } from "@/src/services/types/router.types";
 import type { OsmTags } from "@/tools/data/osm/osm.types";
+import { splitTagValues } from "@/tools/data/osm/splitTagValues";
 
 export type Direction = "forward" | "backward";
 
@@ -29,7 +30,7 @@ interface TaggedAccess {
 
 /** Returns the most permissive access of a value list such as "agricultural;destination". */
 function parseAccess(value: string): AccessKind | "no" | undefined {
-  const items = value.split(";").map((item) => item.trim());
+  const items = splitTagValues(value);
   return ACCESS_VALUES.find(([, values]) => items.some((item) => values.includes(item)))?.[0];
 }
 

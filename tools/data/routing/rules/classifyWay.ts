@@ -8,6 +8,7 @@ import {
 } from "@/src/features/routing/engine/format/roadType";
 import type { TravelMode } from "@/src/services/types/router.types";
 import type { OsmTags } from "@/tools/data/osm/osm.types";
+import { splitTagValues } from "@/tools/data/osm/splitTagValues";
 
 import { getTaggedAccess, resolveAccess, type Direction } from "./access";
 import { CYCLE_RULES } from "./cycleRules";
@@ -108,13 +109,9 @@ export function classifyWay(
   };
 }
 
-function splitList(value = ""): string[] {
-  return value.split(";").flatMap((item) => item.trim() || []);
-}
-
 /** Joins the first road number and the first destinations of two semicolon-separated lists. */
 export function formatSignpost(destinations?: string, refs?: string): string {
-  const items = [...splitList(refs).slice(0, 1), ...splitList(destinations)];
+  const items = [...splitTagValues(refs).slice(0, 1), ...splitTagValues(destinations)];
   return items.slice(0, MAX_SIGNPOST_ITEM_COUNT).join(", ");
 }
 
@@ -130,7 +127,7 @@ function getSignpost(tags: OsmTags, direction: Direction): string {
 export function getRoadLabel(tags: OsmTags): RoadLabel {
   return {
     name: tags.name?.trim() ?? "",
-    ref: splitList(tags.ref)[0] ?? "",
+    ref: splitTagValues(tags.ref)[0] ?? "",
     signposts: [getSignpost(tags, "forward"), getSignpost(tags, "backward")],
     // Other values, such as "building_passage", are at street level.
     isTunnel: tags.tunnel === "yes",
