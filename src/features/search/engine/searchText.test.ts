@@ -151,13 +151,16 @@ describe("ranking", () => {
     expect(await searchNames(places, "opera")).toEqual(["Opera Hall", "Opera Stop"]);
   });
 
-  it("puts the nearer branch first whether or not its name has an apostrophe", async () => {
-    const places = [
-      createIndexedPlace("McDonalds", { eastM: 5000 }),
-      createIndexedPlace("McDonald's", { eastM: 300 }),
-    ];
-    expect(await searchNames(places, "mcdonalds")).toEqual(["McDonald's", "McDonalds"]);
-  });
+  it.each(["mcdonalds", "mc donalds"])(
+    "puts the nearer branch first for %s whether or not its name has an apostrophe",
+    async (text) => {
+      const places = [
+        createIndexedPlace("McDonalds", { eastM: 5000 }),
+        createIndexedPlace("McDonald's", { eastM: 300 }),
+      ];
+      expect(await searchNames(places, text)).toEqual(["McDonald's", "McDonalds"]);
+    },
+  );
 
   it("does not match the last letter against a word that is already typed", async () => {
     const places = [

@@ -73,15 +73,19 @@ class EntryTotals {
 
   addWord({ matches, weight }: WordMatches, isFirstWord: boolean): void {
     const { bestQualities, bestCharCounts, bestRoles } = this;
+    const { dictionary, nameLengths } = this.tile;
     const matchedIndexes: number[] = [];
     for (const { termIndex, quality, charCount } of matches) {
+      const termLength = dictionary.getTermLength(termIndex);
       this.tile.visitPostings(termIndex, (entryIndex, role) => {
         const roleQuality = quality * ROLE_WEIGHTS[role];
         if (roleQuality <= bestQualities[entryIndex]) return;
         if (bestQualities[entryIndex] === 0) matchedIndexes.push(entryIndex);
         bestQualities[entryIndex] = roleQuality;
         bestCharCounts[entryIndex] = role <= TERM_ROLES.houseNumber ? charCount : 0;
-        bestRoles[entryIndex] = role;
+        // A joined spelling, such as "mcdonalds" for "McDonald's", is not indexed as the first word.
+        const isJoinedName = role === TERM_ROLES.nameWord && termLength === nameLengths[entryIndex];
+        bestRoles[entryIndex] = isJoinedName ? TERM_ROLES.firstNameWord : role;
       });
     }
 
@@ -133,9 +137,7 @@ export function matchEntries(
     const isInName = hasAllWords && (roles & ~NAME_ROLES) === 0;
     const isWholeName = isInName && coverage === 1;
     const isWholeAddress = isAddress && hasAllWords && coverage === 1;
-    // A joined spelling, such as "mcdonalds" for "McDonald's", is not indexed as the first word.
-    const isJoinedName = isWholeName && words.length === 1;
-    const startsName = totals.nameStartFlags[entryIndex] === 1 || isJoinedName;
+    const startsName = totals.nameStartFlags[entryIndex] === 1;
     const quality = totals.weightedQualities[entryIndex] / queryWeight;
     const isQualified = hasAllWords && !isInName && quality >= MIN_QUALIFIED_QUALITY;
     const nameFit =
