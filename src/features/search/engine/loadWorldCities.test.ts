@@ -22,6 +22,10 @@ describe("the bundled world cities", () => {
     ["tokyo", "Tokyo", "Japan"],
     ["sao paulo", "São Paulo", "Brazil"],
     ["valencia venezuela", "Valencia", "Venezuela"],
+    ["london uk", "London", "United Kingdom"],
+    ["glasgow, scotland", "Glasgow", "United Kingdom"],
+    ["birmingham usa", "Birmingham", "United States"],
+    ["dubai uae", "Dubai", "United Arab Emirates"],
     ["vaduz", "Vaduz", "Liechtenstein"],
   ])("answer %s without map data", async (text, name, address) => {
     expect((await searchPlaces(text))[0]).toMatchObject({ name, address, category: "city" });

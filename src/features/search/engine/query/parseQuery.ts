@@ -1,7 +1,7 @@
 import { findTermMatches, type TermLookup } from "./findTermMatches";
 import { getCategoryTerm } from "../format/indexTerms";
 import { TermDictionary } from "../format/TermDictionary";
-import { getEquivalentWords } from "../text/abbreviations";
+import { COUNTRY_WORDS_BY_ALIAS, getEquivalentWords } from "../text/abbreviations";
 import { CATEGORY_IDS_BY_PHRASE } from "../text/categoryPhrases";
 import { splitWords } from "../text/splitWords";
 
@@ -96,14 +96,21 @@ function createCategoryLookups(textLookup: TermLookup): TermLookup[] {
   );
 }
 
+/** Only the last of several words can be a country: "london uk". */
+function getAlternativeWords(words: readonly string[], index: number): string[] {
+  const canBeCountry = index > 0 && index === words.length - 1;
+  const countryWord = canBeCountry ? COUNTRY_WORDS_BY_ALIAS.get(words[index]) : undefined;
+  return countryWord ? [countryWord] : getEquivalentWords(words[index]);
+}
+
 /**
  * Lists the lookups of each word: the word itself, its abbreviations, the word joined with its
  * neighbors ("goethe str" finds "Goethestraße") and the categories that any of these name.
  */
 export function parseQueryWords(words: readonly string[]): QueryWord[] {
-  const queryWords = words.map((text) => ({
+  const queryWords = words.map((text, index) => ({
     text,
-    lookups: getEquivalentWords(text).map((word) =>
+    lookups: getAlternativeWords(words, index).map((word) =>
       createExactLookup(word, EQUIVALENT_WORD_QUALITY, 1),
     ),
   }));

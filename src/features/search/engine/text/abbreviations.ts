@@ -27,3 +27,14 @@ export function getEquivalentWords(word: string): string[] {
     .flat()
     .filter((otherWord) => otherWord !== word);
 }
+
+/** For each short name of a country, the word that identifies the country's indexed name. */
+export const COUNTRY_WORDS_BY_ALIAS: ReadonlyMap<string, string> = new Map([
+  ["uk", "kingdom"],
+  ["england", "kingdom"],
+  ["scotland", "kingdom"],
+  ["wales", "kingdom"],
+  ["us", "states"],
+  ["usa", "states"],
+  ["uae", "emirates"],
+]);
