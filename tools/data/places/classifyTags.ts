@@ -132,6 +132,12 @@ const RULES: Rule[] = [
   ["boundary", { region: "administrative", park: "national_park protected_area" }],
 ];
 
+const WORSHIP_CATEGORIES_BY_RELIGION = new Map<string | undefined, CategoryId>([
+  ["christian", "church"],
+  ["muslim", "mosque"],
+  ["jewish", "synagogue"],
+]);
+
 const CATEGORY_TABLES = RULES.map(([key, valuesByCategory]) => {
   const pairs = Object.entries(valuesByCategory).flatMap(([categoryId, values]) =>
     values.split(" ").map((value) => [value, categoryId as CategoryId] as const),
@@ -151,5 +157,7 @@ export function classifyTags(tags: OsmTags): CategoryId[] {
     }
   }
   if (tags.atm === "yes") categoryIds.add("atm");
+  const worshipCategoryId = WORSHIP_CATEGORIES_BY_RELIGION.get(tags.religion);
+  if (worshipCategoryId && tags.amenity === "place_of_worship") categoryIds.add(worshipCategoryId);
   return [...categoryIds];
 }

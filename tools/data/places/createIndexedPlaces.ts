@@ -9,6 +9,7 @@ import { createStreetParts } from "./createStreetParts";
 import { formatStreetAddress } from "./formatStreetAddress";
 import { ADDRESS_IMPORTANCE, STREET_IMPORTANCE } from "./getImportance";
 import { LocalityIndex } from "./LocalityIndex";
+import { PostcodeIndex } from "./PostcodeIndex";
 import type { PlaceElement, PlaceElements } from "./readPlaceElements";
 import { StreetIndex } from "./StreetIndex";
 import type { NodeCoordinateIndex } from "../osm/NodeCoordinateIndex";
@@ -70,7 +71,8 @@ function* createStreets(
 ): Generator<IndexedPlace> {
   const wayIndexesByName = new Map<string, number[]>();
   for (let index = 0; index < streetWays.length; index++) {
-    appendToGroup(wayIndexesByName, streetWays.get(index).names[0], index);
+    const [name] = streetWays.get(index).names;
+    if (name) appendToGroup(wayIndexesByName, name, index);
   }
 
   for (const [name, wayIndexes] of wayIndexesByName) {
@@ -88,12 +90,41 @@ function* createStreets(
   }
 }
 
-/** Yields the element as a place, and its address as another, where it has them. */
+/** Yields the parts of each numbered road. They have no shape, so none becomes a pin's address. */
+function* createNumberedRoads(
+  { streetWays, coordinates }: PlaceElements,
+  localities: LocalityIndex,
+): Generator<IndexedPlace> {
+  const wayIndexesByNumber = new Map<string, number[]>();
+  for (let index = 0; index < streetWays.length; index++) {
+    for (const roadNumber of streetWays.get(index).roadNumbers) {
+      appendToGroup(wayIndexesByNumber, roadNumber, index);
+    }
+  }
+
+  for (const [name, wayIndexes] of wayIndexesByNumber) {
+    // "A 5" is also typed as "A5".
+    const names = [name, name.replace(/[ -]/g, "")];
+    const streetLines = wayIndexes.map((index) => {
+      const { id, nodeIds } = streetWays.get(index);
+      return { wayId: id, names, line: getLine(nodeIds, coordinates) };
+    });
+    for (const { id, position } of createStreetParts(streetLines)) {
+      const locality = localities.findLocality(position);
+      const address = locality ?? "";
+      const place = { id: `${id}/${name}`, name, category: "street", ...position, address };
+      yield { place, names, locality, importance: STREET_IMPORTANCE };
+    }
+  }
+}
+
+/** Yields the element as a place, and its address as another. Adds its postcode to `postcodes`. */
 function* createElementPlaces(
   { id, description, address }: PlaceElement,
   position: LatLon,
   localities: LocalityIndex,
   streets: StreetIndex,
+  postcodes: PostcodeIndex,
 ): Generator<IndexedPlace> {
   const { houseNumber, city, postcode } = address;
   const foundLocality = localities.findLocality(position);
@@ -101,6 +132,7 @@ function* createElementPlaces(
   const locality = joinParts([city, foundLocality, postcode], " ");
   const streetAddress =
     houseNumber && address.street && formatStreetAddress(houseNumber, address.street, position);
+  if (postcode) postcodes.addAddress(postcode, town ?? "", position);
 
   if (description) {
     const { fields, ...indexFields } = description;
@@ -130,9 +162,12 @@ function* createElementPlaces(
 export function* createIndexedPlaces(elements: PlaceElements): Generator<IndexedPlace> {
   const localities = createLocalityIndex(elements);
   const streets = new StreetIndex();
+  const postcodes = new PostcodeIndex();
   yield* createStreets(elements, localities, streets);
+  yield* createNumberedRoads(elements, localities);
   for (const element of elements.places) {
     const position = getPosition(element, elements.coordinates);
-    if (position) yield* createElementPlaces(element, position, localities, streets);
+    if (position) yield* createElementPlaces(element, position, localities, streets, postcodes);
   }
+  yield* postcodes.createPlaces();
 }

@@ -3,6 +3,7 @@ import {
   type CategoryGroup,
   type CategoryId,
 } from "@/src/features/place/constants/categories";
+import { formatRoadNumber } from "@/src/features/routing/engine/format/formatRoadNumber";
 import type { Place } from "@/src/services/types/place.types";
 
 import { classifyTags } from "./classifyTags";
@@ -26,6 +27,15 @@ const TRANSLATED_NAME_KEY = /^(name|alt_name|brand):[a-z]{2,3}([-_][A-Za-z]+)?$/
 /** The values of these keys describe a place: "pizza", "florist", "ruins". */
 const DESCRIPTOR_KEYS = ["cuisine", "shop", "craft", "sport", "historic", "building"];
 const MEANINGLESS_VALUES = new Set(["yes", "no"]);
+
+/** On other ways, `ref` is a trail marker or the number of a platform or an exit. */
+const NUMBERED_HIGHWAYS = new Set<string | undefined>([
+  "motorway",
+  "trunk",
+  "primary",
+  "secondary",
+  "tertiary",
+]);
 
 const GROUPS_LISTED_UNNAMED = new Set<CategoryGroup>(["food", "money", "health", "lodging"]);
 const CATEGORIES_LISTED_UNNAMED = new Set<CategoryId>([
@@ -78,6 +88,10 @@ export function getNames(tags: OsmTags): string[] {
   // A semicolon in the main name is more often punctuation than a separator.
   const names = [tags.name?.trim() ?? "", ...otherNames].filter(Boolean);
   return [...new Set(names)].slice(0, MAX_NAME_COUNT);
+}
+
+export function getRoadNumbers(tags: OsmTags): string[] {
+  return NUMBERED_HIGHWAYS.has(tags.highway) ? splitTagValues(tags.ref).map(formatRoadNumber) : [];
 }
 
 export function getAddressTags(tags: OsmTags): AddressTags {

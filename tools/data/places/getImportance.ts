@@ -8,6 +8,7 @@ import type { OsmTags } from "../osm/osm.types";
 
 export const ADDRESS_IMPORTANCE = 0;
 export const UNNAMED_IMPORTANCE = 0.1;
+export const POSTCODE_IMPORTANCE = 0.2;
 export const STREET_IMPORTANCE = 0.28;
 
 const DEFAULT_IMPORTANCE = 0.3;

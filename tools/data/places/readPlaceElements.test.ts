@@ -31,13 +31,18 @@ const createRelation = (tags, members = [{ type: "way", ref: 20, role: "outer" }
   tags,
 });
 
-async function searchExtract(elements, text) {
+async function createExtractSearch(elements) {
   const extractPath = path.join(createDirectory(), "extract.osm.pbf");
   writeOsmFile(extractPath, elements);
   const build = createMemoryBuild();
   const writeTile = build.createTileWriter("places");
   await buildPlaceTiles({ extractPath, writeTile, reportProgress: () => undefined });
-  return (await createSearchOver(build).searchPlaces({ text, center: BERLIN })).places;
+  return createSearchOver(build);
+}
+
+async function searchExtract(elements, text) {
+  const placeSearch = await createExtractSearch(elements);
+  return (await placeSearch.searchPlaces({ text, center: BERLIN })).places;
 }
 
 describe("an extract's places", () => {
@@ -102,4 +107,71 @@ describe("an extract's places", () => {
     ];
     expect(await searchExtract(elements, "pergamon")).toMatchObject([{ address }]);
   });
+});
+
+describe("road numbers", () => {
+  const createRoad = (tags) => [...CORNERS, createWay({ highway: "primary", ...tags }, [1, 2])];
+
+  it.each([
+    ["I 95", "I-95", "I 95"],
+    ["I 95", "i95", "I 95"],
+    ["M25", "m 25", "M25"],
+    ["A 5;E 35", "e35", "E 35"],
+    ["28", "route 28", "Route 28"],
+  ])("find a road with the ref %s by %s as %s", async (ref, text, name) => {
+    expect(await searchExtract(createRoad({ ref }), text)).toMatchObject([{ name }]);
+  });
+
+  it("have another id than the street that they follow", async () => {
+    const elements = createRoad({ ref: "B 1", name: "Leipziger Straße" });
+    const [road] = await searchExtract(elements, "B 1");
+    const [street] = await searchExtract(elements, "Leipziger Straße");
+    expect(road.id).not.toBe(street.id);
+  });
+
+  it("are not the address of a dropped pin", async () => {
+    const placeSearch = await createExtractSearch(createRoad({ ref: "B 1" }));
+    expect(await placeSearch.findNearestAddress(BERLIN)).toBeNull();
+  });
+
+  it("are not indexed for a path", async () => {
+    expect(await searchExtract(createRoad({ highway: "path", ref: "E 1" }), "E 1")).toEqual([]);
+  });
+});
+
+describe("a postcode", () => {
+  const createHouse = (corner, city) => ({
+    ...corner,
+    tags: {
+      "addr:housenumber": String(corner.id),
+      "addr:street": "Bodestraße",
+      "addr:postcode": "10178",
+      "addr:city": city,
+    },
+  });
+
+  it("is one result, at the center of its addresses", async () => {
+    const houses = CORNERS.map((corner) => createHouse(corner, "Berlin"));
+    expect(await searchExtract(houses, "10178")).toMatchObject([
+      { name: "10178", category: "postcode", address: "Berlin", ...CENTER_OF_CORNERS },
+    ]);
+  });
+
+  it("has a result for each town that uses it", async () => {
+    const houses = [createHouse(CORNERS[0], "Berlin"), createHouse(CORNERS[2], "Bernau")];
+    const places = await searchExtract(houses, "10178");
+    expect(places.map(({ address }) => address)).toEqual(["Berlin", "Bernau"]);
+  });
+});
+
+it.each([
+  ["church", "christian"],
+  ["mosque", "muslim"],
+  ["synagogue", "jewish"],
+])("the query %s finds only the %s place of worship", async (text, expectedReligion) => {
+  const nodes = ["christian", "muslim", "jewish"].map((religion, index) => ({
+    ...CORNERS[index],
+    tags: { amenity: "place_of_worship", religion, name: religion },
+  }));
+  expect(await searchExtract(nodes, text)).toMatchObject([{ name: expectedReligion }]);
 });

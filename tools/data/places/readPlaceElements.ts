@@ -4,6 +4,7 @@ import {
   describePlace,
   getAddressTags,
   getNames,
+  getRoadNumbers,
   type AddressTags,
   type PlaceDescription,
 } from "./describeElement";
@@ -44,7 +45,9 @@ export interface PlaceElement {
 
 export interface StreetWay {
   id: number;
+  /** Empty for a road that has only a number. */
   names: string[];
+  roadNumbers: string[];
   nodeIds: number[];
   /** False for a tunnel or a road that no building fronts. */
   hasFrontage: boolean;
@@ -69,7 +72,8 @@ function sampleNodeIds(nodeIds: number[]): number[] {
 }
 
 function isStreet(tags: OsmTags): boolean {
-  return !!tags.highway && !NON_STREET_HIGHWAYS.has(tags.highway) && getNames(tags).length > 0;
+  if (!tags.highway || NON_STREET_HIGHWAYS.has(tags.highway)) return false;
+  return getNames(tags).length > 0 || getRoadNumbers(tags).length > 0;
 }
 
 function getMemberRefs({ members }: OsmRelation, type: "node" | "way"): number[] {
@@ -138,7 +142,13 @@ export async function readPlaceElements(
       requireNodes(refs);
       const hasFrontage =
         (tags.tunnel ?? "no") === "no" && !HIGHWAYS_WITHOUT_FRONTAGE.has(tags.highway);
-      streetWays.push({ id, names: getNames(tags), nodeIds: refs, hasFrontage });
+      streetWays.push({
+        id,
+        names: getNames(tags),
+        roadNumbers: getRoadNumbers(tags),
+        nodeIds: refs,
+        hasFrontage,
+      });
     } else {
       addElement(way, () => ({ nodeIds: sampleNodeIds(refs), isLine: refs[0] !== refs.at(-1) }));
     }

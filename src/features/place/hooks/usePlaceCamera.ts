@@ -16,6 +16,7 @@ const CATEGORY_ZOOMS: Partial<Record<CategoryId, number>> = {
   town: 13,
   village: 14,
   neighborhood: 15,
+  postcode: 15,
 };
 
 function getTargetZoom(target: PlaceTarget, viewport: MapViewport): number {

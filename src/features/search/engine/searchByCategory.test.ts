@@ -82,6 +82,14 @@ describe("categories", () => {
     expect(await searchNames([...places, street], "castle")).toEqual(["Castle Lane", "Old Fort"]);
   });
 
+  it("includes a place that has a landmark's category only as a descriptor", async () => {
+    const churches = [
+      createIndexedPlace("Saint-Charles", { category: "placeOfWorship", descriptors: ["church"] }),
+      createIndexedPlace("Anglican Church", { category: "placeOfWorship", eastM: 500 }),
+    ];
+    expect(await searchNames(churches, "church")).toEqual(["Saint-Charles", "Anglican Church"]);
+  });
+
   it("does not read one category as a misspelling of another", async () => {
     expect(await searchNames(places, "metro")).toEqual([]);
   });

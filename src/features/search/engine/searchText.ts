@@ -36,7 +36,8 @@ function rankByRelevance(candidates: readonly Candidate[]): RankedPlaces {
 
 /**
  * Selects the members of the categories, and the places that `words` name exactly. Streets, parks
- * and shops are named after a landmark, so for "casino" any name with that word is selected too.
+ * and shops are named after a landmark, so for "casino" any name with that word is selected too,
+ * as is a place with that descriptor, such as `building=church`.
  */
 function createCategoryOrNameSelector(categoryIds: string[], words: string[]): EntrySelector {
   const isLandmarkWord =
@@ -50,9 +51,10 @@ function createCategoryOrNameSelector(categoryIds: string[], words: string[]): E
   }));
   return (tile, onEntry) => {
     selectMembers(tile, onEntry);
-    matchEntries(tile, queryWords, (entryIndex, { isInName, isWholeName }) => {
+    matchEntries(tile, queryWords, (entryIndex, { isInName, isWholeName, isQualified }) => {
       const isNotable = tile.getImportance(entryIndex) >= MIN_NOTABLE_IMPORTANCE;
-      if (isWholeName || (isLandmarkWord && isInName && isNotable)) onEntry(entryIndex);
+      if (isWholeName || (isLandmarkWord && (isInName || isQualified) && isNotable))
+        onEntry(entryIndex);
     });
   };
 }

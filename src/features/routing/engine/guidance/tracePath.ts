@@ -3,6 +3,7 @@ import type { Coordinate } from "@/src/types/geo.types";
 
 import type { Leg } from "./guidance.types";
 import { NODE_FLAGS } from "../format/flags";
+import { formatRoadNumber } from "../format/formatRoadNumber";
 import { createCostModel } from "../graph/costModel";
 import type { TileGraph } from "../graph/TileGraph";
 import type { QueryTask } from "../QueryTask";
@@ -57,7 +58,7 @@ export async function tracePath(
     legs.push({
       arc,
       roadType: graph.getRoadType(arc),
-      name: name || (/^\d+$/.test(ref) ? `Route ${ref}` : ref),
+      name: name || formatRoadNumber(ref),
       ref,
       signpost: signposts[arc & 1],
       pointIndex,
