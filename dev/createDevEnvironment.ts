@@ -77,9 +77,9 @@ export function createDevEnvironment(options: DevOptions): DevEnvironment {
     location: options.usesRealLocation && adapters.location ? adapters.location : location,
     speech: {
       ...adapters.speech,
-      speak(text) {
+      speakText(text) {
         spokenTexts.setState([...spokenTexts.getState(), text]);
-        adapters.speech.speak(text);
+        adapters.speech.speakText(text);
       },
     },
   });

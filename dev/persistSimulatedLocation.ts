@@ -22,7 +22,7 @@ export function persistSimulatedLocation(
   async function restoreState(): Promise<void> {
     const json = await storage.getItem(STORAGE_KEY);
     const { position, ...permissions }: StoredState = JSON.parse(json ?? "{}");
-    location.configure(permissions);
+    location.setConditions(permissions);
     if (position) await location.setPosition(position);
     location.state.subscribe(saveState);
   }

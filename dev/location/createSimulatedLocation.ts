@@ -52,7 +52,7 @@ export interface TravelOptions extends MoveOptions {
 export interface SimulatedLocation extends LocationProvider {
   state: ReadableStore<SimulatedLocationState>;
   /** The app sees a changed permission at its next read: call `refreshPermissions`. */
-  configure: (
+  setConditions: (
     changes: Partial<
       Pick<
         SimulatedLocationState,
@@ -167,7 +167,7 @@ export function createSimulatedLocation({
 
   return {
     state,
-    configure: updateState,
+    setConditions: updateState,
     emitFixes,
     stopMoving,
     getPermissions,

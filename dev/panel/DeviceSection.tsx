@@ -20,7 +20,7 @@ export function DeviceSection({ environment: { services, location, network } }: 
   const isFlightMode = useStore(network.isFlightMode);
 
   function changePermission(nextPermission: SimulatedPermission) {
-    location.configure({ permission: nextPermission });
+    location.setConditions({ permission: nextPermission });
     void getLocationPipeline(services).refreshPermissions();
   }
 
@@ -38,7 +38,7 @@ export function DeviceSection({ environment: { services, location, network } }: 
           icon="locate"
           title="GPS signal"
           value={hasSignal}
-          onValueChange={(value) => location.configure({ hasSignal: value })}
+          onValueChange={(value) => location.setConditions({ hasSignal: value })}
         />
         <SwitchRow
           icon="airplane"

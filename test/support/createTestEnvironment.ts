@@ -41,7 +41,7 @@ export function createTestEnvironment(options: TestEnvironmentOptions = {}) {
   const keyValueStorage = options.services?.keyValueStorage ?? createMemoryStorage();
   const location = createSimulatedLocation({ clock, permission: options.permission ?? "granted" });
   const fileExchange = createMemoryFileExchange();
-  const speech = { speak: jest.fn(), stop: jest.fn() };
+  const speech = { speakText: jest.fn(), stopSpeaking: jest.fn() };
   const billingStore = createFakeBillingStore({
     keyValueStorage,
     clock,

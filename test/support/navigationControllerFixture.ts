@@ -28,7 +28,7 @@ export async function launchApp(database = createDatabase(openNodeConnection), p
     database,
     deviceStatus: { isOnline: createStore(true), isForeground: createStore(true) },
     settings: createStore({ voice: true, units: "metric" }),
-    speech: { speak: jest.fn(), stop: jest.fn() },
+    speech: { speakText: jest.fn(), stopSpeaking: jest.fn() },
     router: {
       findRoutes: () => new Promise((resolve, reject) => reroutes.push({ resolve, reject })),
     },

@@ -13,7 +13,7 @@ beforeEach(() => jest.clearAllMocks());
 
 describe("createNativeSpeech", () => {
   it("activates the iOS audio session only for the length of an utterance", async () => {
-    createNativeSpeech().speak("Turn left.");
+    createNativeSpeech().speakText("Turn left.");
     await flushPromises();
 
     ExpoSpeech.speak.mock.calls[0][1].onDone();
@@ -26,9 +26,9 @@ describe("createNativeSpeech", () => {
   it("skips an utterance that was stopped before it began", async () => {
     const speech = createNativeSpeech();
 
-    speech.speak("In 100 metres, turn left.");
-    speech.stop();
-    speech.speak("Turn left.");
+    speech.speakText("In 100 metres, turn left.");
+    speech.stopSpeaking();
+    speech.speakText("Turn left.");
     await flushPromises();
 
     expect(ExpoSpeech.speak.mock.calls.map(([text]) => text)).toEqual(["Turn left."]);
@@ -37,7 +37,7 @@ describe("createNativeSpeech", () => {
   it("speaks when the audio session is refused", async () => {
     Audio.setAudioModeAsync.mockRejectedValueOnce(new Error("Session is busy"));
 
-    createNativeSpeech().speak("Turn left.");
+    createNativeSpeech().speakText("Turn left.");
     await flushPromises();
 
     expect(ExpoSpeech.speak).toHaveBeenCalledTimes(1);

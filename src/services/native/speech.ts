@@ -40,7 +40,7 @@ export function createNativeSpeech(): Speech {
   }
 
   return {
-    speak(text) {
+    speakText(text) {
       const utterance = Symbol(text);
       const handleEnd = () => {
         pendingUtterances.delete(utterance);
@@ -58,7 +58,7 @@ export function createNativeSpeech(): Speech {
         });
       });
     },
-    stop() {
+    stopSpeaking() {
       if (pendingUtterances.size === 0) return;
       pendingUtterances.clear();
       enqueueCall(ExpoSpeech.stop);

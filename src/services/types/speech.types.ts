@@ -1,6 +1,6 @@
 export interface Speech {
   /** Queues `text` behind the utterances that are already queued. */
-  speak: (text: string) => void;
+  speakText: (text: string) => void;
   /** Interrupts the current utterance and clears the queue. */
-  stop: () => void;
+  stopSpeaking: () => void;
 }

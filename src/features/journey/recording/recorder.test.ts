@@ -20,10 +20,10 @@ async function launchRecorder(options = {}) {
 
   /** Suppresses the fix that the simulator emits whenever updates start. */
   async function applyWithoutFix(change) {
-    location.configure({ hasSignal: false });
+    location.setConditions({ hasSignal: false });
     await change();
     await flushPromises();
-    location.configure({ hasSignal: true });
+    location.setConditions({ hasSignal: true });
   }
 
   await applyWithoutFix(() => startRecorder(services));

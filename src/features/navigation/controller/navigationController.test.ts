@@ -22,7 +22,7 @@ describe("startNavigation", () => {
   it("speaks the first maneuver", async () => {
     const { speech } = await startNavigationFixture();
 
-    expect(speech.speak.mock.calls).toEqual([
+    expect(speech.speakText.mock.calls).toEqual([
       ["Head north. In 1 kilometre, turn right onto Hill Road."],
     ]);
   });
@@ -32,7 +32,7 @@ describe("startNavigation", () => {
 
     controller.startNavigation(CORNER_ROUTE, createDestination(CORNER_ROUTE));
 
-    expect(speech.speak).toHaveBeenCalledTimes(1);
+    expect(speech.speakText).toHaveBeenCalledTimes(1);
   });
 
   it("requests navigation accuracy, also in the background", async () => {
@@ -101,7 +101,7 @@ describe("withdrawn permission", () => {
     const { controller, location, travelRoute } = await startNavigationFixture();
     await travelRoute(300);
 
-    location.configure({ permission: "denied" });
+    location.setConditions({ permission: "denied" });
     await advanceTimers(60_000);
 
     expect(controller.session.getState().progressM).toBeCloseTo(300, -1);
@@ -109,10 +109,10 @@ describe("withdrawn permission", () => {
 
   it("lets guidance continue once it is granted again", async () => {
     const { location, travelRoute, getState } = await startNavigationFixture();
-    location.configure({ permission: "denied" });
+    location.setConditions({ permission: "denied" });
     await advanceTimers(10_000);
 
-    location.configure({ permission: "granted" });
+    location.setConditions({ permission: "granted" });
     await advanceTimers(5000);
     await travelRoute();
 
@@ -220,30 +220,30 @@ describe("rerouting", () => {
 describe("voice", () => {
   it("stops at once when muted", async () => {
     const { settings, speech } = await startNavigationFixture();
-    speech.stop.mockClear();
+    speech.stopSpeaking.mockClear();
 
     settings.setState({ voice: false, units: "metric" });
 
-    expect(speech.stop).toHaveBeenCalledTimes(1);
+    expect(speech.stopSpeaking).toHaveBeenCalledTimes(1);
   });
 
   it("speaks nothing while muted", async () => {
     const { settings, speech, travelRoute } = await startNavigationFixture();
     settings.setState({ voice: false, units: "metric" });
-    speech.speak.mockClear();
+    speech.speakText.mockClear();
 
     await travelRoute();
 
-    expect(speech.speak).not.toHaveBeenCalled();
+    expect(speech.speakText).not.toHaveBeenCalled();
   });
 
   it("speaks only the newest prompt of a batch", async () => {
     const { location, speech } = await startNavigationFixture();
-    speech.speak.mockClear();
+    speech.speakText.mockClear();
 
     // prettier-ignore
     await location.emitFixes(createFixes(samplePath([[0, 0], [0, 980]], 10), START_TS + 1000));
 
-    expect(speech.speak.mock.calls).toEqual([["Turn right onto Hill Road."]]);
+    expect(speech.speakText.mock.calls).toEqual([["Turn right onto Hill Road."]]);
   });
 });

@@ -133,7 +133,7 @@ export function createNavigationController(
   function endNavigation(): void {
     canResume = false;
     updateSession(endSession);
-    speech.stop();
+    speech.stopSpeaking();
     session.setState(null);
     trip.setState(null);
     lastPrompt.setState(null);

@@ -34,7 +34,7 @@ describe("resume", () => {
     const route = createRoute([[0, 0], [0, 600], [200, 600], [200, 300], [15, 300]]);
     const fixture = await startNavigationFixture(route);
     await fixture.location.travelLine(route.geometry, { speedMps: 10, distanceM: 200, ...INSTANT });
-    fixture.location.configure({ hasSignal: false });
+    fixture.location.setConditions({ hasSignal: false });
     await advanceTimers(120_000);
 
     const { controller } = await relaunchApp(fixture, [10, 300]);

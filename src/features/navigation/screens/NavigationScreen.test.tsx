@@ -98,7 +98,7 @@ it("counts down to the next reroute attempt without a connection", async () => {
 
 it("links to system settings when permission is withdrawn", async () => {
   const { services, location } = await renderNavigation();
-  location.configure({ permission: "denied" });
+  location.setConditions({ permission: "denied" });
   await act(() => getLocationPipeline(services).refreshPermissions());
 
   await pressControl("Settings");

@@ -98,7 +98,7 @@ describe("rendering", () => {
     const { getTimeline, services } = await startWidgetWithMap({ settings: { fogEnabled: true } });
     await advanceTimers(RENDER_INTERVAL_MS);
 
-    getExploredCells(services).publishChange("all");
+    getExploredCells(services).publishChange();
     await advanceTimers();
 
     expect(getTimeline().next).toBeDefined();
@@ -142,7 +142,7 @@ describe("privacy", () => {
   test("denying location replaces the map at once and deletes it", async () => {
     const { getTimeline, homeWidget, location, services } = await startWidgetWithMap();
 
-    location.configure({ permission: "denied" });
+    location.setConditions({ permission: "denied" });
     await getLocationPipeline(services).refreshPermissions();
     await advanceTimers();
 
