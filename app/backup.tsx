@@ -1,5 +1,1 @@
-import { BackupScreen } from "@/src/features/settings/screens/BackupScreen";
-
-export default function BackupRoute() {
-  return <BackupScreen />;
-}
+export { BackupScreen as default } from "@/src/features/settings/screens/BackupScreen";

@@ -1,5 +1,1 @@
-import { CreditsScreen } from "@/src/features/settings/screens/CreditsScreen";
-
-export default function CreditsRoute() {
-  return <CreditsScreen />;
-}
+export { CreditsScreen as default } from "@/src/features/settings/screens/CreditsScreen";

@@ -1,5 +1,1 @@
-import { PaywallScreen } from "@/src/features/paywall/screens/PaywallScreen";
-
-export default function PaywallRoute() {
-  return <PaywallScreen />;
-}
+export { PaywallScreen as default } from "@/src/features/paywall/screens/PaywallScreen";

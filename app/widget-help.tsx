@@ -1,5 +1,1 @@
-import { WidgetHelpScreen } from "@/src/features/widget/screens/WidgetHelpScreen";
-
-export default function WidgetHelpRoute() {
-  return <WidgetHelpScreen />;
-}
+export { WidgetHelpScreen as default } from "@/src/features/widget/screens/WidgetHelpScreen";
