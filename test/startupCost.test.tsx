@@ -37,7 +37,7 @@ test("start-up loads no country boundaries, flags, city list or credits", async 
   const placeSearch = createPlaceSearch({ mapData: { getBuilds: async () => [] } });
 
   await launchApp({
-    // The first point of a recorded segment needs the boundaries.
+    // The first recorded point of a day needs the boundaries.
     settings: { recordJourney: false },
     services: { placeSearch, reverseGeocoder: boundaryGeocoder },
   });

@@ -2,17 +2,16 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useState } from "react";
 
 import { AppText } from "@/src/components/common/AppText";
-import { SummaryCard } from "@/src/components/common/SummaryCard";
 import { useStore } from "@/src/hooks/useStore";
-import { getBytesQuantity } from "@/src/utils/format";
 
 import { RegionCard } from "./RegionCard";
 import { RegionDialog } from "./RegionDialog";
+import { StorageSummary } from "./StorageSummary";
 import { OFFLINE_STRINGS } from "../constants/strings";
 import { useDeviceSnapshot } from "../hooks/useDeviceSnapshot";
 import { reportFailure, useOfflineController } from "../hooks/useOfflineController";
 import type { Region } from "../types/region.types";
-import { getRegionState, getUsedSize } from "../utils/regionRules";
+import { getRegionState } from "../utils/regionRules";
 
 interface Props {
   /** In display order. */
@@ -35,7 +34,6 @@ export function RegionList({ regions }: Props) {
   const { now, freeSpace } = useDeviceSnapshot();
   const [menuRegionId, setMenuRegionId] = useState<string | null>(null);
   const menuRegion = regions.find(({ id }) => id === menuRegionId);
-  const usedSize = regions.reduce((sum, region) => sum + getUsedSize(region), 0);
   const commands = {
     pause: controller.pauseRegion,
     resume: controller.resumeRegion,
@@ -45,12 +43,7 @@ export function RegionList({ regions }: Props) {
 
   return (
     <>
-      <SummaryCard
-        items={[
-          { label: OFFLINE_STRINGS.mapsStored, quantity: getBytesQuantity(usedSize) },
-          { label: OFFLINE_STRINGS.freeSpace, quantity: getBytesQuantity(freeSpace) },
-        ]}
-      />
+      <StorageSummary regions={regions} freeSpace={freeSpace} />
       {regions.map((region) => (
         <RegionCard
           key={region.id}
