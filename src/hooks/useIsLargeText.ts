@@ -1,8 +1,10 @@
 import { useWindowDimensions } from "react-native";
 
-const LARGE_TEXT_SCALE = 1.3;
+/** The narrowest window that holds an icon, a title and a control in one row at 100% text. */
+const MIN_ROW_WINDOW_WIDTH = 290;
 
-/** Returns whether the system font scale needs layouts with fewer columns or more lines. */
+/** Returns whether the text is too large for the window to lay a row's parts side by side. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > LARGE_TEXT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_ROW_WINDOW_WIDTH;
 }

@@ -1,6 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { RADII, SIZES, SPACING } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useTheme } from "@/src/hooks/useTheme";
 import type { IconName } from "@/src/types/icon.types";
 
@@ -20,12 +21,16 @@ interface Props {
 
 export function Banner({ icon, title, message, tone = "warning", action, style }: Props) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { fill, content } = TONES[tone];
 
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
-      <Icon name={icon} size={18} color={colors[content]} />
-      <View style={styles.text}>
+    <View
+      aria-live="polite"
+      style={[styles.banner, !isLargeText && styles.row, { backgroundColor: colors[fill] }, style]}
+    >
+      {!isLargeText && <Icon name={icon} size={18} color={colors[content]} />}
+      <View style={[styles.text, !isLargeText && styles.rowText]}>
         <AppText variant="small" weight="bold" color={content}>
           {title}
         </AppText>
@@ -47,14 +52,10 @@ export function Banner({ icon, title, message, tone = "warning", action, style }
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADII.tile,
-  },
-  text: { flex: 1, paddingVertical: 9 },
+  banner: { alignItems: "flex-start", paddingHorizontal: SPACING.md, borderRadius: RADII.tile },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  text: { paddingVertical: 9 },
+  rowText: { flex: 1 },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,

@@ -1,6 +1,7 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { RADII, SIZES, SPACING } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useTheme } from "@/src/hooks/useTheme";
 import type { IconName } from "@/src/types/icon.types";
 
@@ -43,6 +44,7 @@ export function Button({
   testID,
 }: Props) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { fill, content } = VARIANT_TONES[variant];
   const iconColor = colors[variant === "primary" ? "iconOnPrimary" : content];
 
@@ -56,7 +58,7 @@ export function Button({
       testID={testID}
     >
       {isLoading && <ActivityIndicator color={iconColor} />}
-      {!isLoading && icon && <Icon name={icon} color={iconColor} />}
+      {!isLoading && !isLargeText && icon && <Icon name={icon} color={iconColor} />}
       <AppText
         variant={size === "regular" ? "button" : "body"}
         weight="bold"

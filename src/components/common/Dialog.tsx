@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SPACING } from "@/src/constant/theme";
 import { useDoubleTapGuard } from "@/src/hooks/useDoubleTapGuard";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 import type { IconName } from "@/src/types/icon.types";
 
@@ -27,6 +28,7 @@ export function Dialog({ title, message, icon, iconTone = "tint", children, onDi
   const styles = useStyles();
   const scrimPressHandlers = useDoubleTapGuard(onDismiss);
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const margins = { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg };
 
   return (
@@ -38,7 +40,10 @@ export function Dialog({ title, message, icon, iconTone = "tint", children, onDi
       aria-label={title}
       onRequestClose={() => onDismiss?.()}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingHorizontal: isLargeText ? SPACING.sm : SPACING.xxl }]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -51,7 +56,7 @@ export function Dialog({ title, message, icon, iconTone = "tint", children, onDi
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {icon && <IconTile icon={icon} tone={iconTone} size={48} />}
+            {icon && !isLargeText && <IconTile icon={icon} tone={iconTone} size={48} />}
             <AppText variant="heading" role="heading">
               {title}
             </AppText>
@@ -69,7 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: SPACING.xxl,
     backgroundColor: colors.scrim,
   },
   card: {

@@ -1,6 +1,7 @@
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { RADII, SIZES, SPACING } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { createThemedStyles, useTheme } from "@/src/hooks/useTheme";
 import type { IconName } from "@/src/types/icon.types";
 
@@ -31,50 +32,56 @@ export function PillToggle<Value extends string>({
 }: Props<Value>) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.track, style]}>
-      <View style={styles.segments}>
+      <View style={styles.indicatorArea}>
         <SlidingIndicator
           selectedIndex={options.findIndex((option) => option.value === value)}
           segmentCount={options.length}
           color={colors.primary}
         />
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          const color = isSelected ? "onPrimary" : "primary";
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-label={option.label}
-              aria-checked={isSelected}
-              hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
-              onPress={() => onChange(option.value)}
-              style={[styles.segment, styles[size]]}
-            >
-              {option.icon && <Icon name={option.icon} color={colors[color]} />}
-              <AppText
-                variant={size === "regular" ? "body" : "small"}
-                weight="bold"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.label}
-              >
-                {option.label}
-              </AppText>
-            </Touchable>
-          );
-        })}
       </View>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? "onPrimary" : "primary";
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, styles[size]]}
+          >
+            {option.icon && !isLargeText && <Icon name={option.icon} color={colors[color]} />}
+            <AppText
+              variant={size === "regular" ? "body" : "small"}
+              weight="bold"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.label}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { padding: TRACK_PADDING, borderRadius: RADII.pill, backgroundColor: colors.tint },
-  segments: { flexDirection: "row" },
+  track: {
+    flexDirection: "row",
+    paddingHorizontal: TRACK_PADDING,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.tint,
+  },
+  indicatorArea: { position: "absolute", inset: TRACK_PADDING },
   segment: {
     flex: 1,
     flexDirection: "row",
@@ -83,7 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 6,
     paddingHorizontal: SPACING.xs,
   },
-  regular: { minHeight: SIZES.touchTarget },
-  compact: { minHeight: SIZES.touchTarget - 2 * TRACK_PADDING },
+  regular: { minHeight: SIZES.touchTarget + 2 * TRACK_PADDING },
+  compact: { minHeight: SIZES.touchTarget },
   label: { flexShrink: 1 },
 }));

@@ -1,4 +1,5 @@
 import { Fragment } from "react";
+import { StyleSheet } from "react-native";
 
 import { type ColorName, TYPOGRAPHY } from "@/src/constant/theme";
 import type { Quantity } from "@/src/utils/format";
@@ -31,6 +32,7 @@ export function QuantityText({
       color={color}
       numberOfLines={1}
       adjustsFontSizeToFit
+      style={styles.line}
     >
       {[quantity].flat().map(({ value, unit }, index) => (
         <Fragment key={unit}>
@@ -48,3 +50,7 @@ export function QuantityText({
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexShrink: 1 },
+});

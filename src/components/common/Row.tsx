@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { SIZES, SPACING } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useTheme } from "@/src/hooks/useTheme";
 import type { IconName } from "@/src/types/icon.types";
 
@@ -15,7 +16,11 @@ interface Props {
   caption?: string;
   /** Shorthand for a navy `IconTile` as `leading`. */
   icon?: IconName;
+  /** Decorative: large text takes its space. */
   leading?: ReactNode;
+  /** A value or a wide control after the text, which large text moves under it. */
+  detail?: ReactNode;
+  /** A small control that stays at the end of the row. */
   trailing?: ReactNode;
   hasChevron?: boolean;
   onPress?: () => void;
@@ -30,6 +35,7 @@ export function Row({
   caption,
   icon,
   leading,
+  detail,
   trailing,
   hasChevron = false,
   onPress,
@@ -39,11 +45,12 @@ export function Row({
   testID,
 }: Props) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const containerProps = { "aria-label": accessibilityLabel, style: [styles.row, style], testID };
 
   const content = (
     <>
-      {icon ? <IconTile icon={icon} /> : leading}
+      {!isLargeText && (icon ? <IconTile icon={icon} /> : leading)}
       <View style={styles.text}>
         <AppText weight="bold">{title}</AppText>
         {!!caption && (
@@ -51,7 +58,9 @@ export function Row({
             {caption}
           </AppText>
         )}
+        {isLargeText && detail}
       </View>
+      {!isLargeText && detail}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color={colors.textSecondary} />}
     </>

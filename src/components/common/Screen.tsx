@@ -4,12 +4,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "@/src/constant/theme";
 import { useTabBarLayout } from "@/src/hooks/useTabBarLayout";
-import { createThemedStyles } from "@/src/hooks/useTheme";
+import { createThemedStyles, useTheme } from "@/src/hooks/useTheme";
 
 import { ScreenHeader } from "./ScreenHeader";
-import { TabBarBackdrop } from "./TabBarBackdrop";
+import { VerticalFade } from "./VerticalFade";
 
 const SCROLLED_OFFSET = 4;
+const TAB_BAR_FADE_STOPS = [
+  { offset: 0, opacity: 0 },
+  { offset: 0.45, opacity: 1 },
+];
 
 interface Props {
   title: string;
@@ -23,6 +27,7 @@ interface Props {
 }
 
 export function Screen({ title, variant, headerAction, isScrollable = true, children }: Props) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();
@@ -50,7 +55,14 @@ export function Screen({ title, variant, headerAction, isScrollable = true, chil
       ) : (
         children
       )}
-      {variant === "tab" && <TabBarBackdrop height={clearance + SPACING.md} />}
+      {variant === "tab" && (
+        <VerticalFade
+          edge="bottom"
+          height={clearance + SPACING.md}
+          color={colors.background}
+          stops={TAB_BAR_FADE_STOPS}
+        />
+      )}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function SectionHeader({ title, badge, note, onSeeAll }: Props) {
         {badge}
       </View>
       {note !== undefined && (
-        <AppText variant="small" color="textSecondary" align="right" style={styles.note}>
+        <AppText variant="small" color="textSecondary" style={styles.note}>
           {note}
         </AppText>
       )}
@@ -51,17 +51,21 @@ const styles = StyleSheet.create({
   header: {
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.sm,
+    alignContent: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
   titleGroup: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
-  note: { maxWidth: "50%" },
+  note: { paddingVertical: SPACING.xs },
   link: { minHeight: SIZES.touchTarget, flexDirection: "row", alignItems: "center", gap: 2 },
 });

@@ -10,11 +10,15 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, SPACING } from "@/src/constant/theme";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 
+import { Divider } from "./Divider";
+
 const HANDLE_HEIGHT = 20;
+/** A footer that would take more of the sheet than this scrolls with the content. */
+const MAX_PINNED_FOOTER_RATIO = 0.5;
 
 interface Props {
   children: ReactNode;
-  /** Stays visible below the scrolling content. */
+  /** Stays visible below the scrolling content, unless it would leave that too little space. */
   footer?: ReactNode;
   /** Floats over the map directly above the sheet, and moves with it. */
   accessory?: ReactNode;
@@ -60,9 +64,10 @@ export function Sheet({
   const topPosition = useSharedValue(windowHeight);
 
   // The library's dynamic sizing measures only the scroll view, so it would omit the footer.
-  const height = Math.round(
-    Math.min(HANDLE_HEIGHT + contentHeight + footerHeight, windowHeight * maxHeightRatio),
-  );
+  const maxHeight = windowHeight * maxHeightRatio;
+  const fullHeight = HANDLE_HEIGHT + contentHeight + footerHeight;
+  const height = Math.round(Math.min(fullHeight, maxHeight));
+  const isFooterPinned = footerHeight <= maxHeight * MAX_PINNED_FOOTER_RATIO;
   const snapPoints = useMemo(() => [height], [height]);
   const isMeasured = contentHeight > 0;
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, SPACING.lg) };
@@ -76,6 +81,12 @@ export function Sheet({
     [topPosition],
   );
 
+  const footerView = (
+    <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+    </View>
+  );
+
   return (
     <>
       {accessory && (
@@ -85,6 +96,8 @@ export function Sheet({
       )}
       <BottomSheet
         accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
         animatedPosition={topPosition}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
@@ -102,10 +115,10 @@ export function Sheet({
             >
               {children}
             </View>
+            {!isFooterPinned && footerView}
           </BottomSheetScrollView>
-          <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-            {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
-          </View>
+          {isFooterPinned && footer && fullHeight > maxHeight && <Divider />}
+          {isFooterPinned && footerView}
         </View>
       </BottomSheet>
     </>

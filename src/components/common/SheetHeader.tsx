@@ -18,7 +18,7 @@ export function SheetHeader({ title, children, onClose }: Props) {
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText variant="heading" role="heading" numberOfLines={3}>
+        <AppText variant="heading" role="heading">
           {title}
         </AppText>
         {children}

@@ -61,7 +61,8 @@ export function ErrorView({ onRetry, action, ...messageProps }: ErrorViewProps) 
   );
 }
 
-function IllustratedMessage({
+/** Centers `children`, the illustration, above the text and the action. */
+export function IllustratedMessage({
   title,
   message,
   action,

@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from "react-native";
 
 import { RADII, SPACING } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 import { formatQuantity, type Quantity } from "@/src/utils/format";
 
@@ -19,13 +20,15 @@ interface Props {
 export function SummaryCard({ items }: Props) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const isStacked = useIsLargeText();
   const characterCount = items.map((item) => formatQuantity(item.quantity)).join("").length;
   const requiredWidth =
     characterCount * AVERAGE_CHARACTER_WIDTH * fontScale + items.length * ITEM_PADDING;
-  const variant = requiredWidth <= width - 2 * SPACING.screenMargin ? "statistic" : "title";
+  const fitsInRow = requiredWidth <= width - 2 * SPACING.screenMargin;
+  const variant = isStacked || fitsInRow ? "statistic" : "title";
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isStacked && styles.stackedCard]}>
       {items.map(({ label, quantity }, index) => {
         const color = index === 0 ? "accent" : "onNavy";
         return (
@@ -33,7 +36,7 @@ export function SummaryCard({ items }: Props) {
             key={label}
             accessible
             aria-label={`${label}: ${formatQuantity(quantity)}`}
-            style={[styles.item, index > 0 && styles.dividedItem]}
+            style={[styles.item, index > 0 && !isStacked && styles.dividedItem]}
           >
             <AppText variant="overline" color="onNavySecondary">
               {label}
@@ -54,6 +57,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.navy,
     boxShadow: shadows.summary,
   },
+  stackedCard: { flexDirection: "column", gap: SPACING.md },
   item: {
     flexGrow: 1,
     flexShrink: 1,

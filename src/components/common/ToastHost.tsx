@@ -4,6 +4,7 @@ import Animated, { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SIZES, SPACING } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useStoreSelector } from "@/src/hooks/useStore";
 import { createThemedStyles, useTheme } from "@/src/hooks/useTheme";
 
@@ -18,6 +19,7 @@ export function ToastHost() {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const toast = useStoreSelector(toastQueue, (queue) => queue.at(0));
   const announcement = [toast?.message, toast?.detail].filter(Boolean).join(". ");
 
@@ -38,7 +40,9 @@ export function ToastHost() {
           role="alert"
           style={styles.toast}
         >
-          <Icon name={toast.icon ?? "checkmark-circle"} size={24} color={colors.accent} />
+          {!isLargeText && (
+            <Icon name={toast.icon ?? "checkmark-circle"} size={24} color={colors.accent} />
+          )}
           <View style={styles.text}>
             <AppText weight="bold" color="onNavy">
               {toast.message}

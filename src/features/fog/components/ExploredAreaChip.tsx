@@ -5,8 +5,9 @@ import { StyleSheet } from "react-native";
 import { Icon } from "@/src/components/common/Icon";
 import { Touchable } from "@/src/components/common/Touchable";
 import { RADII, SIZES, SPACING } from "@/src/constant/theme";
+import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
-import { getSurfaceStyle, useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
+import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useServices } from "@/src/services/ServicesContext";
 import { formatArea } from "@/src/utils/format";
@@ -17,7 +18,7 @@ import { selectExploredTotals } from "../data/exploredCellsTable";
 import { useIsFogVisible } from "../hooks/useIsFogVisible";
 
 const CHIP_HEIGHT = 32;
-const HIT_SLOP = (SIZES.touchTarget - CHIP_HEIGHT) / 2;
+const TARGET_PADDING = (SIZES.touchTarget - CHIP_HEIGHT) / 2;
 
 /** Returns 0 until the first read. A failed read keeps the previous area. */
 function useExploredAreaKm2(): number {
@@ -46,20 +47,19 @@ export function ExploredAreaChip() {
   if (!isFogVisible || areaKm2 === 0) return null;
 
   return (
-    <Touchable
-      hitSlop={HIT_SLOP}
-      onPress={() => router.navigate("/journey")}
-      style={[styles.chip, getSurfaceStyle(theme)]}
-    >
-      <Icon name="footsteps" size={16} color={theme.textColor} />
-      <SkinnedText size={13}>
-        {FOG_STRINGS.formatExploredArea(formatArea(areaKm2, units))}
-      </SkinnedText>
+    <Touchable onPress={() => router.navigate("/journey")} style={styles.target}>
+      <SkinnedCard style={styles.chip}>
+        <Icon name="footsteps" size={16} color={theme.textColor} />
+        <SkinnedText size={13}>
+          {FOG_STRINGS.formatExploredArea(formatArea(areaKm2, units))}
+        </SkinnedText>
+      </SkinnedCard>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  target: { paddingVertical: TARGET_PADDING },
   chip: {
     minHeight: CHIP_HEIGHT,
     flexDirection: "row",

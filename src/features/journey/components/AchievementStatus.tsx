@@ -43,7 +43,7 @@ export function AchievementStatus({ achievement, todayKey, align }: Props) {
 
   if (achievement.earnedAt === null) {
     return (
-      <View style={styles.progress}>
+      <View style={[styles.progress, align === "center" && styles.centeredProgress]}>
         <ProgressBar
           progress={getProgressFraction(achievement)}
           accessibilityLabel={ACHIEVEMENT_STRINGS[achievement.id].title}
@@ -67,6 +67,7 @@ export function AchievementStatus({ achievement, todayKey, align }: Props) {
 
 const styles = StyleSheet.create({
   progress: { alignSelf: "stretch", gap: SPACING.xs, marginTop: SPACING.xs },
-  earned: { flexDirection: "row", alignItems: "center", gap: 3 },
+  centeredProgress: { marginHorizontal: "10%" },
+  earned: { flexDirection: "row", alignItems: "center", gap: 2 },
   date: { flexShrink: 1 },
 });

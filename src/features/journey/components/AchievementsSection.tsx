@@ -68,5 +68,5 @@ export function AchievementsSection({ achievements, todayKey }: Props) {
 const styles = StyleSheet.create({
   cell: { alignItems: "center" },
   title: { marginTop: SPACING.sm, paddingHorizontal: 3 },
-  status: { width: "80%", alignItems: "center" },
+  status: { alignSelf: "stretch", alignItems: "center" },
 });

@@ -31,7 +31,7 @@ export function DayRow({ day: { dayKey, distanceM, routeCount, countryCodes }, t
       leading={<TrackThumbnail key={distanceM} dayKey={dayKey} />}
       title={title}
       caption={details.join(" · ")}
-      trailing={<QuantityText quantity={distance} variant="section" />}
+      detail={<QuantityText quantity={distance} variant="section" />}
       hasChevron
       accessibilityLabel={[title, formatQuantity(distance), ...details].join(", ")}
       onPress={() => router.navigate({ pathname: "/journey/day/[dayKey]", params: { dayKey } })}

@@ -7,6 +7,7 @@ import { Button } from "@/src/components/common/Button";
 import { ProgressBar } from "@/src/components/common/ProgressBar";
 import { COMMON_STRINGS } from "@/src/constant/strings";
 import { SPACING } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useSetting } from "@/src/hooks/useSetting";
 
 import { TRANSFER_STRINGS } from "../constants/strings";
@@ -61,9 +62,11 @@ interface TransferProgressProps {
 }
 
 function TransferProgress({ label, progress, onCancel }: TransferProgressProps) {
+  const isStacked = useIsLargeText();
+
   return (
-    <View style={styles.progress}>
-      <View style={styles.progressBody}>
+    <View style={[styles.progress, !isStacked && styles.row]}>
+      <View style={[styles.progressBody, !isStacked && styles.rowBody]}>
         <AppText variant="small" weight="bold">
           {`${label} ${Math.round(progress * 100)}%`}
         </AppText>
@@ -99,11 +102,8 @@ function TransferOutcome({ tone, title, message, onDismiss }: TransferOutcomePro
 }
 
 const styles = StyleSheet.create({
-  progress: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.lg,
-    paddingLeft: SPACING.xs,
-  },
-  progressBody: { flex: 1, gap: SPACING.sm },
+  progress: { gap: SPACING.lg, paddingLeft: SPACING.xs },
+  progressBody: { gap: SPACING.sm },
+  row: { flexDirection: "row", alignItems: "center" },
+  rowBody: { flex: 1 },
 });

@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/src/components/common/AppText";
 import { RowGroup } from "@/src/components/common/RowGroup";
 import { SectionHeader } from "@/src/components/common/SectionHeader";
 import { SPACING } from "@/src/constant/theme";
@@ -8,6 +7,7 @@ import { useSetting } from "@/src/hooks/useSetting";
 
 import { AchievementBadge } from "../components/AchievementBadge";
 import { AchievementStatus, getAchievementLabel } from "../components/AchievementStatus";
+import { ArtworkRow, ROW_ARTWORK_SIZE } from "../components/ArtworkRow";
 import { OverviewDetailScreen } from "../components/OverviewDetailScreen";
 import { ACHIEVEMENT_STRINGS, JOURNEY_STRINGS } from "../constants/strings";
 import type { Achievement, DayKey } from "../types/journey.types";
@@ -16,8 +16,6 @@ import {
   getAchievementStrings,
   partitionAchievements,
 } from "../utils/achievementDisplay";
-
-const ROW_BADGE_SIZE = 84;
 
 export function AchievementsScreen() {
   return (
@@ -61,25 +59,21 @@ function AchievementGroup({ title, note, achievements, todayKey }: AchievementGr
       <SectionHeader title={title} note={note} />
       <RowGroup>
         {achievements.map((achievement) => (
-          <View
+          <ArtworkRow
             key={achievement.id}
-            accessible
-            aria-label={getAchievementLabel(achievement, todayKey, units)}
-            style={styles.row}
+            artwork={
+              <AchievementBadge
+                id={achievement.id}
+                isLocked={achievement.earnedAt === null}
+                size={ROW_ARTWORK_SIZE}
+              />
+            }
+            title={ACHIEVEMENT_STRINGS[achievement.id].title}
+            caption={getAchievementStrings(achievement.id, units).goal}
+            accessibilityLabel={getAchievementLabel(achievement, todayKey, units)}
           >
-            <AchievementBadge
-              id={achievement.id}
-              isLocked={achievement.earnedAt === null}
-              size={ROW_BADGE_SIZE}
-            />
-            <View style={styles.text}>
-              <AppText weight="bold">{ACHIEVEMENT_STRINGS[achievement.id].title}</AppText>
-              <AppText variant="small" color="textSecondary">
-                {getAchievementStrings(achievement.id, units).goal}
-              </AppText>
-              <AchievementStatus achievement={achievement} todayKey={todayKey} align="left" />
-            </View>
-          </View>
+            <AchievementStatus achievement={achievement} todayKey={todayKey} align="left" />
+          </ArtworkRow>
         ))}
       </RowGroup>
     </View>
@@ -88,6 +82,4 @@ function AchievementGroup({ title, note, achievements, todayKey }: AchievementGr
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.lg, padding: SPACING.md },
-  text: { flex: 1, gap: 2, paddingRight: SPACING.xs },
 });

@@ -1,17 +1,14 @@
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList } from "react-native";
 
 import { ListCardItem } from "@/src/components/common/ListCardItem";
-import { Row } from "@/src/components/common/Row";
 import { SectionHeader } from "@/src/components/common/SectionHeader";
 import { EmptyView } from "@/src/components/common/StateViews";
-import { SPACING } from "@/src/constant/theme";
 
+import { ArtworkRow, ROW_ARTWORK_SIZE } from "../components/ArtworkRow";
 import { CountryStamp } from "../components/CountryStamp";
 import { OverviewDetailScreen } from "../components/OverviewDetailScreen";
 import { JOURNEY_STRINGS } from "../constants/strings";
 import { formatFirstVisit } from "../utils/dayLabels";
-
-const ROW_STAMP_SIZE = 84;
 
 export function CountriesScreen() {
   return (
@@ -35,11 +32,10 @@ export function CountriesScreen() {
             const dayCount = days.filter((day) => day.countryCodes.includes(country.code)).length;
             return (
               <ListCardItem index={index} itemCount={countries.length}>
-                <Row
-                  leading={<CountryStamp {...country} index={index} size={ROW_STAMP_SIZE} />}
+                <ArtworkRow
+                  artwork={<CountryStamp {...country} index={index} size={ROW_ARTWORK_SIZE} />}
                   title={country.name}
                   caption={`${formatFirstVisit(country)}\n${JOURNEY_STRINGS.formatDayCount(dayCount)}`}
-                  style={styles.row}
                 />
               </ListCardItem>
             );
@@ -56,7 +52,3 @@ export function CountriesScreen() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { gap: SPACING.lg, paddingVertical: SPACING.md },
-});

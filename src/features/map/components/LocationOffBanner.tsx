@@ -7,6 +7,7 @@ import { RADII, SIZES, SPACING } from "@/src/constant/theme";
 import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
 import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
+import { useMaxControlFontScale } from "@/src/features/skins/hooks/useMaxControlFontScale";
 import { useRequestLocationAccess } from "@/src/hooks/useRequestLocationAccess";
 
 import { MAP_STRINGS } from "../constants/strings";
@@ -22,6 +23,7 @@ export function LocationOffBanner({ isDenied }: Props) {
   const theme = useControlTheme();
   const requestLocationAccess = useRequestLocationAccess();
   const { fontScale } = useWindowDimensions();
+  const maxFontScale = useMaxControlFontScale();
 
   return (
     <SkinnedCard aria-live="polite" style={styles.card}>
@@ -29,7 +31,11 @@ export function LocationOffBanner({ isDenied }: Props) {
         <Icon name="mdi:map-marker-off" size={26} color={theme.textColor} />
         <View style={styles.text}>
           <SkinnedText>{MAP_STRINGS.locationOffTitle}</SkinnedText>
-          <AppText variant="small" style={{ color: theme.textColor }}>
+          <AppText
+            variant="small"
+            maxFontSizeMultiplier={maxFontScale}
+            style={{ color: theme.textColor }}
+          >
             {MAP_STRINGS.locationOffMessage}
           </AppText>
         </View>

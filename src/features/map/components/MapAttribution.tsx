@@ -5,6 +5,9 @@ import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
 
 import { MAP_STRINGS } from "../constants/strings";
 
+/** Keeps one line beside the buttons of the narrowest window. Credits has the full text. */
+const MAX_FONT_SCALE = 1.15;
+
 interface Props {
   style?: StyleProp<ViewStyle>;
 }
@@ -16,7 +19,7 @@ export function MapAttribution({ style }: Props) {
   return (
     <View style={[styles.pill, { backgroundColor: theme.surfaceColor }, style]}>
       <Text
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[TYPOGRAPHY.attribution, { color: theme.textColor }]}
       >
         {MAP_STRINGS.attribution}

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.screenMargin,
     pointerEvents: "box-none",
   },
-  top: { flexShrink: 1, gap: SPACING.md, pointerEvents: "box-none" },
+  top: { flexShrink: 1, gap: SPACING.sm, pointerEvents: "box-none" },
   bottom: {
     flexDirection: "row",
     alignItems: "flex-end",

@@ -71,15 +71,10 @@ export function ArrivalView({
           tileSize={56}
           renderIcon={(color) => <Icon name="mdi:flag-checkered" size={36} color={color} />}
         >
-          <SkinnedText
-            font="display"
-            size={isCompact ? 19 : 25}
-            color={bannerTextColor}
-            maxFontSizeMultiplier={1.3}
-          >
+          <SkinnedText font="display" size={isCompact ? 19 : 25} color={bannerTextColor}>
             {NAVIGATION_STRINGS.arrivedTitle}
           </SkinnedText>
-          <SkinnedText size={16} color={bannerTextColor} numberOfLines={1}>
+          <SkinnedText size={16} color={bannerTextColor} numberOfLines={2}>
             {sideText}
           </SkinnedText>
         </BannerCard>

@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import { RADII } from "@/src/constant/theme";
 import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
 import { useStoreSelector } from "@/src/hooks/useStore";
@@ -21,7 +20,7 @@ export function CurrentStreetPill({ trip }: Props) {
 
   return (
     <SkinnedCard style={styles.pill}>
-      <SkinnedText size={14} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <SkinnedText size={14} numberOfLines={1}>
         {streetName}
       </SkinnedText>
     </SkinnedCard>
@@ -33,7 +32,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     paddingHorizontal: 14,
     paddingVertical: 5,
-    borderRadius: RADII.pill,
+
     pointerEvents: "none",
   },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { RADII, SPACING } from "@/src/constant/theme";
 import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
@@ -28,8 +28,10 @@ export function FollowingStepTab({ step, destinationName }: Props) {
       style={styles.tab}
     >
       <SkinnedText>{NAVIGATION_STRINGS.then}</SkinnedText>
-      <ManeuverArrow step={step} size={20} color={textColor} />
-      <SkinnedText numberOfLines={1} style={styles.label}>
+      <View>
+        <ManeuverArrow step={step} size={20} color={textColor} />
+      </View>
+      <SkinnedText numberOfLines={2} style={styles.label}>
         {getStepLabel(step, destinationName)}
       </SkinnedText>
     </SkinnedCard>

@@ -15,10 +15,12 @@ import { getUpcomingSteps } from "../utils/tripProgress";
 
 interface Props extends Pick<ViewProps, "onLayout"> {
   trip: Trip;
+  /** Shows only a short banner, for a sheet that covers most of the screen. */
+  isCollapsed: boolean;
 }
 
 /** The banner, and below it a notice or the following step. It renders on every fix. */
-export function GuidanceHeader({ trip, onLayout }: Props) {
+export function GuidanceHeader({ trip, isCollapsed, onLayout }: Props) {
   const { session: sessionStore, lastPrompt } = useNavigationController();
   const session = useStore(sessionStore);
   const prompt = useStore(lastPrompt);
@@ -36,9 +38,14 @@ export function GuidanceHeader({ trip, onLayout }: Props) {
 
   return (
     <View onLayout={onLayout} style={styles.header}>
-      <ManeuverBanner step={step} distanceM={distanceToStepM} destinationName={destinationName} />
-      {notice && <NoticeCard notice={notice} />}
-      {!notice && followingStep && (
+      <ManeuverBanner
+        step={step}
+        distanceM={distanceToStepM}
+        destinationName={destinationName}
+        maxLabelLineCount={isCollapsed ? 1 : 3}
+      />
+      {!isCollapsed && notice && <NoticeCard notice={notice} />}
+      {!isCollapsed && !notice && followingStep && (
         <FollowingStepTab step={followingStep} destinationName={destinationName} />
       )}
     </View>

@@ -8,6 +8,7 @@ import { useMainMap } from "@/src/features/map/hooks/useMainMap";
 import { SkinButton } from "@/src/features/skins/components/SkinButton";
 import { SkinnedButton } from "@/src/features/skins/components/SkinnedButton";
 import { useSkinPicker } from "@/src/features/skins/hooks/useSkinPicker";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useServices } from "@/src/services/ServicesContext";
 import { getLineBounds } from "@/src/utils/geo/bounds";
 import { sliceLine } from "@/src/utils/geo/measuredLine";
@@ -41,6 +42,7 @@ export function GuidanceView({ trip, isFollowing, onFollowingChange }: Props) {
   const screenPadding = useScreenPadding();
   const { isOpen: isPickerOpen } = useSkinPicker();
   const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
   const headerHeightRef = useRef(0);
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -69,13 +71,14 @@ export function GuidanceView({ trip, isFollowing, onFollowingChange }: Props) {
     <View style={[styles.screen, screenPadding]}>
       <GuidanceHeader
         trip={trip}
+        isCollapsed={isPickerOpen}
         onLayout={(event) => (headerHeightRef.current = event.nativeEvent.layout.height)}
       />
       {!isPickerOpen && (
         <View style={styles.footer}>
           <View style={styles.controls}>
             <View style={styles.labels}>
-              <View style={[styles.street, !isCompact && styles.centeredStreet]}>
+              <View style={[styles.street, !isCompact && !isLargeText && styles.centeredStreet]}>
                 {isFollowing && <CurrentStreetPill trip={trip} />}
               </View>
               <MapAttribution />

@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import { MAX_DISPLAY_FONT_SCALE } from "@/src/constant/theme";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
 import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
 import { useSetting } from "@/src/hooks/useSetting";
@@ -20,9 +19,10 @@ interface Props {
   step: Step;
   distanceM: number;
   destinationName: string;
+  maxLabelLineCount: number;
 }
 
-export function ManeuverBanner({ step, distanceM, destinationName }: Props) {
+export function ManeuverBanner({ step, distanceM, destinationName, maxLabelLineCount }: Props) {
   const { bannerTextColor } = useControlTheme();
   const sizes = useIsCompact() ? COMPACT_SIZES : REGULAR_SIZES;
   const distance = getDistanceQuantity(distanceM, useSetting("units"));
@@ -44,7 +44,7 @@ export function ManeuverBanner({ step, distanceM, destinationName }: Props) {
         color={bannerTextColor}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+
         style={styles.distance}
       >
         {isNow ? NAVIGATION_STRINGS.now : distance.value}
@@ -52,12 +52,7 @@ export function ManeuverBanner({ step, distanceM, destinationName }: Props) {
           {!isNow && ` ${distance.unit}`}
         </SkinnedText>
       </SkinnedText>
-      <SkinnedText
-        size={sizes.label}
-        color={bannerTextColor}
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-      >
+      <SkinnedText size={sizes.label} color={bannerTextColor} numberOfLines={maxLabelLineCount}>
         {getStepLabel(step, destinationName)}
       </SkinnedText>
     </BannerCard>

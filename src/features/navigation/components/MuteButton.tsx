@@ -1,12 +1,12 @@
 import { SkinnedButton } from "@/src/features/skins/components/SkinnedButton";
 import { useSetting } from "@/src/hooks/useSetting";
-import { useServices } from "@/src/services/ServicesContext";
+import { useUpdateSettings } from "@/src/hooks/useUpdateSettings";
 
 import { NAVIGATION_STRINGS } from "../constants/strings";
 
 /** Toggles the voice setting. */
 export function MuteButton() {
-  const { settings } = useServices();
+  const updateSettings = useUpdateSettings();
   const isVoiceOn = useSetting("voice");
 
   return (
@@ -14,7 +14,7 @@ export function MuteButton() {
       icon={isVoiceOn ? "volume-high" : "volume-mute"}
       accessibilityLabel={isVoiceOn ? NAVIGATION_STRINGS.mute : NAVIGATION_STRINGS.unmute}
       isActive={!isVoiceOn}
-      onPress={() => settings.updateSettings({ voice: !isVoiceOn })}
+      onPress={() => updateSettings({ voice: !isVoiceOn })}
     />
   );
 }

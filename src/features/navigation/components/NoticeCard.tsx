@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/src/components/common/Icon";
 import { Touchable } from "@/src/components/common/Touchable";
@@ -11,6 +11,8 @@ import { useRequestLocationAccess } from "@/src/hooks/useRequestLocationAccess";
 import { NAVIGATION_STRINGS } from "../constants/strings";
 import type { GuidanceNotice } from "../utils/guidanceNotice";
 
+const MIN_TEXT_WIDTH = 110;
+
 interface Props {
   notice: GuidanceNotice;
 }
@@ -18,13 +20,17 @@ interface Props {
 export function NoticeCard({ notice: { icon, title, message, isWarning, opensSettings } }: Props) {
   const theme = useControlTheme();
   const requestLocationAccess = useRequestLocationAccess();
+  const { fontScale } = useWindowDimensions();
   const color = isWarning ? theme.warningTextColor : theme.textColor;
   const warningStyle = { backgroundColor: theme.warningColor, borderColor: theme.warningColor };
 
   return (
     <SkinnedCard testID="guidance-notice" style={[styles.card, isWarning && warningStyle]}>
       <Icon name={icon} size={26} color={color} />
-      <View accessible style={styles.text}>
+      <View
+        accessible
+        style={[styles.text, opensSettings && { minWidth: MIN_TEXT_WIDTH * fontScale }]}
+      >
         <SkinnedText size={16} color={color}>
           {title}
         </SkinnedText>
@@ -37,9 +43,7 @@ export function NoticeCard({ notice: { icon, title, message, isWarning, opensSet
           onPress={requestLocationAccess}
           style={[styles.button, { backgroundColor: color }]}
         >
-          <SkinnedText color={theme.warningColor} maxFontSizeMultiplier={1.3}>
-            {NAVIGATION_STRINGS.openSettings}
-          </SkinnedText>
+          <SkinnedText color={theme.warningColor}>{NAVIGATION_STRINGS.openSettings}</SkinnedText>
         </Touchable>
       )}
     </SkinnedCard>
@@ -49,8 +53,10 @@ export function NoticeCard({ notice: { icon, title, message, isWarning, opensSet
 const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.md,
+    justifyContent: "flex-end",
+    columnGap: SPACING.md,
     marginTop: 10,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -1,7 +1,8 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Touchable } from "@/src/components/common/Touchable";
 import { RADII, SPACING } from "@/src/constant/theme";
+import { ROUTE_PREVIEW_STRINGS } from "@/src/features/routing/constants/strings";
 import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
 import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
@@ -14,12 +15,13 @@ import { formatClockTime } from "@/src/utils/formatClockTime";
 import { TripFigure } from "./TripFigure";
 import { NAVIGATION_STRINGS } from "../constants/strings";
 import { getRemainingDurationS } from "../guidance/measuredRoute";
-import { useIsCompact } from "../hooks/useIsCompact";
 import { useNavigationController } from "../hooks/useNavigationController";
 import type { Trip } from "../types/navigation.types";
 
 export const TRIP_BAR_HEIGHT = 78;
 const MS_PER_MINUTE = 60_000;
+/** In multiples of the font scale. A narrower bar puts the figures on two lines. */
+const MIN_COLUMNS_WINDOW_WIDTH = 370;
 
 interface Props {
   trip: Trip;
@@ -31,7 +33,7 @@ export function TripBar({ trip }: Props) {
   const { session, endNavigation } = useNavigationController();
   const theme = useControlTheme();
   const units = useSetting("units");
-  const isCompact = useIsCompact();
+  const { width, fontScale } = useWindowDimensions();
   const distanceLeft = useStoreSelector(session, (current) =>
     formatDistance(trip.line.lengthM - (current?.progressM ?? 0), units),
   );
@@ -43,24 +45,32 @@ export function TripBar({ trip }: Props) {
     Math.floor(clock.getTime() / MS_PER_MINUTE),
   );
 
+  const duration = formatDuration(minutesLeft * 60);
+  const arrivalTime = formatClockTime((currentMinute + minutesLeft) * MS_PER_MINUTE);
+  const fitsInColumns = minutesLeft < 60 && width / fontScale >= MIN_COLUMNS_WINDOW_WIDTH;
+
   return (
     <SkinnedCard testID="trip-bar" style={styles.bar}>
-      <TripFigure
-        isHighlighted
-        value={formatDuration(minutesLeft * 60)}
-        caption={NAVIGATION_STRINGS.timeLeft}
-      />
-      <TripFigure value={distanceLeft} caption={NAVIGATION_STRINGS.distanceLeft} />
-      <TripFigure
-        value={formatClockTime((currentMinute + minutesLeft) * MS_PER_MINUTE)}
-        caption={NAVIGATION_STRINGS.arrivalTime}
-      />
+      {fitsInColumns ? (
+        <>
+          <TripFigure isHighlighted value={duration} caption={NAVIGATION_STRINGS.timeLeft} />
+          <TripFigure value={distanceLeft} caption={NAVIGATION_STRINGS.distanceLeft} />
+          <TripFigure value={arrivalTime} caption={NAVIGATION_STRINGS.arrivalTime} />
+        </>
+      ) : (
+        <View accessible style={styles.lines}>
+          <SkinnedText size={21}>{duration}</SkinnedText>
+          <SkinnedText size={14} numberOfLines={1} adjustsFontSizeToFit>
+            {ROUTE_PREVIEW_STRINGS.formatSummary(distanceLeft, arrivalTime)}
+          </SkinnedText>
+        </View>
+      )}
       <Touchable
         aria-label={NAVIGATION_STRINGS.endLabel}
         onPress={endNavigation}
         style={[
           styles.endButton,
-          !isCompact && styles.regularEndButton,
+          fitsInColumns && styles.wideEndButton,
           {
             backgroundColor: theme.endButtonColor,
             borderColor: theme.borderColor,
@@ -68,12 +78,7 @@ export function TripBar({ trip }: Props) {
           },
         ]}
       >
-        <SkinnedText
-          font="display"
-          size={18}
-          color={theme.endButtonTextColor}
-          maxFontSizeMultiplier={1.3}
-        >
+        <SkinnedText font="display" size={19} color={theme.endButtonTextColor}>
           {NAVIGATION_STRINGS.end}
         </SkinnedText>
       </Touchable>
@@ -91,6 +96,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: TRIP_BAR_HEIGHT / 2,
   },
+  lines: { flex: 1, paddingLeft: SPACING.md },
   endButton: {
     alignItems: "center",
     justifyContent: "center",
@@ -98,5 +104,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
   },
-  regularEndButton: { minWidth: 80 },
+  wideEndButton: { minWidth: 80 },
 });

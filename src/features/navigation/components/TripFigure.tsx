@@ -4,12 +4,8 @@ import { SPACING } from "@/src/constant/theme";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
 import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
 
-import { useIsCompact } from "../hooks/useIsCompact";
-
-/** Longer values, such as "1 h 25 min", use a smaller size so that three fit in the bar. */
+/** Longer values, such as "10:45 PM", use a smaller size so that three fit in the bar. */
 const MAX_SHORT_VALUE_LENGTH = 6;
-/** Three figures and the End button share one row. */
-const MAX_FONT_SCALE = 1.3;
 
 interface Props {
   value: string;
@@ -19,8 +15,7 @@ interface Props {
 
 export function TripFigure({ value, caption, isHighlighted = false }: Props) {
   const theme = useControlTheme();
-  const baseSize = useIsCompact() ? 16 : 21;
-  const size = value.length > MAX_SHORT_VALUE_LENGTH ? baseSize * 0.8 : baseSize;
+  const size = value.length > MAX_SHORT_VALUE_LENGTH ? 17 : 21;
 
   return (
     <View accessible aria-label={`${value} ${caption}`} style={styles.figure}>
@@ -30,17 +25,11 @@ export function TripFigure({ value, caption, isHighlighted = false }: Props) {
           color={isHighlighted ? theme.activeTextColor : theme.textColor}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {value}
         </SkinnedText>
       </View>
-      <SkinnedText
-        size={13}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <SkinnedText size={13} numberOfLines={1} adjustsFontSizeToFit>
         {caption}
       </SkinnedText>
     </View>

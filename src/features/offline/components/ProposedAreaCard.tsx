@@ -6,6 +6,7 @@ import { Card } from "@/src/components/common/Card";
 import { IconButton } from "@/src/components/common/IconButton";
 import { IconTile } from "@/src/components/common/IconTile";
 import { SPACING } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useSetting } from "@/src/hooks/useSetting";
 import type { Bounds } from "@/src/types/geo.types";
 import { formatArea } from "@/src/utils/format";
@@ -21,11 +22,12 @@ interface Props {
 
 export function ProposedAreaCard({ bounds, onAccept, onDismiss }: Props) {
   const units = useSetting("units");
+  const isLargeText = useIsLargeText();
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconTile icon="scan" tone="accent" size={48} />
+        {!isLargeText && <IconTile icon="scan" tone="accent" size={48} />}
         <View style={styles.text}>
           <AppText variant="button">{OFFLINE_STRINGS.proposalTitle}</AppText>
           <AppText variant="small" color="textSecondary">

@@ -8,6 +8,7 @@ import { ProgressBar } from "@/src/components/common/ProgressBar";
 import type { Tone } from "@/src/components/common/tones";
 import { Touchable } from "@/src/components/common/Touchable";
 import { type ColorName, SIZES, SPACING } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useTheme } from "@/src/hooks/useTheme";
 import type { IconName } from "@/src/types/icon.types";
 
@@ -46,19 +47,18 @@ interface Props {
 export function RegionCard({ region, state, now, onAction, onOpenMenu }: Props) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const isStacked = useIsLargeText();
   const { status, captions, progress, action } = describeRegion(region, state, now);
   const { icon, color } = STATE_STYLES[state.name];
 
   return (
     <Card style={styles.card} testID="region-card">
-      <View style={styles.row}>
+      <View style={!isStacked && styles.row}>
         {width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && (
           <RegionThumbnail paths={region.thumbnail} />
         )}
-        <View accessible style={styles.text}>
-          <AppText variant="button" numberOfLines={2}>
-            {region.name}
-          </AppText>
+        <View accessible style={[styles.text, !isStacked && styles.rowText]}>
+          <AppText variant="button">{region.name}</AppText>
           <View style={styles.status}>
             <Icon name={icon} size={16} color={colors[color]} />
             <AppText variant="small" weight="bold" color={color} style={styles.statusText}>
@@ -102,10 +102,16 @@ export function RegionCard({ region, state, now, onAction, onOpenMenu }: Props) 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: 14 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  text: { flex: 1, gap: 2 },
+  text: { gap: 2 },
+  rowText: { flex: 1 },
   status: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   statusText: { flexShrink: 1 },
-  buttons: { flexDirection: "row", marginLeft: -SPACING.sm, marginRight: -SPACING.md },
+  buttons: {
+    flexDirection: "row",
+    justifyContent: "flex-end",
+    marginLeft: -SPACING.sm,
+    marginRight: -SPACING.md,
+  },
   menuButton: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { Button } from "@/src/components/common/Button";
 import { Dialog } from "@/src/components/common/Dialog";
@@ -10,29 +10,10 @@ import { reportFailure, useOfflineController } from "../hooks/useOfflineControll
 import type { Region, RegionState } from "../types/region.types";
 import { isRegionUsable, regionNameSchema } from "../utils/regionRules";
 
-const CONFIRMATION_DELAY_MS = 500;
-
 interface Props {
   region: Region;
   state: RegionState;
   onClose: () => void;
-}
-
-/** Starts disabled, because it appears under the finger that may double-tap the menu's Delete. */
-function ConfirmDeleteButton({ onPress }: { onPress: () => void }) {
-  const [isEnabled, setIsEnabled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), CONFIRMATION_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return (
-    <Button
-      label={REGION_STRINGS.delete}
-      variant="danger"
-      disabled={!isEnabled}
-      onPress={onPress}
-    />
-  );
 }
 
 /**
@@ -77,7 +58,13 @@ export function RegionDialog({ region, state, onClose }: Props) {
         message={REGION_STRINGS.deleteMessage}
         onDismiss={onClose}
       >
-        <ConfirmDeleteButton onPress={() => closeAndRun(controller.deleteRegion)} />
+        {/* The key makes it a new control, which ignores a double tap on the menu's Delete. */}
+        <Button
+          key="confirm"
+          label={REGION_STRINGS.delete}
+          variant="danger"
+          onPress={() => closeAndRun(controller.deleteRegion)}
+        />
         {cancelButton}
       </Dialog>
     );

@@ -4,6 +4,7 @@ import { AppText } from "@/src/components/common/AppText";
 import { Icon } from "@/src/components/common/Icon";
 import { QuantityText } from "@/src/components/common/QuantityText";
 import { SPACING, TYPOGRAPHY } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useTheme } from "@/src/hooks/useTheme";
 import type { Bounds } from "@/src/types/geo.types";
@@ -27,6 +28,8 @@ interface Props {
 export function SelectionSummary({ bounds, estimate, problem, freeSpace }: Props) {
   const { colors } = useTheme();
   const units = useSetting("units");
+  const isStacked = useIsLargeText();
+  const align = isStacked ? "left" : "right";
   const areaLimitText = formatArea(MAX_REGION_AREA_KM2, units);
   const totalSize =
     estimate.status === "ready" && estimate.size.hasMapData ? getTotalSize(estimate.size) : null;
@@ -50,7 +53,7 @@ export function SelectionSummary({ bounds, estimate, problem, freeSpace }: Props
       <AppText variant="overline" color="textSecondary">
         {SELECTOR_STRINGS.estimatedSize}
       </AppText>
-      <View style={styles.row}>
+      <View style={!isStacked && styles.row}>
         <View style={styles.size} testID="estimated-size">
           {estimate.status === "loading" ? (
             <ActivityIndicator color={colors.primary} />
@@ -66,21 +69,21 @@ export function SelectionSummary({ bounds, estimate, problem, freeSpace }: Props
             />
           )}
         </View>
-        <View style={styles.details}>
+        <View style={!isStacked && styles.details}>
           <View style={styles.area}>
             <Icon
               name={problem ? "alert-circle" : "checkmark-circle"}
               size={16}
               color={colors[statusColor]}
             />
-            <AppText weight="bold" color={statusColor} align="right" style={styles.areaText}>
+            <AppText weight="bold" color={statusColor} align={align} style={styles.areaText}>
               {SELECTOR_STRINGS.formatSelectedArea(formatArea(getAreaKm2(bounds), units))}
             </AppText>
           </View>
           <AppText
             aria-live="polite"
             variant="small"
-            align="right"
+            align={align}
             weight={problem ? "bold" : undefined}
             color={problem || estimate.status === "failed" ? "danger" : "textSecondary"}
           >

@@ -1,6 +1,8 @@
 import { View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
+import { IconButton } from "@/src/components/common/IconButton";
+import { COMMON_STRINGS } from "@/src/constant/strings";
 import { SPACING } from "@/src/constant/theme";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 
@@ -10,12 +12,23 @@ import { PAYWALL_STRINGS } from "../constants/strings";
 const CORNER_RADIUS = 30;
 const OVERSCROLL_HEIGHT = 1000;
 
-export function PaywallHeader() {
+interface Props {
+  onClose: () => void;
+}
+
+export function PaywallHeader({ onClose }: Props) {
   const styles = useStyles();
 
   return (
     <View style={styles.header}>
       <View style={styles.overscrollFill} />
+      <IconButton
+        icon="close"
+        tone="navy"
+        accessibilityLabel={COMMON_STRINGS.close}
+        onPress={onClose}
+        style={styles.closeButton}
+      />
       <LookFan />
       <AppText variant="overline" color="accent" align="center">
         {PAYWALL_STRINGS.productName}
@@ -48,6 +61,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: 0,
     height: OVERSCROLL_HEIGHT,
     backgroundColor: colors.navy,
+  },
+  closeButton: {
+    position: "absolute",
+    zIndex: 1,
+    top: 0,
+    right: SPACING.screenMargin,
+    borderWidth: 1.5,
+    borderColor: colors.navyDivider,
   },
   title: { fontSize: 24, lineHeight: 30 },
 }));

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { AppText } from "@/src/components/common/AppText";
 import { Card } from "@/src/components/common/Card";
+import { IllustratedMessage } from "@/src/components/common/StateViews";
 import { SPACING } from "@/src/constant/theme";
 
 import { TICKET_HEIGHT } from "./PlanTicket";
@@ -16,28 +16,14 @@ interface Props {
 /** Replaces the two plan tickets, at their height, so that nothing moves when prices arrive. */
 export function StatusCard({ illustration, title, message }: Props) {
   return (
-    <Card aria-live="polite" style={styles.card}>
-      {illustration}
-      <View style={styles.text}>
-        <AppText variant="section" align="center">
-          {title}
-        </AppText>
-        {message !== undefined && (
-          <AppText variant="small" color="textSecondary" align="center">
-            {message}
-          </AppText>
-        )}
-      </View>
+    <Card style={styles.card}>
+      <IllustratedMessage title={title} message={message}>
+        {illustration}
+      </IllustratedMessage>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    minHeight: 2 * TICKET_HEIGHT + SPACING.sm,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACING.md,
-  },
-  text: { maxWidth: 300, gap: SPACING.xs },
+  card: { minHeight: 2 * TICKET_HEIGHT + SPACING.sm, padding: 0 },
 });

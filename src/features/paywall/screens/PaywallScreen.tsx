@@ -4,11 +4,10 @@ import { useEffect } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton } from "@/src/components/common/IconButton";
 import { showToast } from "@/src/components/common/toast";
-import { COMMON_STRINGS } from "@/src/constant/strings";
 import { SPACING } from "@/src/constant/theme";
 import { useGoBack } from "@/src/hooks/useGoBack";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 
 import { FreeFeaturesCard } from "../components/FreeFeaturesCard";
@@ -22,6 +21,7 @@ export function PaywallScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
   const goBack = useGoBack();
   const paywall = usePaywall();
   const isPurchased = paywall.outcome === "purchased";
@@ -34,25 +34,22 @@ export function PaywallScreen() {
     goBack();
   }, [isPurchased, isFocused, goBack]);
 
+  // In large text, a pinned footer would leave no space for the plans.
+  const footer = <PaywallFooter paywall={paywall} onClose={goBack} />;
+
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.statusBarFill, { height: insets.top }]} />
       <ScrollView>
-        <PaywallHeader />
+        <PaywallHeader onClose={goBack} />
         <View style={styles.content}>
           <PlanSection paywall={paywall} />
           <FreeFeaturesCard />
         </View>
+        {isLargeText && footer}
       </ScrollView>
-      <PaywallFooter paywall={paywall} onClose={goBack} />
-      <IconButton
-        icon="close"
-        tone="navy"
-        accessibilityLabel={COMMON_STRINGS.close}
-        onPress={goBack}
-        style={[styles.closeButton, { top: Math.max(insets.top - SPACING.xs, SPACING.xl) }]}
-      />
+      {!isLargeText && footer}
     </View>
   );
 }
@@ -61,10 +58,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   statusBarFill: { backgroundColor: colors.navy },
   content: { gap: SPACING.lg, padding: SPACING.screenMargin, paddingBottom: SPACING.sm },
-  closeButton: {
-    position: "absolute",
-    right: SPACING.screenMargin,
-    borderWidth: 1.5,
-    borderColor: colors.navyDivider,
-  },
 }));

@@ -9,16 +9,21 @@ import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
 
 interface Props {
   onBack: () => void;
-  /** The content of the title pill, laid out in a row. */
+  /** Receives the height in points, from the safe area down. */
+  onHeightChange: (height: number) => void;
+  /** The content of the title pill, laid out in a row that wraps. */
   children: ReactNode;
 }
 
 /** A back button and a title pill that float over the map. */
-export function MapTopBar({ onBack, children }: Props) {
+export function MapTopBar({ onBack, onHeightChange, children }: Props) {
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.bar, { top: insets.top + SPACING.sm }]}>
+    <View
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      style={[styles.bar, { top: insets.top }]}
+    >
       <SkinnedButton
         icon="chevron-back"
         accessibilityLabel={COMMON_STRINGS.back}
@@ -38,14 +43,18 @@ const styles = StyleSheet.create({
     right: SPACING.screenMargin,
     flexDirection: "row",
     gap: 10,
+    paddingTop: SPACING.sm,
     pointerEvents: "box-none",
   },
   title: {
     flex: 1,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.sm,
+    alignContent: "center",
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: 2,
     borderRadius: SIZES.mapButton / 2,
   },
 });

@@ -39,7 +39,7 @@ export function PlaceSheet({ target }: Props) {
   const goBack = useGoBack();
   const { place, isResolving } = useResolvedPlace(target);
   const description = usePlaceDescription(place);
-  const { padding, setSheetHeight } = useSheetPadding({ hasTopBar: false });
+  const { padding, setSheetHeight } = useSheetPadding();
   const initialViewport = usePlaceCamera(target, padding);
 
   usePinOverlay(place);

@@ -1,7 +1,6 @@
 import { useMemo, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SIZES, SPACING } from "@/src/constant/theme";
 import type { MapPadding } from "@/src/services/types/mapView.types";
 
 /** Leaves room for a pin, which extends upward from its position. */
@@ -11,22 +10,24 @@ const BOTTOM_CLEARANCE = 48;
 const SIDE_CLEARANCE = 48;
 
 /**
- * Returns the camera padding that keeps content between the top controls and a sheet. It is null
+ * Returns the camera padding that keeps content between an optional `MapTopBar` and a sheet. It is null
  * until the sheet has reported its height to `setSheetHeight`.
  */
-export function useSheetPadding({ hasTopBar }: { hasTopBar: boolean }) {
+export function useSheetPadding() {
   const insets = useSafeAreaInsets();
   const [sheetHeight, setSheetHeight] = useState<number | null>(null);
+
+  const [topBarHeight, setTopBarHeight] = useState(0);
 
   const padding = useMemo<MapPadding | null>(() => {
     if (sheetHeight === null) return null;
     return {
-      top: insets.top + (hasTopBar ? SPACING.sm + SIZES.mapButton : 0) + TOP_CLEARANCE,
+      top: insets.top + topBarHeight + TOP_CLEARANCE,
       bottom: sheetHeight + BOTTOM_CLEARANCE,
       left: SIDE_CLEARANCE,
       right: SIDE_CLEARANCE,
     };
-  }, [hasTopBar, insets.top, sheetHeight]);
+  }, [topBarHeight, insets.top, sheetHeight]);
 
-  return { padding, setSheetHeight };
+  return { padding, setSheetHeight, setTopBarHeight };
 }

@@ -6,24 +6,20 @@ import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
 import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
 import { useGoBack } from "@/src/hooks/useGoBack";
 
-const MAX_FONT_SCALE = 1.3;
-
 interface Props {
   originName: string;
   destinationName: string;
+  onHeightChange: (height: number) => void;
 }
 
-export function EndpointsBar({ originName, destinationName }: Props) {
+export function EndpointsBar({ originName, destinationName, onHeightChange }: Props) {
   const { textColor } = useControlTheme();
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
   return (
-    <MapTopBar onBack={useGoBack()}>
-      <SkinnedText size={13} {...textProps}>
-        {originName}
-      </SkinnedText>
+    <MapTopBar onBack={useGoBack()} onHeightChange={onHeightChange}>
+      <SkinnedText size={13}>{originName}</SkinnedText>
       <Icon name="arrow-forward" size={15} color={textColor} />
-      <SkinnedText size={15} style={styles.destination} {...textProps}>
+      <SkinnedText size={15} style={styles.destination} numberOfLines={2}>
         {destinationName}
       </SkinnedText>
     </MapTopBar>
@@ -31,5 +27,5 @@ export function EndpointsBar({ originName, destinationName }: Props) {
 }
 
 const styles = StyleSheet.create({
-  destination: { flex: 1 },
+  destination: { flexShrink: 1 },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/src/components/common/AppText";
 import { Button } from "@/src/components/common/Button";
 import { IconTile } from "@/src/components/common/IconTile";
+import { Row } from "@/src/components/common/Row";
 import { COMMON_STRINGS } from "@/src/constant/strings";
 import { SIZES, SPACING } from "@/src/constant/theme";
 import { useTheme } from "@/src/hooks/useTheme";
@@ -92,17 +92,7 @@ export function PreviewStatus({ state, onRetry, onConfirmOrigin }: Props) {
 function Message({ leading, title, message, action }: MessageProps) {
   return (
     <View aria-live="polite" style={styles.container}>
-      <View style={styles.row}>
-        {leading}
-        <View style={styles.text}>
-          <AppText weight="bold">{title}</AppText>
-          {message !== undefined && (
-            <AppText variant="small" color="textSecondary">
-              {message}
-            </AppText>
-          )}
-        </View>
-      </View>
+      <Row leading={leading} title={title} caption={message} style={styles.row} />
       {action && <Button variant="secondary" size="compact" {...action} />}
     </View>
   );
@@ -110,13 +100,6 @@ function Message({ leading, title, message, action }: MessageProps) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.md },
-  row: {
-    minHeight: 58,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.xs,
-  },
+  row: { minHeight: 58, paddingHorizontal: SPACING.xs, paddingVertical: 0 },
   spinner: { width: SIZES.touchTarget },
-  text: { flex: 1, gap: 2 },
 });

@@ -50,7 +50,7 @@ export function RoutePreview({ target, initialMapOrigin, startUnavailableReason,
   const { place: destination } = useResolvedPlace(target);
   const { state, usesMapOrigin, retry } = useRoutePreview(destination, mode, mapOrigin);
   const routes = state.status === "ready" ? state.routes : null;
-  const { padding, setSheetHeight } = useSheetPadding({ hasTopBar: true });
+  const { padding, setSheetHeight, setTopBarHeight } = useSheetPadding();
   const { selectedIndex, selectRoute } = useRoutesOnMap(routes, padding);
   const showsDestinationOnly = state.status === "failed" || state.status === "waitingForFix";
   const { lat, lon } = destination;
@@ -77,6 +77,7 @@ export function RoutePreview({ target, initialMapOrigin, startUnavailableReason,
           usesMapOrigin ? ROUTE_PREVIEW_STRINGS.mapCenter : ROUTE_PREVIEW_STRINGS.myLocation
         }
         destinationName={destination.name}
+        onHeightChange={setTopBarHeight}
       />
       <Sheet
         testID="route-preview"

@@ -54,6 +54,13 @@ export function RouteRow({
   const visibleComparison =
     width / fontScale >= MIN_COMPARISON_WINDOW_WIDTH ? comparison : undefined;
 
+  const duration = (
+    <QuantityText
+      quantity={getDurationQuantities(route.durationS)}
+      color={isSelected ? "primary" : "text"}
+    />
+  );
+
   return (
     <Touchable
       testID="route-row"
@@ -66,18 +73,14 @@ export function RouteRow({
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <View style={[styles.marker, isSelected && styles.selectedMarker]} />
-      <View style={styles.duration}>
-        <QuantityText
-          quantity={getDurationQuantities(route.durationS)}
-          color={isSelected ? "primary" : "text"}
-        />
-      </View>
+      {!isLargeText && <View style={styles.duration}>{duration}</View>}
       <View style={styles.text}>
+        {isLargeText && duration}
         <AppText variant="small" weight="bold">
           {summary}
         </AppText>
         {!!via && (
-          <AppText variant="small" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
+          <AppText variant="small" color="textSecondary">
             {via}
           </AppText>
         )}

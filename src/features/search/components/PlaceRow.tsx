@@ -40,6 +40,20 @@ export function PlaceRow({ place, queryText, userPosition, isSaved, onPress }: P
   const segments = splitAtMatches(place.name, queryText);
   const hasMatch = segments.some((segment) => segment.isMatch);
 
+  const distanceView = userPosition && (
+    <View style={isLargeText ? styles.stackedDistance : styles.distance}>
+      <Icon
+        name="mdi:navigation"
+        size={15}
+        color={colors.outline}
+        style={{ transform: [{ rotate: `${getBearingDegrees(userPosition, place)}deg` }] }}
+      />
+      <AppText variant="small" weight="bold" color="primary">
+        {distance}
+      </AppText>
+    </View>
+  );
+
   return (
     <Touchable
       testID="place-row"
@@ -49,12 +63,12 @@ export function PlaceRow({ place, queryText, userPosition, isSaved, onPress }: P
       onPress={onPress}
       style={styles.row}
     >
-      <IconTile icon={`mdi:${icon}`} size={TILE_SIZE} {...getTint(group)} />
+      {!isLargeText && <IconTile icon={`mdi:${icon}`} size={TILE_SIZE} {...getTint(group)} />}
       <View style={styles.text}>
         <View style={styles.title}>
           <AppText
             weight={hasMatch ? "medium" : "bold"}
-            numberOfLines={isLargeText ? 4 : 2}
+
             style={styles.name}
           >
             {segments.map(({ text, isMatch }, index) =>
@@ -70,24 +84,13 @@ export function PlaceRow({ place, queryText, userPosition, isSaved, onPress }: P
           {isSaved && <Icon name="bookmark" size={14} />}
         </View>
         {caption !== "" && (
-          <AppText variant="small" color="textSecondary" numberOfLines={isLargeText ? 3 : 1}>
+          <AppText variant="small" color="textSecondary">
             {caption}
           </AppText>
         )}
+        {isLargeText && distanceView}
       </View>
-      {userPosition && (
-        <View style={styles.distance}>
-          <Icon
-            name="mdi:navigation"
-            size={15}
-            color={colors.outline}
-            style={{ transform: [{ rotate: `${getBearingDegrees(userPosition, place)}deg` }] }}
-          />
-          <AppText variant="small" weight="bold" color="primary">
-            {distance}
-          </AppText>
-        </View>
-      )}
+      {!isLargeText && distanceView}
     </Touchable>
   );
 }
@@ -104,4 +107,5 @@ const styles = StyleSheet.create({
   title: { flexDirection: "row", alignItems: "center", gap: 6 },
   name: { flexShrink: 1 },
   distance: { alignItems: "flex-end", gap: 3, paddingRight: SPACING.xs },
+  stackedDistance: { flexDirection: "row", alignItems: "center", gap: 6 },
 });

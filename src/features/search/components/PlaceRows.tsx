@@ -2,6 +2,7 @@ import { Fragment } from "react";
 
 import { Divider } from "@/src/components/common/Divider";
 import { useSavedPlaces } from "@/src/features/place/hooks/useSavedPlaces";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useLastFix } from "@/src/hooks/useLocation";
 import type { Place } from "@/src/services/types/place.types";
 
@@ -16,11 +17,12 @@ interface Props {
 
 export function PlaceRows({ places, queryText = "", onSelect }: Props) {
   const fix = useLastFix();
+  const dividerInset = useIsLargeText() ? 0 : PLACE_ROW_TEXT_INSET;
   const { isSaved } = useSavedPlaces();
 
   return places.map((place, index) => (
     <Fragment key={place.id}>
-      {index > 0 && <Divider inset={PLACE_ROW_TEXT_INSET} />}
+      {index > 0 && <Divider inset={dividerInset} />}
       <PlaceRow
         place={place}
         queryText={queryText}

@@ -34,7 +34,7 @@ interface Props {
 /** The results as pins on the main map, above a short list. */
 export function ResultsMap({ places, queryText, onSelectPlace, onShowList }: Props) {
   const map = useMainMap();
-  const { padding, setSheetHeight } = useSheetPadding({ hasTopBar: true });
+  const { padding, setSheetHeight, setTopBarHeight } = useSheetPadding();
   const pins = useMemo(
     () =>
       createFeatureCollection(
@@ -60,8 +60,8 @@ export function ResultsMap({ places, queryText, onSelectPlace, onShowList }: Pro
 
   return (
     <>
-      <MapTopBar onBack={onShowList}>
-        <SkinnedText size={16} numberOfLines={1} style={styles.queryText}>
+      <MapTopBar onBack={onShowList} onHeightChange={setTopBarHeight}>
+        <SkinnedText size={16} numberOfLines={2} style={styles.queryText}>
           {queryText}
         </SkinnedText>
         <SkinnedText size={13}>{SEARCH_STRINGS.formatPlaceCount(places.length)}</SkinnedText>
@@ -80,6 +80,6 @@ export function ResultsMap({ places, queryText, onSelectPlace, onShowList }: Pro
 }
 
 const styles = StyleSheet.create({
-  queryText: { flex: 1 },
+  queryText: { flexGrow: 1, flexShrink: 1 },
   rows: { marginHorizontal: -SPACING.md },
 });

@@ -9,6 +9,7 @@ import { showErrorToast } from "@/src/components/common/toast";
 import { COMMON_STRINGS } from "@/src/constant/strings";
 import { useSavedPlaces } from "@/src/features/place/hooks/useSavedPlaces";
 import { useAsyncResult } from "@/src/hooks/useAsyncResult";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useTheme } from "@/src/hooks/useTheme";
 import { useServices } from "@/src/services/ServicesContext";
 import type { Place } from "@/src/services/types/place.types";
@@ -29,6 +30,7 @@ interface Props {
 export function SearchSuggestions({ onSelectText, onSelectPlace }: Props) {
   const { colors } = useTheme();
   const { database } = useServices();
+  const dividerInset = useIsLargeText() ? 0 : RECENT_ROW_TEXT_INSET;
   const { savedPlaces, loadStatus, retryLoad } = useSavedPlaces();
   const [recentResult, reloadRecent] = useAsyncResult(
     useCallback(() => selectRecentSearches(database), [database]),
@@ -79,7 +81,7 @@ export function SearchSuggestions({ onSelectText, onSelectPlace }: Props) {
         >
           {recentTexts.map((text, index) => (
             <Fragment key={text}>
-              {index > 0 && <Divider inset={RECENT_ROW_TEXT_INSET} />}
+              {index > 0 && <Divider inset={dividerInset} />}
               <Row
                 title={text}
                 leading={<Icon name="time-outline" color={colors.textSecondary} />}

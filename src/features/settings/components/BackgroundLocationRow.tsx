@@ -1,4 +1,6 @@
 import { Row } from "@/src/components/common/Row";
+import { showErrorToast } from "@/src/components/common/toast";
+import { COMMON_STRINGS } from "@/src/constant/strings";
 import { useLocationPermissions, useLocationPipeline } from "@/src/hooks/useLocation";
 import { useRequestLocationAccess } from "@/src/hooks/useRequestLocationAccess";
 import { useUpdateSettings } from "@/src/hooks/useUpdateSettings";
@@ -23,7 +25,9 @@ export function BackgroundLocationRow() {
   function handlePress() {
     if (permissions?.foreground === "granted" && permissions.background === "undetermined") {
       updateSettings({ hasAskedBackgroundLocation: true });
-      void pipeline.requestBackgroundPermission();
+      pipeline
+        .requestBackgroundPermission()
+        .catch(() => showErrorToast(COMMON_STRINGS.systemSettingsUnavailable));
     } else {
       requestLocationAccess();
     }

@@ -24,7 +24,7 @@ export function ProTicket() {
         tearLineColor="onAccent"
         stubSide="right"
         stub={
-          <AppText weight="bold" color="onAccent" maxFontSizeMultiplier={1.3}>
+          <AppText weight="bold" color="onAccent">
             {plan === "none" ? SETTINGS_STRINGS.unlock : SETTINGS_STRINGS.plans[plan]}
           </AppText>
         }

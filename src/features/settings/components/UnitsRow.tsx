@@ -2,6 +2,8 @@ import { StyleSheet } from "react-native";
 
 import { PillToggle } from "@/src/components/common/PillToggle";
 import { Row } from "@/src/components/common/Row";
+import { SPACING } from "@/src/constant/theme";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useUpdateSettings } from "@/src/hooks/useUpdateSettings";
 
@@ -15,19 +17,20 @@ const UNIT_OPTIONS = [
 export function UnitsRow() {
   const units = useSetting("units");
   const updateSettings = useUpdateSettings();
+  const isLargeText = useIsLargeText();
 
   return (
     <Row
       icon="speedometer"
       title={SETTINGS_STRINGS.units}
-      trailing={
+      detail={
         <PillToggle
           size="compact"
           accessibilityLabel={SETTINGS_STRINGS.units}
           options={UNIT_OPTIONS}
           value={units}
           onChange={(value) => updateSettings({ units: value })}
-          style={styles.toggle}
+          style={isLargeText ? styles.stackedToggle : styles.toggle}
         />
       }
     />
@@ -36,4 +39,5 @@ export function UnitsRow() {
 
 const styles = StyleSheet.create({
   toggle: { width: 148 },
+  stackedToggle: { marginVertical: SPACING.xs },
 });

@@ -1,10 +1,14 @@
 import { Text, type TextProps } from "react-native";
 
-import { MAX_FONT_SCALE } from "@/src/constant/theme";
+import { MAX_DISPLAY_FONT_SCALE } from "@/src/constant/theme";
 
 import { useControlTheme } from "../hooks/useControlTheme";
+import { useMaxControlFontScale } from "../hooks/useMaxControlFontScale";
 
 const LINE_HEIGHT_RATIO = 1.35;
+
+/** Larger text scales like a heading. */
+const MAX_BODY_SIZE = 18;
 
 interface Props extends TextProps {
   /** Defaults to "body", the face for small text and digits. */
@@ -19,9 +23,13 @@ export function SkinnedText({ font = "body", size = 15, color, style, ...textPro
   const theme = useControlTheme();
   const { family, sizeScale } = font === "display" ? theme.displayFont : theme.bodyFont;
 
+  const maxFontScale = useMaxControlFontScale();
+
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        size > MAX_BODY_SIZE ? Math.min(maxFontScale, MAX_DISPLAY_FONT_SCALE) : maxFontScale
+      }
       {...textProps}
       style={[
         {

@@ -8,14 +8,14 @@ import { useServices } from "@/src/services/ServicesContext";
 
 interface Startup {
   status: "loading" | "ready" | "storageError";
-  retry: () => void;
+  retryStartup: () => void;
 }
 
 /** Loads what every screen needs: the fonts, the settings, the database and the active look. */
 export function useStartup(): Startup {
   const services = useServices();
   const [areFontsLoaded, fontError] = useFonts(APP_FONTS);
-  const [storage, retry] = useAsyncResult(
+  const [storage, retryStartup] = useAsyncResult(
     useCallback(
       () =>
         Promise.all([
@@ -29,6 +29,6 @@ export function useStartup(): Startup {
 
   // After a font error, text is drawn in the system font.
   const areFontsSettled = areFontsLoaded || fontError !== null;
-  if (!areFontsSettled || storage.status === "loading") return { status: "loading", retry };
-  return { status: storage.status === "failed" ? "storageError" : "ready", retry };
+  if (!areFontsSettled || storage.status === "loading") return { status: "loading", retryStartup };
+  return { status: storage.status === "failed" ? "storageError" : "ready", retryStartup };
 }

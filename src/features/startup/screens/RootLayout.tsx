@@ -4,10 +4,10 @@ import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { DialogHost } from "@/src/components/common/DialogHost";
-import { ErrorView } from "@/src/components/common/StateViews";
 import { ToastHost } from "@/src/components/common/ToastHost";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 
+import { ErrorScreen } from "../components/ErrorScreen";
 import { RootStack } from "../components/RootStack";
 import { STARTUP_STRINGS } from "../constants/strings";
 import { useStartup } from "../hooks/useStartup";
@@ -16,7 +16,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout() {
   const styles = useStyles();
-  const { status, retry } = useStartup();
+  const { status, retryStartup } = useStartup();
 
   useEffect(() => {
     if (status !== "loading") SplashScreen.hide();
@@ -27,10 +27,10 @@ export function RootLayout() {
       <StatusBar style="auto" />
       {status === "ready" && <RootStack />}
       {status === "storageError" && (
-        <ErrorView
+        <ErrorScreen
           title={STARTUP_STRINGS.storageErrorTitle}
           message={STARTUP_STRINGS.storageErrorMessage}
-          onRetry={retry}
+          onRetry={retryStartup}
         />
       )}
       <DialogHost />
