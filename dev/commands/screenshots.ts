@@ -5,7 +5,7 @@ import { parseArgs } from "node:util";
 import { runCommand } from "@/tools/shared/runCommand";
 
 const USAGE =
-  "npm run screenshots -- --output DIR [--variant light|dark|small|small-dark|large-text]... [--grep PATTERN] [FILE]...";
+  "npm run screenshots -- --output DIR [--variant light|dark|small|small-dark|large-text|small-large-text]... [--grep PATTERN] [FILE]...";
 
 runCommand(async () => {
   const { values: flags, positionals: fileFilters } = parseArgs({

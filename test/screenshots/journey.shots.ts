@@ -1,12 +1,9 @@
-import { captureScreen } from "./captureScreen";
+import { captureScreen, captureWithText } from "./captureScreen";
 import { test } from "../e2e/support/fixtures";
 import { pickFile, VALLETTA_GPX } from "../e2e/support/journey";
+import { pressButton } from "../e2e/support/pressButton";
 
 const JOURNEY_OPTIONS = { path: "/journey", settings: { fogEnabled: true } };
-
-function pressButton(page, name) {
-  return page.getByRole("button", { name }).filter({ visible: true }).last().click();
-}
 
 function scrollToSection(page, name) {
   return page
@@ -37,8 +34,10 @@ test("journey first day", async ({ page, openApp }) => {
 test("journey lists", async ({ page, openApp }) => {
   await openDemoJourney(page, openApp);
   await captureScreen(page, "journey");
-  await scrollToSection(page, "History");
-  await captureScreen(page, "journey-scrolled");
+  for (const name of ["Streak calendar", "Countries", "History", "Achievements", "Your data"]) {
+    await scrollToSection(page, name);
+    await captureScreen(page, `journey-section-${name.toLowerCase().replace(" ", "-")}`);
+  }
 
   for (const name of ["countries", "achievements", "history"]) {
     await pressButton(page, `See all ${name}`);
@@ -83,4 +82,28 @@ test("missing day", async ({ page, openApp }) => {
   await openApp({ path: "/journey/day/2020-01-01" });
   await page.getByRole("button", { name: "Open Journey" }).waitFor();
   await captureScreen(page, "journey-day-not-found");
+});
+
+test("journey with recording off", async ({ page, openApp }) => {
+  await openApp({ path: "/journey", settings: { recordJourney: false } });
+  await captureWithText(page, "Journey recording is off", "journey-recording-off");
+
+  await page.evaluate(() => wanderglyph.router.push("/journey/countries"));
+  await captureWithText(page, "No countries yet", "journey-countries-empty");
+  await page.evaluate(() => wanderglyph.router.push("/journey/history"));
+  await captureWithText(page, "No days yet", "journey-history-empty");
+});
+
+test("journey that does not load", async ({ page, openApp }) => {
+  await openApp({ path: "/settings" });
+  await page.getByText("Wanderglyph Pro").waitFor();
+  await page.evaluate(() => {
+    wanderglyph.journey.getOverview = () =>
+      new Promise((_, reject) => (globalThis.rejectOverview = reject));
+    wanderglyph.router.navigate("/journey");
+  });
+  await captureWithText(page, "Loading", "journey-loading");
+
+  await page.evaluate(() => globalThis.rejectOverview(new Error("simulated")));
+  await captureWithText(page, "could not be loaded", "journey-load-failed");
 });

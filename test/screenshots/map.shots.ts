@@ -1,6 +1,7 @@
 import { captureScreen } from "./captureScreen";
 import { expect, test } from "../e2e/support/fixtures";
 import { getCamera } from "../e2e/support/map";
+import { getOfflineChip, setFlightMode } from "../e2e/support/offline";
 import { openSkinPicker, selectPickerOption } from "../e2e/support/skinPicker";
 
 test("map and skin picker", async ({ page, openApp }) => {
@@ -17,6 +18,11 @@ test("map with location denied", async ({ page, openApp }) => {
   await openApp({ permission: "denied" });
   await expect(page.getByText("Location is off")).toBeVisible();
   await captureScreen(page, "map-location-denied");
+
+  await setFlightMode(page, true);
+  await page.evaluate(() => wanderglyph.mainMap.moveCamera({ bearing: 30 }));
+  await getOfflineChip(page).waitFor();
+  await captureScreen(page, "map-all-controls");
 });
 
 test("skin download", async ({ page, openApp }) => {

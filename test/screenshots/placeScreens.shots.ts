@@ -1,25 +1,15 @@
-import type { Page } from "@playwright/test";
-
 import { MONACO_LANDMARKS } from "@/dev/fakes/monacoLandmarks";
 import { toPlaceParams } from "@/src/features/place/utils/placeParams";
 
-import { captureScreen } from "./captureScreen";
+import { captureScreen, captureWithText } from "./captureScreen";
 import { test } from "../e2e/support/fixtures";
 import { waitForMapIdle } from "../e2e/support/map";
+import { pressButton } from "../e2e/support/pressButton";
 
 const CASINO = MONACO_LANDMARKS[0].place;
 const CASINO_QUERY = new URLSearchParams(toPlaceParams(CASINO));
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).first().click();
-}
-
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await page.getByText(text).first().waitFor();
-  await captureScreen(page, name);
-}
-
-function replaceRoute(page: Page, href: string) {
+function replaceRoute(page, href) {
   return page.evaluate((href) => wanderglyph.router.replace(href), href);
 }
 
@@ -54,6 +44,12 @@ test("search", async ({ page, openApp }) => {
   });
   await field.fill("casino");
   await captureWithText(page, "Search unavailable", "search-error");
+
+  await page.evaluate(() => {
+    wanderglyph.services.placeSearch.searchPlaces = () => new Promise(() => {});
+  });
+  await pressButton(page, "Retry");
+  await captureWithText(page, "Searching", "search-loading");
 });
 
 test("place sheet", async ({ page, openApp }) => {
@@ -78,6 +74,9 @@ test("route preview", async ({ page, openApp }) => {
   await openApp({ path: `/route-preview?${CASINO_QUERY}` });
   await captureWithText(page, /arrive/, "route-preview-drive");
   await page.getByRole("radio", { name: "Cycle" }).click();
+  // A click scrolls the row into view, which would displace a sheet that is still growing.
+  await page.getByTestId("route-row").nth(1).waitFor();
+  await waitForMapIdle(page);
   await page.getByTestId("route-row").last().click();
   await captureScreen(page, "route-preview-cycle");
 

@@ -11,12 +11,13 @@ export default defineConfig<DeviceOptions>({
   testDir: ".",
   testMatch: "*.shots.ts",
   globalSetup: "../e2e/support/globalSetup.ts",
-  use: { ...e2eConfig.use, deviceScaleFactor: 2 },
+  use: { ...e2eConfig.use, deviceScaleFactor: 2, fontScale: 1, actionTimeout: 60_000 },
   projects: [
     { name: "light", use: { viewport: LARGE_PHONE, colorScheme: "light" } },
     { name: "dark", use: { viewport: LARGE_PHONE, colorScheme: "dark" } },
     { name: "small", use: { viewport: SMALL_PHONE, colorScheme: "light" } },
     { name: "small-dark", use: { viewport: SMALL_PHONE, colorScheme: "dark" } },
     { name: "large-text", use: { viewport: LARGE_PHONE, colorScheme: "light", fontScale: 2 } },
+    { name: "small-large-text", use: { viewport: SMALL_PHONE, colorScheme: "dark", fontScale: 2 } },
   ],
 });

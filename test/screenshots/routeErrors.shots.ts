@@ -35,7 +35,7 @@ test("route preview errors", async ({ page, openApp }) => {
 test("route preview before the first fix", async ({ page, openApp }) => {
   await openApp();
   await page.evaluate((path) => {
-    wanderglyph.location.configure({ hasSignal: false });
+    wanderglyph.location.setConditions({ hasSignal: false });
     wanderglyph.locationPipeline.lastFix.setState(null);
     wanderglyph.router.push(path);
   }, CASINO_PATH);

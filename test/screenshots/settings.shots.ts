@@ -6,6 +6,9 @@ test("settings", async ({ page, openApp }) => {
   await page.getByText("Wanderglyph Pro").waitFor();
   await captureScreen(page, "settings");
 
+  await page.getByText("Your data").evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, "settings-data");
+
   await page.getByText(/^Wanderglyph \d/).evaluate((element) => element.scrollIntoView());
   await captureScreen(page, "settings-end");
 

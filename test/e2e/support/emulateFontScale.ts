@@ -48,7 +48,12 @@ function observeAndScaleText(fontScale: number) {
   }
 
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(`[${SCALED_ATTRIBUTE}] {
+  // The `:where` rule has the defaults of Yoga, which differ from those of CSS.
+  styleSheet.replaceSync(`:where([${SCALED_ATTRIBUTE}]) {
+    min-width: 0;
+    flex-shrink: 0;
+  }
+  [${SCALED_ATTRIBUTE}] {
     font-size: var(--font-size) !important;
     line-height: var(--line-height) !important;
   }`);

@@ -19,8 +19,8 @@ export interface OpenAppOptions {
 }
 
 export interface DeviceOptions {
-  /** The system font scale: 2 is 200%. */
-  fontScale: number;
+  /** The system font scale: 2 is 200%. Null leaves the browser's own text layout. */
+  fontScale: number | null;
 }
 
 const LARGE_PHONE_INSETS = { top: 62, bottom: 34 };
@@ -66,14 +66,14 @@ async function loadApp(page: Page, options: OpenAppOptions) {
 export const test = base.extend<
   DeviceOptions & { openApp: (options?: OpenAppOptions) => Promise<void> }
 >({
-  fontScale: [1, { option: true }],
+  fontScale: [null, { option: true }],
 
   /** Fails the test when the page throws an uncaught error. */
   async openApp({ page, fontScale }, provideFixture) {
     const pageErrors: Error[] = [];
     page.on("pageerror", (error) => pageErrors.push(error));
     await emulateSafeAreaInsets(page);
-    if (fontScale !== 1) await emulateFontScale(page, fontScale);
+    if (fontScale !== null) await emulateFontScale(page, fontScale);
 
     await provideFixture((options = {}) => loadApp(page, options));
 
