@@ -9,6 +9,7 @@ import { createWorldTiles } from "../world/worldTiles";
 
 function writeWorld(output: CachedOutput): Promise<void> {
   const modules = readModules(
+    "../world/expandLand",
     "../world/worldFeatures",
     "../world/worldTiles",
     "world-atlas/package.json",

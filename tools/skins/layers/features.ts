@@ -15,6 +15,8 @@ export interface FeatureSet {
 export const REGION_ZOOM = 7;
 /** From this zoom on, roads have their full strokes instead of the overview line. */
 export const STREET_ZOOM = 13;
+/** The world outline is off by kilometers, so it is gone before streets fill the screen. */
+export const WORLD_MAX_ZOOM = 14;
 
 export function hasValue(attribute: string, values: readonly string[]): ExpressionSpecification {
   return ["match", ["get", attribute], [...values], true, false];
@@ -46,15 +48,15 @@ const IS_ABOVE_GROUND: ExpressionSpecification = ["!", IS_TUNNEL];
 export const WATER = selectFeatures("water", REGION_ZOOM, IS_ABOVE_GROUND);
 export const OCEAN = narrowFeatures(WATER, hasClass("ocean"));
 /**
- * For outlines. Further out they would also trace the rectangle at which an extract's sea ends.
+ * For outlines. Below `WORLD_MAX_ZOOM` they would trace an extract's edge across the open sea.
  * Tiles cut the sea just outside their edge, so a stroke that reaches more than 4.5 points into the
  * water shows as a seam there. Stamps have no such limit.
  */
-export const SEASHORE: FeatureSet = { ...OCEAN, minZoom: STREET_ZOOM };
+export const SEASHORE: FeatureSet = { ...OCEAN, minZoom: WORLD_MAX_ZOOM };
 export const ALL_SHORES = narrowFeatures({ ...WATER, minZoom: 10 }, [
   "any",
   ["!", hasClass("ocean")],
-  [">=", ["zoom"], STREET_ZOOM],
+  [">=", ["zoom"], WORLD_MAX_ZOOM],
 ]);
 export const INLAND_WATER = narrowFeatures(WATER, ["!", hasClass("ocean")]);
 export const WATERWAYS = selectFeatures("waterway", 8, [

@@ -55,7 +55,7 @@ function createTerrainLayers(palette: ArcadePalette) {
     createLineLayer("overview-shore", features.OCEAN, {
       color: palette.water,
       width: 3,
-      maxZoom: features.STREET_ZOOM,
+      maxZoom: features.WORLD_MAX_ZOOM,
     }),
     createLineLayer("piers", features.PIERS, {
       color: palette.water,
@@ -111,7 +111,7 @@ export const arcade: SkinDefinition<ArcadePalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.screen,
+      land: { color: palette.screen },
       sea: { waves: { pattern: "water" } },
       coastline: {
         margin: { color: palette.screen, width: 7 },

@@ -102,8 +102,7 @@ export const artDeco: SkinDefinition<ArtDecoPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.land,
-      landPattern: "ground",
+      land: { pattern: "ground" },
       sea: { fans: { pattern: "fan" } },
       coastline: {
         band: { color: palette.ink, width: 5 },

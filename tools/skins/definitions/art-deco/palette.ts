@@ -1,5 +1,4 @@
 export const PALETTE = {
-  land: "#96703c",
   ink: "#24160b",
   gold: "#d9a93f",
   brightGold: "#f2c85c",

@@ -159,8 +159,7 @@ export const coast: SkinDefinition<CoastPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.land,
-      landPattern: "sand",
+      land: { pattern: "sand" },
       sea: { water: { color: palette.sea }, waves: { pattern: "waves" } },
       coastline: { surf: { color: palette.surf, width: 4, blur: 3 } },
       borderColor: palette.border,

@@ -75,7 +75,6 @@ export const LOOKS: LookDefinition<CoastPalette>[] = [
       foam: () => "#b8fff4",
     },
     palette: {
-      land: "#26386b",
       sea: "#081c47",
       pool: "#27b8d9",
       beach: "#3d4f85",

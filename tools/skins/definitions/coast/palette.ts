@@ -1,5 +1,4 @@
 export const PALETTE = {
-  land: "#ffeec2",
   sea: "#0fa3cf",
   surf: "#8ff0e6",
   pool: "#4fd8e6",

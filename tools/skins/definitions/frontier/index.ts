@@ -46,7 +46,6 @@ function createTerrainLayers(palette: FrontierPalette) {
       offset: [0, 8],
       size: scaleByZoom(1, "detail"),
       followsLine: true,
-      minZoom: 14,
     }),
     createLineLayer("water-edge", features.WATER, { color: palette.ink, width: 1.8 }),
     ...createPierLayers({
@@ -98,8 +97,7 @@ export const frontier: SkinDefinition<FrontierPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.paper,
-      landPattern: "paper",
+      land: { pattern: "paper" },
       sea: { engraving: { pattern: "sea" } },
       coastline: {
         wash: { color: palette.rut, width: 7, blur: 6, opacity: 0.5 },

@@ -126,8 +126,7 @@ export const futuristic: SkinDefinition<FuturisticPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.void,
-      landPattern: "grid",
+      land: { pattern: "grid" },
       sea: { cells: { pattern: "hex" } },
       coastline: {
         glow: { color: palette.roadGlow, width: 8, blur: 7, opacity: 0.7 },

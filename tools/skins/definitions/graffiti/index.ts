@@ -128,8 +128,7 @@ export const graffiti: SkinDefinition<GraffitiPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.land,
-      landPattern: "brick",
+      land: { pattern: "brick" },
       sea: { paint: { pattern: "water" } },
       coastline: {
         outline: { color: palette.outline, width: 4 },

@@ -1,5 +1,4 @@
 export const PALETTE = {
-  land: "#d2ccc7",
   ink: "#141018",
   outline: "#ffffff",
   buildingInk: "#4a4352",

@@ -126,7 +126,7 @@ export const modernDark: SkinDefinition<ModernDarkPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.land,
+      land: { color: palette.land },
       sea: { water: { color: palette.water } },
       coastline: { edge: { color: palette.coastline, width: 1 } },
       borderColor: palette.border,

@@ -118,7 +118,7 @@ export const neon: SkinDefinition<NeonPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.night,
+      land: { color: palette.night },
       sea: { reflections: { pattern: "water" } },
       coastline: {
         glow: { color: palette.majorGlow, width: 7, blur: 6, opacity: 0.8 },

@@ -83,7 +83,7 @@ function createRoadDesign(palette: PatchworkPalette): RoadDesign {
 export const patchwork: SkinDefinition<PatchworkPalette> = {
   id: "patchwork",
   name: "Patchwork",
-  styleVersion: 2,
+  styleVersion: 3,
   fonts: {
     display: { face: HANDWRITING, sizeScale: 1.3 },
     body: { face: HANDWRITING, sizeScale: 1.3 },
@@ -92,8 +92,7 @@ export const patchwork: SkinDefinition<PatchworkPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.linen,
-      landPattern: "linen",
+      land: { pattern: "linen" },
       sea: { denim: { pattern: "denim" }, stitching: { pattern: "sashiko" } },
       coastline: { "blanket-stitch": { color: palette.coral, width: 5, dash: [0.25, 0.7] } },
       borderColor: palette.ribbonEdge,

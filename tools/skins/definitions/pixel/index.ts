@@ -50,7 +50,8 @@ function createTerrainLayers(palette: PixelPalette) {
     }),
     createFillLayer("greenery", features.GREENERY, { pattern: "forest", ...HARD_EDGE }),
     createWaterwayLayer(palette.river),
-    createFillLayer("water", features.WATER, { pattern: "water", ...HARD_EDGE }),
+    // Antialiasing covers the hairline of land between an extract's sea and the world outline's.
+    createFillLayer("water", features.WATER, { pattern: "water" }),
     createLineLayer("water-edge", features.ALL_SHORES, {
       color: palette.sand,
       width: 4,
@@ -127,8 +128,7 @@ export const pixel: SkinDefinition<PixelPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.land,
-      landPattern: "grass",
+      land: { pattern: "grass" },
       sea: { water: { pattern: "water" } },
       coastline: {
         shallows: { icon: "shallows", spacing: 7, size: 0.45 },

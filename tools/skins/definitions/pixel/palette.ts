@@ -1,5 +1,4 @@
 export const PALETTE = {
-  land: "#7ccb4e",
   ink: "#26203a",
   paper: "#fff8e0",
   road: "#f2dc96",

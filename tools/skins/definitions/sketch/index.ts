@@ -103,7 +103,7 @@ export const sketch: SkinDefinition<SketchPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.paper,
+      land: { color: palette.paper },
       sea: {
         wash: { color: palette.waterWash },
         crayon: { pattern: "crayon" },

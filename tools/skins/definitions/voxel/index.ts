@@ -74,8 +74,7 @@ export const voxel: SkinDefinition<VoxelPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.land,
-      landPattern: "grass",
+      land: { pattern: "grass" },
       sea: { water: { pattern: "water" } },
       coastline: {
         cliff: { color: palette.dirt, width: 3.5, translate: [0, 2.5], ...SQUARE_ENDS },

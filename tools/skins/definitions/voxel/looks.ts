@@ -101,7 +101,6 @@ export const LOOKS: LookDefinition<VoxelPalette>[] = [
       route: DESERT_ROUTE,
     },
     palette: {
-      land: "#ecc878",
       ink: "#4a2410",
       road: "#fff8e6",
       curb: "#9a6430",

@@ -1,5 +1,4 @@
 export const PALETTE = {
-  land: "#6cc43e",
   ink: "#14300f",
   road: "#ecebe2",
   curb: "#2b5a22",

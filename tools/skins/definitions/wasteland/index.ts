@@ -102,8 +102,7 @@ export const wasteland: SkinDefinition<WastelandPalette> = {
   looks: LOOKS,
   createDesign: (palette) => ({
     ground: {
-      landColor: palette.land,
-      landPattern: "ground",
+      land: { pattern: "ground" },
       sea: { static: { pattern: "static" } },
       coastline: {
         margin: { color: palette.screen, width: 6 },

@@ -1,5 +1,4 @@
 export const PALETTE = {
-  land: "#0a3918",
   screen: "#031007",
   dim: "#17803a",
   outline: "#178a3d",
