@@ -170,6 +170,16 @@ describe.each(glyphStacks)("glyph stack $name", ({ template }) => {
 
     expect(missingCharacters).toEqual([]);
   });
+
+  test("has the letters of the skin's face and the fallback faces on one baseline", () => {
+    const bottomEdges = [..."HĦНΗהاก"].map((character) => {
+      const codePoint = character.codePointAt(0);
+      const glyph = decodeGlyphRange(readFileSync(getRangePath(codePoint >> 8))).get(codePoint);
+      return glyph.top - glyph.height;
+    });
+
+    expect(Math.max(...bottomEdges) - Math.min(...bottomEdges)).toBeLessThanOrEqual(1);
+  });
 });
 
 test("the bundled skin assets stay within 25 MB", () => {

@@ -12,6 +12,9 @@ export const GLYPH_PATH_TEMPLATE = "glyphs/{fontstack}/{range}.pbf";
 
 const RANGE_SIZE = 256;
 const RANGE_COUNT = 256;
+/** The baseline, measured like `Glyph.top`, at which MapLibre centers capitals on their anchor. */
+const BASELINE = -26;
+const BASELINE_CODE_POINT = "H".charCodeAt(0);
 
 const renderRange = promisify(fontnik.range);
 
@@ -26,13 +29,24 @@ function findRuns(codePoints: number[]): { start: number; end: number }[] {
   return runs;
 }
 
-/** Renders those of `codePoints` that `face` has. */
+/** Returns the baseline that fontnik gives `font`, which depends on the font's ascender. */
+async function measureBaseline(font: Buffer, faceName: string): Promise<number> {
+  const range = await renderRange({ font, start: BASELINE_CODE_POINT, end: BASELINE_CODE_POINT });
+  const glyph = decodeGlyphRange(range).get(BASELINE_CODE_POINT);
+  if (!glyph) throw new Error(`Font face "${faceName}" has no "H" to measure its baseline by`);
+  return glyph.top - glyph.height;
+}
+
+/** Renders those of `codePoints` that `face` has, on `BASELINE`. */
 async function renderGlyphs(face: FontFace, codePoints: number[]): Promise<GlyphMap> {
   const font = readFileSync(getFontPath(face));
   const ranges = await Promise.all(
     findRuns(codePoints).map((run) => renderRange({ font, ...run })),
   );
-  return new Map(ranges.flatMap((range) => [...decodeGlyphRange(range)]));
+  const glyphs = new Map(ranges.flatMap((range) => [...decodeGlyphRange(range)]));
+  const baselineOffset = BASELINE - (await measureBaseline(font, face.name));
+  for (const glyph of glyphs.values()) glyph.top += baselineOffset;
+  return glyphs;
 }
 
 async function renderFallbackGlyphs(): Promise<GlyphMap> {

@@ -150,7 +150,7 @@ export const arcade: SkinDefinition<ArcadePalette> = {
         haloWidth: 0,
         isUppercase: true,
         maxWidth: 14,
-        backgroundPadding: [8, 9, 5, 9],
+        backgroundPadding: [7, 9, 6, 9],
       },
       country: {
         size: 12,

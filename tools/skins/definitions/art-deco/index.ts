@@ -144,7 +144,7 @@ export const artDeco: SkinDefinition<ArtDecoPalette> = {
         isUppercase: true,
         letterSpacing: 0.04,
         maxWidth: 14,
-        backgroundPadding: [10, 22, 8, 22],
+        backgroundPadding: [9, 22, 9, 22],
       },
       // A dark halo would obscure the hairlines of this face, so a light one thickens them.
       country: {

@@ -161,7 +161,7 @@ export const pixel: SkinDefinition<PixelPalette> = {
         haloColor: palette.ink,
         haloWidth: 0,
         maxWidth: 12,
-        backgroundPadding: [4, 11, 4, 11],
+        backgroundPadding: [3, 11, 5, 11],
       },
       country: { size: 24, color: palette.signText, haloColor: palette.ink, haloWidth: 2 },
       water: { color: palette.waterText, haloColor: palette.halo },

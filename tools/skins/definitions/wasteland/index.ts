@@ -152,7 +152,7 @@ export const wasteland: SkinDefinition<WastelandPalette> = {
         isUppercase: true,
         maxWidth: 12,
         affixes: [">", "_"],
-        backgroundPadding: [2, 8, 2, 8],
+        backgroundPadding: [1, 8, 3, 8],
       },
       country: {
         size: 24,
