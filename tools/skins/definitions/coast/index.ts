@@ -114,7 +114,7 @@ function createRoadDesign(palette: CoastPalette): RoadDesign {
     width: ROAD_WIDTH,
   };
   return {
-    overview: { asphalt },
+    overview: { asphalt: { ...asphalt, color: palette.overviewRoad } },
     street: { curb, asphalt },
     bridge: { curb, asphalt },
     markings: { "center-line": { color: palette.curb, width: 1, dash: [4, 4] } },

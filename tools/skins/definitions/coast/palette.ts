@@ -17,6 +17,7 @@ export const PALETTE = {
   motorway: "#4f8fa8",
   majorRoad: "#7fb2c4",
   minorRoad: "#9cc6d2",
+  overviewRoad: "#7fb2c4",
   rail: "#a9805a",
   border: "#e08a6a",
   text: "#12456b",

@@ -106,7 +106,7 @@ function createRoadDesign(palette: GraffitiPalette): RoadDesign {
     minZoom: 15,
   };
   return {
-    overview: { asphalt },
+    overview: { asphalt: { ...asphalt, color: palette.overviewRoad } },
     street: { overspray, curb, asphalt },
     bridge: { curb, asphalt },
     markings: { "center-line": { color: palette.laneLine, width: 1.3, dash: [4, 4] } },

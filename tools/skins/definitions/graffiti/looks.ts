@@ -74,6 +74,7 @@ export const LOOKS: LookDefinition<GraffitiPalette>[] = [
       outline: "#19f0ff",
       buildingInk: "#7a45e6",
       asphalt: "#0b0518",
+      overviewRoad: "#7a45e6",
       curb: "#9b6bff",
       pier: "#9b6bff",
       laneLine: "#ff3df2",
@@ -134,6 +135,7 @@ export const LOOKS: LookDefinition<GraffitiPalette>[] = [
     },
     palette: {
       asphalt: "#6f6c68",
+      overviewRoad: "#6f6c68",
       pier: "#d9d6d0",
       buildingInk: "#3d3b39",
       laneLine: "#ffffff",

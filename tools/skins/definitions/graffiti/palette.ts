@@ -3,6 +3,7 @@ export const PALETTE = {
   outline: "#ffffff",
   buildingInk: "#4a4352",
   asphalt: "#57505f",
+  overviewRoad: "#57505f",
   pier: "#141018",
   curb: "#ffffff",
   laneLine: "#ffd21f",

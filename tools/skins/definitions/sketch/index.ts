@@ -12,6 +12,7 @@ import {
   type Stroke,
 } from "../../layers/primitives";
 import { createWaterwayLayer, type RoadDesign } from "../../layers/ways";
+import { interpolateByZoom } from "../../layers/zoomCurves";
 import type { SkinDefinition } from "../../skin.types";
 
 const MARKER_ROLES: Record<PlaceGroup, keyof SketchPalette> = {
@@ -74,6 +75,8 @@ function createRoadDesign(palette: SketchPalette): RoadDesign {
   const pen: Stroke = {
     pattern: "casing",
     width: { major: 17, minor: 13 },
+    // Street names are in the same ink, and would be lost among streets that lie close together.
+    opacity: interpolateByZoom({ 14: 0.5, 16: 0.85, 17: 1 }),
     cap: "butt",
     minZoom: 14,
   };
@@ -146,7 +149,7 @@ export const sketch: SkinDefinition<SketchPalette> = {
         haloColor: palette.paper,
         haloWidth: 0,
         rotationDegrees: -3,
-        backgroundPadding: [10, 14, 7, 14],
+        backgroundPadding: [7, 14, 10, 14],
       },
       country: { size: 23, color: palette.text, haloColor: palette.paper, haloWidth: 2 },
       water: { color: palette.waterText, haloColor: palette.paper },
