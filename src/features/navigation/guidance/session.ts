@@ -73,9 +73,8 @@ export function endSession(session: NavSession): NavSession {
 export function getRerouteRequest({ lastFix, course }: NavSession, route: Route): RouteRequest {
   const { origin, destination, mode } = route.request;
   const { lat, lon } = lastFix ?? origin;
-  // A walker turns back at no cost, so a heading would only lengthen the route.
-  const headingDegrees = mode === "walk" ? undefined : course?.headingDegrees;
-  return { origin: { lat, lon, headingDegrees }, destination, mode };
+
+  return { origin: { lat, lon, headingDegrees: course?.headingDegrees }, destination, mode };
 }
 
 /** `context` holds the new route. */
