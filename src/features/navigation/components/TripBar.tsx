@@ -58,7 +58,11 @@ export function TripBar({ trip }: Props) {
           <TripFigure value={arrivalTime} caption={NAVIGATION_STRINGS.arrivalTime} />
         </>
       ) : (
-        <View accessible style={styles.lines}>
+        <View
+          accessible
+          aria-label={NAVIGATION_STRINGS.formatTripLabel(duration, distanceLeft, arrivalTime)}
+          style={styles.lines}
+        >
           <SkinnedText size={21}>{duration}</SkinnedText>
           <SkinnedText size={14} numberOfLines={1} adjustsFontSizeToFit>
             {ROUTE_PREVIEW_STRINGS.formatSummary(distanceLeft, arrivalTime)}

@@ -17,6 +17,8 @@ export const NAVIGATION_STRINGS = {
   timeLeft: "left",
   distanceLeft: "to go",
   arrivalTime: "arrival",
+  formatTripLabel: (duration: string, distance: string, arrivalTime: string) =>
+    `${duration} left, ${distance} to go, arrive ${arrivalTime}`,
   end: "End",
   endLabel: "End navigation",
   mute: "Mute voice",
