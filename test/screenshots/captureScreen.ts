@@ -2,7 +2,7 @@ import path from "node:path";
 
 import type { Page } from "@playwright/test";
 
-import { findLayoutFaults } from "./findLayoutFaults";
+import { findLayoutFaults } from "../e2e/support/findLayoutFaults";
 import { expect, test } from "../e2e/support/fixtures";
 import { waitForMapIdle } from "../e2e/support/map";
 
