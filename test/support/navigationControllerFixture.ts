@@ -6,13 +6,14 @@ import { createLocationPipeline } from "@/src/services/location/locationPipeline
 import { RouteError } from "@/src/services/routeError";
 import { createStore } from "@/src/utils/store";
 
+import { advanceTimers } from "./advanceTimers";
 import { CORNER_ROUTE, createDestination, createRoute, toPosition } from "./navigationFixtures";
 
 // prettier-ignore
 export const DETOUR = createRoute([[60, 0], [600, 0], [600, 1000]], { id: "detour" });
 export const INSTANT = { timeScale: Infinity };
 
-export const advanceTimers = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+export { advanceTimers };
 
 export async function launchApp(database = createDatabase(openNodeConnection), position = [0, 0]) {
   const clock = { getTime: Date.now };

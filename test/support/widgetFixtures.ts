@@ -2,10 +2,12 @@ import { URL_PLACEHOLDERS } from "@/src/features/skins/utils/resolveStyleUrls";
 import { createWidgetController } from "@/src/features/widget/controller/createWidgetController";
 import { createStore } from "@/src/utils/store";
 
+import { advanceTimers } from "./advanceTimers";
 import { createTestEnvironment } from "./createTestEnvironment";
 
 export const HARBOR = { lat: 43.7347, lon: 7.4246 };
 export const CASINO = { lat: 43.7392, lon: 7.428 };
+const FIX_INTERVAL_MS = 1000;
 const EMPTY_SOURCE = { type: "geojson", data: { type: "FeatureCollection", features: [] } };
 
 function createActiveLook(skinId) {
@@ -48,7 +50,7 @@ export function createMockHomeWidget(hostOverrides = {}) {
   };
 }
 
-export const advanceTimers = (durationMs = 1000) => jest.advanceTimersByTimeAsync(durationMs);
+export { advanceTimers };
 
 export async function startWidget({
   homeWidget = createMockHomeWidget(),
@@ -76,9 +78,10 @@ export async function startWidget({
     homeWidget,
     getTimeline: () => homeWidget.host.publishTimeline.mock.lastCall[0],
     getLastStyle: () => homeWidget.renderSnapshot.mock.lastCall[0].style,
+    /** Delivers a fix that is newer than every earlier call, and waits until the next is due. */
     async moveTo(position) {
-      await setFixListener.mock.lastCall[0]([{ ...position, accuracyM: 5, ts: Date.now() }]);
-      await advanceTimers();
+      await setFixListener.mock.lastCall[0]([{ ...position, accuracyM: 5, ts: Date.now() + 1 }]);
+      await advanceTimers(FIX_INTERVAL_MS);
     },
     async selectSkin(skinId) {
       activeLook.setState(createActiveLook(skinId));
