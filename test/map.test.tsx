@@ -1,19 +1,19 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { SAMPLE_POSITION } from "@/dev/location/createSimulatedLocation";
 import { getMainMap } from "@/src/features/map/hooks/useMainMap";
-import { pressControl } from "@/test/support/screenActions";
 
+import { advanceTime } from "./support/advanceTime";
 import { FakeMapView } from "./support/FakeMapView";
 import { renderApp } from "./support/renderApp";
+import { fireLayout, pressControl } from "./support/screenActions";
 
 const getMapViewProps = () => screen.UNSAFE_getByType(FakeMapView).props;
 
 async function renderMapScreen(options) {
   const environment = await renderApp(options);
-  const layout = { width: 402, height: 874 };
-  fireEvent(screen.getByTestId("map"), "layout", { nativeEvent: { layout } });
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  fireLayout("map");
+  await advanceTime(100);
   return { ...environment, map: getMainMap(environment.services) };
 }
 
@@ -73,7 +73,7 @@ describe("Skin Picker", () => {
     const previousViewport = map.viewport.getState();
     await pressControl("Change skin");
 
-    await act(async () => fireEvent.press(screen.getByRole("radio", { name: "Sketch skin" })));
+    await pressControl("Sketch skin", "radio");
 
     expect(getMapViewProps().mapStyle.sprite).toContain("asset://skins/sketch/");
     expect(map.viewport.getState()).toBe(previousViewport);

@@ -1,15 +1,15 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { unconfiguredBillingStore } from "@/src/services/purchases/unconfiguredBillingStore";
-import { pressControl } from "@/test/support/screenActions";
 
 import { renderApp } from "./support/renderApp";
+import { doublePressButton, pressControl } from "./support/screenActions";
 
 const BUY_LIFETIME = "Buy lifetime for €24.99";
 
 const renderPaywall = (options) => renderApp({ initialUrl: "/paywall", ...options });
 
-async function renderPaywallWithProducts(getProducts) {
+function renderPaywallWithProducts(getProducts) {
   const purchases = {
     getProducts,
     restorePurchases: unconfiguredBillingStore.getOwnedPlan,
@@ -48,12 +48,8 @@ describe("Paywall", () => {
   it("starts one purchase for a double tap", async () => {
     const { billingStore } = await renderPaywall();
     const buySpy = jest.spyOn(billingStore, "buyProduct");
-    const button = screen.getByRole("button", { name: BUY_LIFETIME });
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doublePressButton(BUY_LIFETIME);
 
     expect(buySpy).toHaveBeenCalledTimes(1);
   });

@@ -1,47 +1,28 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
+import { fakeRouter } from "@/dev/fakes/fakeRouter";
 import { MONACO_LANDMARKS } from "@/dev/fakes/monacoLandmarks";
+import { SAMPLE_POSITION } from "@/dev/location/createSimulatedLocation";
 import { getMainMap } from "@/src/features/map/hooks/useMainMap";
 import { getNavigationController } from "@/src/features/navigation/controller/navigationController";
 import { toPlaceParams } from "@/src/features/place/utils/placeParams";
 import { ROUTE_ERROR_STRINGS } from "@/src/features/routing/constants/strings";
 import { RouteError } from "@/src/services/routeError";
 import { advanceTime } from "@/test/support/advanceTime";
-import { openScreen, pressControl } from "@/test/support/screenActions";
+import { fireLayout, openScreen, pressControl } from "@/test/support/screenActions";
 
 const CASINO = MONACO_LANDMARKS[0].place;
-const USER_POSITION = { lat: 43.73429, lon: 7.41957 };
 
 describe("Route Preview", () => {
   async function findTwoRoutes(request) {
-    const { origin, destination } = request;
-    const geometry = [origin, destination].map(({ lat, lon }) => [lon, lat]);
+    const [route] = await fakeRouter.findRoutes(request);
     return [360, 540].map((durationS, index) => ({
+      ...route,
       id: `route-${index}`,
-      request,
-      geometry,
       distanceM: 1400,
       durationS,
-      steps: [
-        {
-          maneuver: "depart",
-          instruction: "Head north",
-          streetName: `Street ${index}`,
-          distanceM: 1400,
-          durationS,
-          pointIndex: 0,
-        },
-        {
-          maneuver: "arrive",
-          instruction: "Arrive",
-          streetName: "",
-          distanceM: 0,
-          durationS: 0,
-          pointIndex: 1,
-        },
-      ],
+      steps: route.steps.map((step) => ({ ...step, streetName: `Street ${index}` })),
       streetNames: [{ pointIndex: 0, name: `Street ${index}` }],
-      fetchedAt: 0,
     }));
   }
 
@@ -78,18 +59,17 @@ describe("Route Preview", () => {
     ]);
   });
 
-  test("each error code shows its own message and disables Start", async () => {
-    const findRoutes = jest.fn(findTwoRoutes);
-    await openPreview(findRoutes);
+  test.each(Object.keys(ROUTE_ERROR_STRINGS))(
+    "the error %s shows its own message and disables Start",
+    async (code) => {
+      const error = code === "unexpected" ? new Error() : new RouteError(code, "");
 
-    for (const [index, [code, { title }]] of Object.entries(ROUTE_ERROR_STRINGS).entries()) {
-      findRoutes.mockRejectedValue(code === "unexpected" ? new Error() : new RouteError(code, ""));
-      await pressControl(index % 2 === 0 ? "Walk" : "Drive", "radio");
+      await openPreview(() => Promise.reject(error));
 
-      expect(screen.getByText(title)).toBeVisible();
+      expect(screen.getByText(ROUTE_ERROR_STRINGS[code].title)).toBeVisible();
       expect(screen.getByRole("button", { name: "Start" })).toBeDisabled();
-    }
-  });
+    },
+  );
 
   test("a request that had no connection is repeated on reconnection", async () => {
     const findRoutes = jest
@@ -110,7 +90,7 @@ describe("Route Preview", () => {
   ])(
     "with %s location the route is previewed and Start is disabled",
     async (permission, reason) => {
-      const params = { originLat: USER_POSITION.lat, originLon: USER_POSITION.lon };
+      const params = { originLat: SAMPLE_POSITION.lat, originLon: SAMPLE_POSITION.lon };
       await openPreview(findTwoRoutes, { permission, params });
 
       expect(screen.getAllByTestId("route-row")).toHaveLength(2);
@@ -122,13 +102,11 @@ describe("Route Preview", () => {
   test("without an origin the user picks the map's center", async () => {
     const findRoutes = jest.fn(findTwoRoutes);
     const { services } = await openPreview(findRoutes, { permission: "denied" });
-    // The camera queues its moves until the map has a size.
-    const layout = { width: 402, height: 874 };
-    fireEvent(screen.getByTestId("fake-map"), "layout", { nativeEvent: { layout } });
-    act(() => getMainMap(services).moveCamera({ center: USER_POSITION }));
+    fireLayout("map");
+    act(() => getMainMap(services).moveCamera({ center: SAMPLE_POSITION }));
 
     await pressControl("Route from here");
 
-    expect(findRoutes.mock.calls.map(([request]) => request.origin)).toEqual([USER_POSITION]);
+    expect(findRoutes.mock.calls.map(([request]) => request.origin)).toEqual([SAMPLE_POSITION]);
   });
 });

@@ -1,25 +1,25 @@
-import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
-import { BackHandler, Platform } from "react-native";
+import { fireEvent, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 
 import { fakePlaceSearch } from "@/dev/fakes/fakePlaceSearch";
 import { MONACO_LANDMARKS } from "@/dev/fakes/monacoLandmarks";
+import { SAMPLE_POSITION } from "@/dev/location/createSimulatedLocation";
 import { getMainMap } from "@/src/features/map/hooks/useMainMap";
+import { SEARCH_DEBOUNCE_MS } from "@/src/features/search/constants/searchLimits";
 import { advanceTime } from "@/test/support/advanceTime";
-import { openScreen, pressControl } from "@/test/support/screenActions";
+import { openScreen, pressAndroidBackButton, pressControl } from "@/test/support/screenActions";
 
 const CASINO = MONACO_LANDMARKS[0].place;
-const USER_POSITION = { lat: 43.73429, lon: 7.41957 };
 
 describe("Search", () => {
-  async function openSearch({ searchPlaces = fakePlaceSearch.searchPlaces, ...options } = {}) {
+  function openSearch({ searchPlaces = fakePlaceSearch.searchPlaces, ...options } = {}) {
     const placeSearch = { ...fakePlaceSearch, searchPlaces };
     return openScreen("/search", { ...options, services: { placeSearch } });
   }
 
   async function typeText(text) {
     fireEvent.changeText(screen.getByLabelText("Search places"), text);
-    await advanceTime(350);
+    await advanceTime(SEARCH_DEBOUNCE_MS);
   }
 
   test("a result shows its distance from the user", async () => {
@@ -51,7 +51,7 @@ describe("Search", () => {
 
     await pressControl("Food");
 
-    expect(searchPlaces.mock.calls[0][0].center).toMatchObject(USER_POSITION);
+    expect(searchPlaces.mock.calls[0][0].center).toMatchObject(SAMPLE_POSITION);
   });
 
   test("an empty limited result shows both notices", async () => {
@@ -85,18 +85,24 @@ describe("Search", () => {
     expect(screen.getByText(CASINO.name)).toBeVisible();
   });
 
-  test("the next visit lists the recent search until it is cleared", async () => {
-    await openSearch();
-    await typeText("casino");
-    fireEvent(screen.getByLabelText("Search places"), "submitEditing");
-    await pressControl("Back");
-    act(() => router.push("/search"));
-    await advanceTime();
-    expect(screen.getByText("casino")).toBeVisible();
+  describe("on the next visit", () => {
+    beforeEach(async () => {
+      await openSearch();
+      await typeText("casino");
+      fireEvent(screen.getByLabelText("Search places"), "submitEditing");
+      await pressControl("Back");
+      await pressControl(/Where to/);
+    });
 
-    await pressControl("Clear recent searches");
+    test("a submitted text is listed as a recent search", () => {
+      expect(screen.getByRole("button", { name: "casino" })).toBeVisible();
+    });
 
-    expect(screen.queryByText("casino")).toBeNull();
+    test("Clear removes the recent searches", async () => {
+      await pressControl("Clear recent searches");
+
+      expect(screen.queryByText("casino")).toBeNull();
+    });
   });
 
   test("Show on map draws one pin per result", async () => {
@@ -111,13 +117,11 @@ describe("Search", () => {
 
   if (Platform.OS === "android") {
     test("the back button returns from the map to the list", async () => {
-      const addListener = jest.spyOn(BackHandler, "addEventListener");
       await openSearch();
       await typeText("casino");
       await pressControl("Show on map");
 
-      const [, onBackPress] = addListener.mock.calls.at(-1);
-      act(() => void onBackPress());
+      await pressAndroidBackButton();
 
       expect(screen.getByDisplayValue("casino")).toBeVisible();
     });

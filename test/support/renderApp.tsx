@@ -1,8 +1,11 @@
-import { act, renderRouter } from "expo-router/testing-library";
+import { renderRouter } from "expo-router/testing-library";
 
+import { pendingConfirmation } from "@/src/components/common/confirmation";
+import { toastQueue } from "@/src/components/common/toast";
 import { ServicesContext } from "@/src/services/ServicesContext";
 import { startApp } from "@/src/startApp";
 
+import { advanceTime } from "./advanceTime";
 import { createTestEnvironment, type TestEnvironmentOptions } from "./createTestEnvironment";
 import { FakeMapView } from "./FakeMapView";
 
@@ -18,12 +21,15 @@ export async function renderApp({ initialUrl, ...options }: RenderAppOptions = {
   });
   const { services } = environment;
 
+  // These stores are module state, which outlives the previous test's app.
+  toastQueue.setState([]);
+  pendingConfirmation.setState(null);
   jest.useFakeTimers();
   startApp(services);
   renderRouter("./app", {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime();
   return environment;
 }

@@ -1,21 +1,14 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
+import { tapButton } from "@/test/support/tapButton";
+
 import { Touchable } from "./Touchable";
 
 const onStart = jest.fn();
 const onEnd = jest.fn();
-let startTimestamp = 0;
-
-function tapButton(name, { delayMs = 0, pageX = 300 } = {}) {
-  const button = screen.getByRole("button", { name });
-  const nativeEvent = { timestamp: startTimestamp + delayMs, pageX, pageY: 800 };
-  fireEvent(button, "pressIn", { nativeEvent });
-  fireEvent.press(button);
-}
 
 beforeEach(() => {
   jest.clearAllMocks();
-  startTimestamp += 60_000;
   render(
     <>
       <Touchable aria-label="Start" onPress={onStart} />

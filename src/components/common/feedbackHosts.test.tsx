@@ -1,9 +1,15 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { loadAsync } from "expo-font";
+
+import { APP_FONTS } from "@/src/constant/fonts";
 
 import { requestConfirmation } from "./confirmation";
 import { DialogHost } from "./DialogHost";
 import { showToast, toastQueue } from "./toast";
 import { ToastHost } from "./ToastHost";
+
+// As the root layout does. Otherwise an icon loads its font, and renders again after the test.
+beforeAll(() => loadAsync(APP_FONTS));
 
 describe("ToastHost", () => {
   beforeEach(() => {

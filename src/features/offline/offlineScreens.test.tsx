@@ -5,21 +5,17 @@ import { BUNDLED_SKINS } from "@/src/features/skins/utils/bundledSkins";
 import { resolveStyleUrls } from "@/src/features/skins/utils/resolveStyleUrls";
 import { advanceTime } from "@/test/support/advanceTime";
 import { renderApp } from "@/test/support/renderApp";
-import { pressControl } from "@/test/support/screenActions";
+import { fireLayout, pressControl, WINDOW_SIZE } from "@/test/support/screenActions";
 
 import { getOfflineController } from "./controller/getOfflineController";
-
-function fireLayout(testId, layout) {
-  fireEvent(screen.getByTestId(testId), "layout", { nativeEvent: { layout } });
-}
 
 async function openSelectorOffline() {
   const environment = await renderApp({ initialUrl: "/offline?area=7.4,43.72,7.44,43.75" });
   await act(async () => environment.deviceStatus.isOnline.setState(false));
   await pressControl("Download this area");
-  fireLayout("region-selector", { width: 402, height: 874 });
-  fireLayout("map", { width: 402, height: 874 });
-  fireLayout("selection-panel", { width: 402, height: 260 });
+  fireLayout("region-selector");
+  fireLayout("map");
+  fireLayout("selection-panel", { width: WINDOW_SIZE.width, height: 260 });
   await advanceTime();
   return environment;
 }

@@ -131,13 +131,13 @@ describe("createNativeLocationProvider", () => {
 });
 
 describe("the notification permission", () => {
-  function setUpSystem(version) {
-    jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+  function mockPermissionRequest(platformVersion) {
+    jest.spyOn(Platform, "Version", "get").mockReturnValue(platformVersion);
     return jest.spyOn(PermissionsAndroid, "request").mockResolvedValue("denied");
   }
 
   it("is requested once when Android 13 starts the foreground service", async () => {
-    const request = setUpSystem(33);
+    const request = mockPermissionRequest(33);
     const provider = createNativeLocationProvider();
 
     await provider.startUpdates(GUIDANCE);
@@ -152,8 +152,8 @@ describe("the notification permission", () => {
     ["on Android 12", 32, "active", GUIDANCE],
     ["in the background", 33, "background", GUIDANCE],
     ["for foreground-only updates", 33, "active", PUCK],
-  ])("is not requested %s", async (_name, version, appState, options) => {
-    const request = setUpSystem(version);
+  ])("is not requested %s", async (_name, platformVersion, appState, options) => {
+    const request = mockPermissionRequest(platformVersion);
     AppState.currentState = appState;
 
     await createNativeLocationProvider().startUpdates(options);
@@ -162,7 +162,7 @@ describe("the notification permission", () => {
   });
 
   it("does not delay the updates while its prompt is open", async () => {
-    setUpSystem(33).mockReturnValue(new Promise(() => undefined));
+    mockPermissionRequest(33).mockReturnValue(new Promise(() => undefined));
 
     await expect(createNativeLocationProvider().startUpdates(GUIDANCE)).resolves.toBeUndefined();
   });

@@ -1,13 +1,15 @@
 import { notificationAsync } from "expo-haptics";
 import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { createFixesAlong } from "@/dev/journey/createFixesAlong";
 import { toastQueue } from "@/src/components/common/toast";
 import { getNavigationController } from "@/src/features/navigation/controller/navigationController";
 import { toCoordinate } from "@/src/utils/geo/spherical";
+import { advanceTime } from "@/test/support/advanceTime";
 import { createDestination, createRoute, toPosition } from "@/test/support/navigationFixtures";
 import { renderApp } from "@/test/support/renderApp";
+import { doublePressButton, pressControl } from "@/test/support/screenActions";
 
 import { getJourney } from "../data/journey";
 import { recordFixes } from "../recording/recorder";
@@ -24,35 +26,25 @@ const LONG_ROUTE = createRoute([
   [-3000, 0],
 ]);
 
-const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(100));
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await flushUpdates();
-}
-
 /** Location is denied by default, so that the only fixes are those of `recordWalk`. */
 async function renderJourney(options) {
   jest.useFakeTimers({ now: NOW });
   const environment = await renderApp({ initialUrl: "/journey", permission: "denied", ...options });
   const { services, clock } = environment;
   clock.advanceTime(NOW - clock.getTime());
-  await flushUpdates();
+  await advanceTime();
 
   async function recordWalk(dayOfMonth, distanceM) {
     const line = [toPosition([0, 0]), toPosition([-distanceM, 0])].map(toCoordinate);
     const startTs = new Date(2027, 5, dayOfMonth, 12).getTime();
     await act(() => recordFixes(services, createFixesAlong(line, { startTs })));
-    await flushUpdates();
+    await advanceTime();
   }
 
   return { ...environment, journey: getJourney(services), recordWalk };
 }
 
-beforeEach(() => {
-  toastQueue.setState([]);
-  jest.mocked(notificationAsync).mockClear();
-});
+beforeEach(() => jest.mocked(notificationAsync).mockClear());
 
 describe("Journey", () => {
   test("an empty journey invites a walk and offers a restore", async () => {
@@ -86,13 +78,13 @@ describe("Journey", () => {
     const getOverview = jest.spyOn(journey, "getOverview").mockRejectedValue(new Error("I/O"));
     await recordWalk(12, 600);
     getOverview.mockRestore();
-    await pressButton("Retry");
+    await pressControl("Retry");
     expect(screen.getByLabelText("Current streak: 1 day")).toBeOnTheScreen();
   });
 
   test("the notice turns recording back on", async () => {
     const { services } = await renderJourney({ settings: { recordJourney: false } });
-    await pressButton("Turn on");
+    await pressControl("Turn on");
     expect(services.settings.getState().recordJourney).toBe(true);
   });
 });
@@ -100,28 +92,26 @@ describe("Journey", () => {
 describe("transfers", () => {
   test("a backup updates the date of the last backup", async () => {
     await renderJourney();
-    await pressButton(/Back up/);
+    await pressControl(/Back up/);
     expect(screen.getByText("Last backup: Today")).toBeOnTheScreen();
   });
 
   test("a double press shares one backup", async () => {
     const { fileExchange } = await renderJourney();
-    const button = screen.getByRole("button", { name: /Back up/ });
-    act(() => [button, button].forEach((element) => fireEvent.press(element)));
-    await flushUpdates();
+    await doublePressButton(/Back up/);
     expect(fileExchange.sharedFiles).toHaveLength(1);
   });
 
   test("a file of the wrong type names the cause", async () => {
     const { fileExchange } = await renderJourney();
     fileExchange.setPickedFile("A shopping list, which is not a backup of any kind");
-    await pressButton(/Restore a backup/);
+    await pressControl(/Restore a backup/);
     expect(screen.getByText(/not a Wanderglyph backup/)).toBeOnTheScreen();
   });
 
   test("a cancelled file picker leaves no status", async () => {
     await renderJourney();
-    await pressButton(/Import GPX/);
+    await pressControl(/Import GPX/);
     expect(screen.queryByRole("button", { name: /^(OK|Cancel)$/ })).toBeNull();
   });
 });
@@ -131,14 +121,14 @@ describe("Day Detail", () => {
     const environment = await renderJourney();
     await environment.recordWalk(11, 600);
     await environment.recordWalk(12, 600);
-    await pressButton(/^Today/);
+    await pressControl(/^Today/);
     return environment;
   }
 
   test("exports the day that Previous day selects", async () => {
     const { fileExchange } = await renderToday();
-    await pressButton("Previous day");
-    await pressButton("Export GPX");
+    await pressControl("Previous day");
+    await pressControl("Export GPX");
     expect(fileExchange.sharedFiles.map(({ name }) => name)).toEqual([
       "wanderglyph-2027-06-11.gpx",
     ]);
@@ -146,8 +136,8 @@ describe("Day Detail", () => {
 
   test("a cancelled confirmation keeps the day", async () => {
     const { journey } = await renderToday();
-    await pressButton("Delete");
-    await pressButton("Cancel");
+    await pressControl("Delete");
+    await pressControl("Cancel");
     expect((await journey.getOverview()).days).toHaveLength(2);
   });
 
@@ -155,8 +145,8 @@ describe("Day Detail", () => {
     const { journey } = await renderToday();
     act(() => toastQueue.setState([]));
     jest.spyOn(journey, "deleteDay").mockRejectedValue(new Error("I/O"));
-    await pressButton("Delete");
-    await pressButton("Delete day");
+    await pressControl("Delete");
+    await pressControl("Delete day");
     expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
     expect(screen).toHavePathname("/journey/day/2027-06-12");
   });
@@ -179,7 +169,7 @@ describe("achievement announcements", () => {
     async function travelRoute(distanceM) {
       const options = { speedMps: 40, distanceM, timeScale: Infinity };
       await act(() => location.travelLine(LONG_ROUTE.geometry, options));
-      await flushUpdates();
+      await advanceTime();
     }
 
     return { travelRoute };
@@ -203,7 +193,7 @@ describe("achievement announcements", () => {
     await travelRoute(2800);
     expect(toastQueue.getState()).toEqual([]);
 
-    await pressButton(/^End/);
+    await pressControl(/^End/);
     expect(screen.getByText(/Pathfinder/)).toBeOnTheScreen();
   });
 
@@ -212,7 +202,7 @@ describe("achievement announcements", () => {
     await travelRoute(3000);
     expect(screen.getByText("First navigation")).toBeOnTheScreen();
 
-    await pressButton("Done");
+    await pressControl("Done");
     expect(toastQueue.getState()).toEqual([]);
   });
 });

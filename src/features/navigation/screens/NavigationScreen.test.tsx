@@ -1,12 +1,13 @@
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
-import { AccessibilityInfo, DeviceEventEmitter, Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { getMainMap } from "@/src/features/map/hooks/useMainMap";
 import { getLocationPipeline } from "@/src/services/location/locationPipeline";
+import { advanceTime } from "@/test/support/advanceTime";
 import { createDestination, createRoute, toPosition } from "@/test/support/navigationFixtures";
 import { renderApp } from "@/test/support/renderApp";
-import { pressControl } from "@/test/support/screenActions";
+import { pressAndroidBackButton, pressControl } from "@/test/support/screenActions";
 
 import { getNavigationController } from "../controller/navigationController";
 
@@ -18,9 +19,6 @@ const ROUTE = createRoute([[0, 0], [0, 500], [100, 500], [100, 900]], {
   ],
 });
 const INSTANT = { timeScale: Infinity };
-
-const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const pressBackButton = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 
 async function renderNavigation({ route = ROUTE, ...options } = {}) {
   const environment = await renderApp(options);
@@ -74,15 +72,28 @@ it("does not send the route to the map again on a fix", async () => {
   expect(map.overlays.route.getState()).toBe(routeData);
 });
 
-it("leaves the camera alone after the overview, until Recentre", async () => {
-  const { map, travelRoute } = await renderNavigation();
-  await pressControl("Show whole route");
-  const moveCamera = jest.spyOn(map, "moveCamera");
+describe("after the route overview", () => {
+  async function showOverview() {
+    const { map, travelRoute } = await renderNavigation();
+    await pressControl("Show whole route");
+    return { moveCamera: jest.spyOn(map, "moveCamera"), travelRoute };
+  }
 
-  await travelRoute(100);
-  expect(moveCamera).not.toHaveBeenCalled();
-  await pressControl("Recentre");
-  expect(moveCamera).toHaveBeenCalledTimes(1);
+  it("does not move the camera on a fix", async () => {
+    const { moveCamera, travelRoute } = await showOverview();
+
+    await travelRoute(100);
+
+    expect(moveCamera).not.toHaveBeenCalled();
+  });
+
+  it("moves the camera on Recentre", async () => {
+    const { moveCamera } = await showOverview();
+
+    await pressControl("Recentre");
+
+    expect(moveCamera).toHaveBeenCalledTimes(1);
+  });
 });
 
 it("counts down to the next reroute attempt without a connection", async () => {
@@ -128,7 +139,7 @@ if (Platform.OS === "android") {
   it("asks before the back button ends the navigation", async () => {
     const { controller } = await renderNavigation();
 
-    await pressBackButton();
+    await pressAndroidBackButton();
     expect(controller.session.getState().state).toBe("navigating");
     await pressControl("End trip");
     expect(controller.session.getState()).toBeNull();
@@ -139,7 +150,7 @@ if (Platform.OS === "android") {
     await pressControl("Change skin");
     await act(async () => router.navigate("/paywall"));
 
-    await pressBackButton();
+    await pressAndroidBackButton();
 
     expect(screen).toHavePathname("/navigation");
   });

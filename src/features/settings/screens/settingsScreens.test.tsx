@@ -1,19 +1,22 @@
-import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 
-import { toastQueue } from "@/src/components/common/toast";
 import { COMMON_STRINGS } from "@/src/constant/strings";
 import { selectExploredTotals } from "@/src/features/fog/data/exploredCellsTable";
+import { advanceTime } from "@/test/support/advanceTime";
+import { createMemoryStorage } from "@/test/support/createMemoryStorage";
 import { renderApp } from "@/test/support/renderApp";
+import { pressControl } from "@/test/support/screenActions";
 
-beforeEach(() => toastQueue.setState([]));
+const renderSettings = (options) => renderApp({ initialUrl: "/settings", ...options });
 
-async function pressButton(name) {
-  const buttons = await screen.findAllByRole("button", { name });
-  await act(async () => fireEvent.press(buttons.at(-1)));
+/** The dialog's button has the name of the row that opened it, and is rendered after it. */
+async function confirmDialog(name) {
+  fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
+  await advanceTime();
 }
 
 async function renderWithExploredCells() {
-  const { services } = await renderApp({ initialUrl: "/settings" });
+  const { services } = await renderSettings();
   const getCellCount = async () => (await selectExploredTotals(services.database)).cellCount;
   await waitFor(async () => expect(await getCellCount()).toBe(9));
   return getCellCount;
@@ -25,19 +28,39 @@ test.each([
   ["Record journey", "recordJourney"],
   ["Anonymous analytics", "analytics"],
 ])("the %s switch turns off %s", async (name, setting) => {
-  const { services } = await renderApp({ initialUrl: "/settings" });
+  const { services } = await renderSettings();
 
-  fireEvent.press(await screen.findByRole("switch", { name }));
+  await pressControl(name, "switch");
 
   expect(services.settings.getState()[setting]).toBe(false);
+});
+
+test("the units toggle updates the units setting", async () => {
+  const { services } = await renderSettings();
+
+  await pressControl("Imperial", "radio");
+
+  expect(services.settings.getState().units).toBe("imperial");
+});
+
+test("a failed write shows an error toast", async () => {
+  const keyValueStorage = {
+    ...createMemoryStorage(),
+    setItem: () => Promise.reject(new Error("disk full")),
+  };
+  await renderSettings({ services: { keyValueStorage } });
+
+  await pressControl("Voice prompts", "switch");
+
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
 });
 
 test("a confirmed Reset fog deletes the explored cells", async () => {
   const getCellCount = await renderWithExploredCells();
 
-  await pressButton("Reset fog");
+  await pressControl("Reset fog");
   await screen.findByText("Reset the fog?");
-  await pressButton("Reset fog");
+  await confirmDialog("Reset fog");
 
   await waitFor(async () => expect(await getCellCount()).toBe(0));
 });
@@ -45,25 +68,25 @@ test("a confirmed Reset fog deletes the explored cells", async () => {
 test("a cancelled Erase all journey data deletes nothing", async () => {
   const getCellCount = await renderWithExploredCells();
 
-  await pressButton("Erase all journey data");
-  await pressButton("Cancel");
+  await pressControl("Erase all journey data");
+  await pressControl("Cancel");
 
   expect(await getCellCount()).toBe(9);
 });
 
 test("Background location requests the permission", async () => {
-  await renderApp({ initialUrl: "/settings" });
+  await renderSettings();
 
-  await pressButton(/Background location/);
+  await pressControl(/Background location/);
 
   expect(await screen.findByText("On – works in your pocket")).toBeOnTheScreen();
 });
 
 test("Background location shows an error when system settings fail to open", async () => {
-  const { location } = await renderApp({ initialUrl: "/settings", permission: "denied" });
+  const { location } = await renderSettings({ permission: "denied" });
   jest.spyOn(location, "openSystemSettings").mockRejectedValue(new Error("no activity"));
 
-  await pressButton(/Background location/);
+  await pressControl(/Background location/);
 
   expect(await screen.findByText(COMMON_STRINGS.systemSettingsUnavailable)).toBeOnTheScreen();
 });
@@ -71,7 +94,7 @@ test("Background location shows an error when system settings fail to open", asy
 test("a credit expands to its notice", async () => {
   await renderApp({ initialUrl: "/credits" });
 
-  await pressButton(/OpenStreetMap/);
+  await pressControl(/OpenStreetMap/);
 
   expect(screen.getByText(/© OpenStreetMap contributors/)).toBeOnTheScreen();
 });
