@@ -19,6 +19,21 @@ function renderPaywallWithProducts(getProducts) {
 }
 
 describe("Paywall", () => {
+  it.each([/^Lifetime, €24\.99 once/, /^Yearly, €9\.99 a year/])(
+    "offers the plan %s",
+    async (name) => {
+      await renderPaywall();
+      expect(screen.getByRole("radio", { name })).toBeEnabled();
+    },
+  );
+
+  it("lists what stays free", async () => {
+    await renderPaywall();
+    const features =
+      /^(Every skin in its default look|Turn-by-turn navigation|Offline maps|Fog of war)$/;
+    expect(screen.getAllByText(features)).toHaveLength(4);
+  });
+
   it("disables Buy while prices load", async () => {
     await renderPaywallWithProducts(() => new Promise(() => undefined));
     expect(screen.getByRole("button", { name: "Buy" })).toBeDisabled();

@@ -8,8 +8,9 @@ describe("First launch", () => {
     return renderApp({ settings: { hasCompletedOnboarding: false }, permission: "undetermined" });
   }
 
-  test("opens on a fresh install", async () => {
+  test("opens on a fresh install, and says that location stays on the phone", async () => {
     await renderFreshInstall();
+    expect(screen.getByText("Your location stays on this phone")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Use my location" })).toBeOnTheScreen();
   });
 
@@ -37,6 +38,15 @@ describe("First launch", () => {
 });
 
 describe("tab bar", () => {
+  test("lists Map, Journey, Offline and Settings", async () => {
+    await renderApp();
+    const tabs = screen.getAllByRole("tab");
+    expect(tabs).toHaveLength(4);
+    for (const [index, name] of ["Map", "Journey", "Offline", "Settings"].entries()) {
+      expect(tabs[index]).toHaveAccessibleName(name);
+    }
+  });
+
   test("opens and selects the pressed tab", async () => {
     await renderApp();
     await pressControl("Offline", "tab");

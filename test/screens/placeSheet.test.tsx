@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { MONACO_LANDMARKS } from "@/dev/fakes/monacoLandmarks";
+import { getSavedPlacesStore } from "@/src/features/place/storage/savedPlacesStore";
 import { toPlaceParams } from "@/src/features/place/utils/placeParams";
 import { advanceTime } from "@/test/support/advanceTime";
 import { openScreen, pressControl } from "@/test/support/screenActions";
@@ -18,6 +19,22 @@ const CASINO_DESCRIPTION = MONACO_LANDMARKS[0].description;
 
 describe("Place Sheet", () => {
   const openPlace = (params, options) => openScreen({ pathname: "/place", params }, options);
+
+  test("a place shows its name, category, distance and address", async () => {
+    await openPlace(toPlaceParams(CASINO));
+
+    expect(screen.getByText(CASINO.name)).toBeVisible();
+    expect(screen.getByText("Casino · 870 m away")).toBeVisible();
+    expect(screen.getByLabelText("Address: Place du Casino, Monaco")).toBeVisible();
+  });
+
+  test("a place without knowledge base details shows the basic fields only", async () => {
+    const placeDetails = { getDescription: async () => null };
+    await openPlace(toPlaceParams(CASINO), { services: { placeDetails } });
+
+    expect(screen.getByText(CASINO.name)).toBeVisible();
+    expect(screen.queryByText(CASINO_DESCRIPTION)).toBeNull();
+  });
 
   test("a failed image is removed with its credit, and the description stays", async () => {
     await openPlace(toPlaceParams(CASINO));
@@ -54,6 +71,15 @@ describe("Place Sheet", () => {
     await advanceTime();
 
     expect(screen.getByRole("button", { name: /^Dropped pin, Near .*Saved$/ })).toBeVisible();
+  });
+
+  test("Unsave removes a saved place", async () => {
+    const { services } = await openPlace(toPlaceParams(CASINO));
+    await pressControl("Save");
+
+    await pressControl("Unsave");
+
+    expect(getSavedPlacesStore(services).getState()).toEqual([]);
   });
 
   test("a failed save is reported", async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 
 import { fakePlaceSearch } from "@/dev/fakes/fakePlaceSearch";
@@ -7,7 +7,12 @@ import { SAMPLE_POSITION } from "@/dev/location/createSimulatedLocation";
 import { getMainMap } from "@/src/features/map/hooks/useMainMap";
 import { SEARCH_DEBOUNCE_MS } from "@/src/features/search/constants/searchLimits";
 import { advanceTime } from "@/test/support/advanceTime";
-import { openScreen, pressAndroidBackButton, pressControl } from "@/test/support/screenActions";
+import {
+  fireLayout,
+  openScreen,
+  pressAndroidBackButton,
+  pressControl,
+} from "@/test/support/screenActions";
 
 const CASINO = MONACO_LANDMARKS[0].place;
 
@@ -36,14 +41,17 @@ describe("Search", () => {
     expect(screen.getByRole("button", { name: /^Casino de Monte Carlo.*Monaco$/ })).toBeVisible();
   });
 
-  test("a chip searches for its label without the debounce delay", async () => {
-    const searchPlaces = jest.fn(fakePlaceSearch.searchPlaces);
-    await openSearch({ searchPlaces });
+  test.each(["Food", "Cash machine", "Fuel", "Landmark"])(
+    "the %s chip searches for its label without the debounce delay",
+    async (label) => {
+      const searchPlaces = jest.fn(fakePlaceSearch.searchPlaces);
+      await openSearch({ searchPlaces });
 
-    await pressControl("Fuel");
+      await pressControl(label);
 
-    expect(searchPlaces.mock.calls[0][0].text).toBe("Fuel");
-  });
+      expect(searchPlaces.mock.calls[0][0].text).toBe(label);
+    },
+  );
 
   test("a search from the world view is centered on the user", async () => {
     const searchPlaces = jest.fn(fakePlaceSearch.searchPlaces);
@@ -52,6 +60,18 @@ describe("Search", () => {
     await pressControl("Food");
 
     expect(searchPlaces.mock.calls[0][0].center).toMatchObject(SAMPLE_POSITION);
+  });
+
+  test("a search from a street view is centered on the viewport", async () => {
+    const searchPlaces = jest.fn(fakePlaceSearch.searchPlaces);
+    const { services } = await openSearch({ searchPlaces });
+    const center = { lat: 48, lon: 2 };
+    fireLayout("map");
+    act(() => getMainMap(services).moveCamera({ center, zoom: 15 }));
+
+    await pressControl("Food");
+
+    expect(searchPlaces.mock.calls[0][0].center).toEqual(center);
   });
 
   test("an empty limited result shows both notices", async () => {

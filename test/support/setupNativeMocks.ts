@@ -15,3 +15,10 @@ jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => true,
 }));
+
+// The Skin Picker requests the catalog when it opens, and a component test has no host.
+jest.mock("@/src/api/httpClient", () => ({
+  createHttpClient: () => ({
+    get: (path) => Promise.reject(new Error(`GET ${path}: component tests send no requests`)),
+  }),
+}));

@@ -1,11 +1,13 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { MAP_DATA_ALIAS_URL, PACK_STYLE } from "@/src/api/formats/packStyle";
+import { MAP_STRINGS } from "@/src/features/map/constants/strings";
 import { BUNDLED_SKINS } from "@/src/features/skins/utils/bundledSkins";
 import { resolveStyleUrls } from "@/src/features/skins/utils/resolveStyleUrls";
 import { advanceTime } from "@/test/support/advanceTime";
 import { renderApp } from "@/test/support/renderApp";
 import { fireLayout, pressControl, WINDOW_SIZE } from "@/test/support/screenActions";
+import { tapButton } from "@/test/support/tapButton";
 
 import { getOfflineController } from "./controller/getOfflineController";
 
@@ -33,6 +35,12 @@ test("every look draws from the URLs that a pack stores", () => {
     });
     expect(listHostedUrls(style)).toEqual(listHostedUrls(PACK_STYLE));
   }
+});
+
+test("the Region Selector shows the map's attribution", async () => {
+  await openSelectorOffline();
+
+  expect(screen.getByText(MAP_STRINGS.attribution)).toBeVisible();
 });
 
 test("a blank name shows its error and disables Download", async () => {
@@ -76,4 +84,49 @@ test("a region whose host stays unreachable shows the failure and a retry button
 
   expect(screen.getByText("Map source unreachable")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Retry My region" })).toBeOnTheScreen();
+});
+
+describe("a region's menu", () => {
+  async function openMenu() {
+    const { services } = await openSelectorOffline();
+    await pressControl("Download when online");
+    await pressControl("More options for My region");
+    return {
+      getRegionNames: () =>
+        getOfflineController(services)
+          .regions.getState()
+          .map(({ name }) => name),
+    };
+  }
+
+  test("a double tap on Delete does not delete the region", async () => {
+    const { getRegionNames } = await openMenu();
+
+    tapButton("Delete");
+    tapButton("Delete", { delayMs: 200 });
+    await advanceTime();
+
+    expect(getRegionNames()).toEqual(["My region"]);
+    expect(screen.getByText("Delete My region?")).toBeOnTheScreen();
+  });
+
+  test("a later tap on the confirmation deletes the region", async () => {
+    const { getRegionNames } = await openMenu();
+
+    tapButton("Delete");
+    tapButton("Delete", { delayMs: 500 });
+    await advanceTime();
+
+    expect(getRegionNames()).toEqual([]);
+  });
+
+  test("Rename stores the new name", async () => {
+    const { getRegionNames } = await openMenu();
+    await pressControl("Rename");
+    fireEvent.changeText(screen.getByLabelText("Region name"), "Riviera");
+
+    await pressControl("Save");
+
+    expect(getRegionNames()).toEqual(["Riviera"]);
+  });
 });

@@ -4,6 +4,7 @@ import { act, screen } from "expo-router/testing-library";
 
 import { createFixesAlong } from "@/dev/journey/createFixesAlong";
 import { toastQueue } from "@/src/components/common/toast";
+import { MAP_STRINGS } from "@/src/features/map/constants/strings";
 import { getNavigationController } from "@/src/features/navigation/controller/navigationController";
 import { toCoordinate } from "@/src/utils/geo/spherical";
 import { advanceTime } from "@/test/support/advanceTime";
@@ -51,6 +52,51 @@ describe("Journey", () => {
     await renderJourney();
     expect(screen.getByText("Take a short walk")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: /Restore a backup/ })).toBeEnabled();
+  });
+
+  test("a recorded walk shows the five totals", async () => {
+    const { recordWalk } = await renderJourney();
+    await recordWalk(12, 600);
+    for (const label of [
+      /^Explored: 0\.\d+ km²$/,
+      "Travelled: 0.6 km",
+      "Country: 1",
+      "Current streak: 1 day",
+      "Longest streak: 1 day",
+    ]) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+  });
+
+  test("a country shows its name and first visit", async () => {
+    const { recordWalk } = await renderJourney();
+    await recordWalk(11, 600);
+    expect(screen.getByRole("img", { name: "Monaco. First visit 11 Jun 2027" })).toBeOnTheScreen();
+  });
+
+  test("a day in History shows its distance and route count", async () => {
+    const { recordWalk } = await renderJourney();
+    await recordWalk(12, 600);
+    expect(screen.getByRole("button", { name: /^Today, \d+ m, 0 routes/ })).toBeOnTheScreen();
+  });
+
+  test("Achievements lists the ten targets with their progress", async () => {
+    await renderJourney({ initialUrl: "/journey/achievements" });
+    const targets = screen
+      .getAllByLabelText(/Locked, 0 of \d+$/)
+      .map(({ props }) => props["aria-label"].replace(/\..*\. Locked,/, ":"));
+    expect(targets.sort()).toEqual([
+      "Cartographer: 0 of 100",
+      "First country: 0 of 1",
+      "First navigation: 0 of 1",
+      "Five countries: 0 of 5",
+      "Fog lifter: 0 of 10",
+      "Globetrotter: 0 of 25",
+      "Month streak: 0 of 30",
+      "Pathfinder: 0 of 1",
+      "Ten countries: 0 of 10",
+      "Week streak: 0 of 7",
+    ]);
   });
 
   test("a recorded walk updates the total in the user's units", async () => {
@@ -124,6 +170,18 @@ describe("Day Detail", () => {
     await pressControl(/^Today/);
     return environment;
   }
+
+  test("shows the map's attribution", async () => {
+    await renderToday();
+    expect(screen.getByText(MAP_STRINGS.attribution)).toBeVisible();
+  });
+
+  test("a confirmed delete removes the day", async () => {
+    const { journey } = await renderToday();
+    await pressControl("Delete");
+    await pressControl("Delete day");
+    expect((await journey.getOverview()).days.map(({ dayKey }) => dayKey)).toEqual(["2027-06-11"]);
+  });
 
   test("exports the day that Previous day selects", async () => {
     const { fileExchange } = await renderToday();

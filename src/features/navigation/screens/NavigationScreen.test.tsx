@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import { AccessibilityInfo, Platform } from "react-native";
 
+import { MAP_STRINGS } from "@/src/features/map/constants/strings";
 import { getMainMap } from "@/src/features/map/hooks/useMainMap";
 import { getLocationPipeline } from "@/src/services/location/locationPipeline";
 import { advanceTime } from "@/test/support/advanceTime";
@@ -9,6 +10,7 @@ import { createDestination, createRoute, toPosition } from "@/test/support/navig
 import { renderApp } from "@/test/support/renderApp";
 import { pressAndroidBackButton, pressControl } from "@/test/support/screenActions";
 
+import { BACKGROUND_LOCATION_STRINGS } from "../constants/strings";
 import { getNavigationController } from "../controller/navigationController";
 
 // prettier-ignore
@@ -125,6 +127,38 @@ it("gives prompts to the screen reader while muted", async () => {
   await travelRoute(300);
 
   expect(announce).toHaveBeenCalledWith("In 300 metres, turn right onto Hill Road.");
+});
+
+it("keeps the session and the route, and does not reroute, on a skin switch", async () => {
+  const findRoutes = jest.fn();
+  const { controller, map } = await renderNavigation({ services: { router: { findRoutes } } });
+  const session = controller.session.getState();
+  const routeData = map.overlays.route.getState();
+  await pressControl("Change skin");
+
+  await pressControl("Sketch skin", "radio");
+
+  expect(screen.getByRole("radio", { name: "Sketch skin" })).toBeChecked();
+  expect(controller.session.getState()).toBe(session);
+  expect(map.overlays.route.getState()).toBe(routeData);
+  expect(findRoutes).not.toHaveBeenCalled();
+});
+
+it("offers background location at the first start", async () => {
+  await renderNavigation({ settings: { hasAskedBackgroundLocation: false } });
+
+  expect(screen.getByText(BACKGROUND_LOCATION_STRINGS.title)).toBeOnTheScreen();
+});
+
+it.each([
+  ["during guidance", 200],
+  ["on arrival", Infinity],
+])("shows the attribution %s", async (_name, distanceM) => {
+  const { travelRoute } = await renderNavigation();
+
+  await travelRoute(distanceM);
+
+  expect(screen.getByText(MAP_STRINGS.attribution)).toBeVisible();
 });
 
 it("returns to the map on End", async () => {

@@ -6,6 +6,7 @@ import { advanceTime } from "@/test/support/advanceTime";
 import { createMemoryStorage } from "@/test/support/createMemoryStorage";
 import { renderApp } from "@/test/support/renderApp";
 import { pressControl } from "@/test/support/screenActions";
+import { createMockHomeWidget } from "@/test/support/widgetFixtures";
 
 const renderSettings = (options) => renderApp({ initialUrl: "/settings", ...options });
 
@@ -65,6 +66,15 @@ test("a confirmed Reset fog deletes the explored cells", async () => {
   await waitFor(async () => expect(await getCellCount()).toBe(0));
 });
 
+test("a confirmed Erase all journey data deletes the explored cells", async () => {
+  const getCellCount = await renderWithExploredCells();
+
+  await pressControl("Erase all journey data");
+  await confirmDialog("Erase all journey data");
+
+  await waitFor(async () => expect(await getCellCount()).toBe(0));
+});
+
 test("a cancelled Erase all journey data deletes nothing", async () => {
   const getCellCount = await renderWithExploredCells();
 
@@ -91,8 +101,29 @@ test("Background location shows an error when system settings fail to open", asy
   expect(await screen.findByText(COMMON_STRINGS.systemSettingsUnavailable)).toBeOnTheScreen();
 });
 
+test("Restore purchases restores the store account's plan", async () => {
+  const { billingStore, services } = await renderSettings();
+  await billingStore.grantPlan("lifetime");
+
+  await pressControl("Restore purchases");
+
+  expect((await services.purchases.getCurrentEntitlement()).plan).toBe("lifetime");
+});
+
+test.each([
+  ["ios", "Tap Add Widget, then Done."],
+  ["android", "Tap Widgets and find Wanderglyph."],
+])("Widget help lists the steps for the %s widget host", async (platform, expectedStep) => {
+  await renderSettings({ services: { homeWidget: createMockHomeWidget({ platform }) } });
+
+  await pressControl("Widget help");
+
+  expect(screen.getByText(expectedStep)).toBeOnTheScreen();
+});
+
 test("a credit expands to its notice", async () => {
-  await renderApp({ initialUrl: "/credits" });
+  await renderSettings();
+  await pressControl("Credits and licences");
 
   await pressControl(/OpenStreetMap/);
 
