@@ -6,9 +6,10 @@ import { offsetPosition, toCoordinate } from "@/src/utils/geo/spherical";
 
 import { expect, test } from "./support/fixtures";
 import { getOverlayFeatures } from "./support/map";
+import { pressButton } from "./support/pressButton";
 import { getFogOpacityAt } from "../support/getFogOpacityAt";
 
-async function getOpacity(page: Page, position: LatLon) {
+async function getFogOpacity(page: Page, position: LatLon) {
   return getFogOpacityAt({ features: await getOverlayFeatures(page, "fog") }, position);
 }
 
@@ -22,7 +23,7 @@ test("acceptance 8: a 300 m walk clears the fog and increases the explored area"
 }) => {
   const path = [0, 150, 300].map((distanceM) => offsetPosition(SAMPLE_POSITION, 90, distanceM));
   await openApp({ settings: { fogEnabled: true } });
-  await expect.poll(() => getOpacity(page, path[2])).toBeGreaterThan(0.5);
+  await expect.poll(() => getFogOpacity(page, path[2])).toBeGreaterThan(0.5);
   const initialAreaKm2 = await getExploredAreaKm2(page);
 
   await page.evaluate(
@@ -30,7 +31,7 @@ test("acceptance 8: a 300 m walk clears the fog and increases the explored area"
     path.map(toCoordinate),
   );
 
-  for (const position of path) await expect.poll(() => getOpacity(page, position)).toBe(0);
+  for (const position of path) await expect.poll(() => getFogOpacity(page, position)).toBe(0);
   await expect.poll(() => getExploredAreaKm2(page)).toBeGreaterThan(initialAreaKm2);
 });
 
@@ -41,7 +42,7 @@ test("the Map's fog button removes the fog and turns the setting off", async ({
   await openApp({ settings: { fogEnabled: true } });
   await expect.poll(() => getOverlayFeatures(page, "fog")).not.toEqual([]);
 
-  await page.getByRole("button", { name: "Fog of war" }).click();
+  await pressButton(page, "Fog of war");
 
   await expect.poll(() => getOverlayFeatures(page, "fog")).toEqual([]);
   expect(await page.evaluate(() => wanderglyph.services.settings.getState().fogEnabled)).toBe(

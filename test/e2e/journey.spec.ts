@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { expect, test } from "./support/fixtures";
 import { pickFile, VALLETTA_GPX, walkOnNextDay } from "./support/journey";
+import { pressButton } from "./support/pressButton";
 
 test("acceptance 10: three days make a streak of 3, and deleting day 2 leaves 1", async ({
   page,
@@ -13,9 +14,9 @@ test("acceptance 10: three days make a streak of 3, and deleting day 2 leaves 1"
   for (let dayIndex = 0; dayIndex < 3; dayIndex++) await walkOnNextDay(page);
   await expect(page.getByLabel("Current streak: 3 days")).toBeVisible();
 
-  await page.getByRole("button", { name: /^Yesterday/ }).click();
-  await page.getByRole("button", { name: "Delete", exact: true }).click();
-  await page.getByRole("button", { name: "Delete day" }).click();
+  await pressButton(page, /^Yesterday/);
+  await pressButton(page, "Delete");
+  await pressButton(page, "Delete day");
 
   await expect(page.getByLabel("Current streak: 1 day")).toBeVisible();
   await expect(page.getByRole("button", { name: /^Yesterday/ })).toBeHidden();
@@ -28,7 +29,7 @@ test("a backup restores an erased journey", async ({ page, openApp }) => {
   await maltaStamp.waitFor();
 
   const download = page.waitForEvent("download");
-  await page.getByRole("button", { name: /Back up/ }).click();
+  await pressButton(page, /Back up/);
   const backup = await readFile(await (await download).path());
   await page.evaluate(() => wanderglyph.journey.eraseAllData());
   await expect(maltaStamp).toBeHidden();

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test } from "./support/fixtures";
+import { pressButton } from "./support/pressButton";
 
 function getOverview(page: Page) {
   return page.evaluate(() => wanderglyph.journey.getOverview());
@@ -8,11 +9,11 @@ function getOverview(page: Page) {
 
 test.beforeEach(async ({ page, openApp }) => {
   await openApp({ path: "/settings", devOptions: { isPanelVisible: true } });
-  await page.getByLabel("Open dev panel").click();
+  await pressButton(page, "Open dev panel");
 });
 
 test("the dev panel loads a demo journey that persists across a restart", async ({ page }) => {
-  await page.getByRole("button", { name: "Load a demo journey" }).click();
+  await pressButton(page, "Load a demo journey");
   await expect.poll(async () => (await getOverview(page)).days.length).toBeGreaterThan(100);
 
   await page.reload();
@@ -22,8 +23,8 @@ test("the dev panel loads a demo journey that persists across a restart", async 
 });
 
 test("the dev panel replays a walk on the day that its clock shows", async ({ page }) => {
-  await page.getByRole("button", { name: "Clock +1 day" }).click();
-  await page.getByRole("button", { name: "Replay a walk" }).click();
+  await pressButton(page, "Clock +1 day");
+  await pressButton(page, "Replay a walk");
 
   await expect
     .poll(async () => {

@@ -12,6 +12,7 @@ import {
   projectPosition,
   waitForMapIdle,
 } from "./support/map";
+import { pressButton } from "./support/pressButton";
 
 const ATTRIBUTION = "© OpenMapTiles © OpenStreetMap";
 
@@ -46,7 +47,7 @@ test("acceptance 1: a fresh install shows the position in the default skin, with
 }) => {
   await openApp({ permission: "undetermined", settings: { hasCompletedOnboarding: false } });
 
-  await page.getByRole("button", { name: "Use my location" }).click();
+  await pressButton(page, "Use my location");
   await waitForStreetView(page);
 
   expect(await getSpriteUrl(page)).toContain("/coast/");
@@ -69,14 +70,15 @@ test("acceptance 11: with location denied, the world and a banner show, search w
   expect(await countRenderedFeatures(page, "world")).toBeGreaterThan(0);
   expect(await getOverlayFeatures(page, "puck")).toEqual([]);
 
-  await page.getByRole("button", { name: "Where to?" }).click();
+  await pressButton(page, "Where to?");
   await page.getByRole("searchbox").fill("Casino de Monte-Carlo");
   await page
     .getByRole("button", { name: /Casino de Monte.Carlo/i })
     .first()
     .click();
-  await page.getByRole("button", { name: "Directions" }).click();
+  await pressButton(page, "Directions");
 
+  await expect(page.getByText("Turn on location to start navigation.")).toBeVisible();
   await expect(page.getByRole("button", { name: "Start", exact: true })).toBeDisabled();
 });
 
@@ -116,7 +118,7 @@ test("Recentre returns to the user after a pan", async ({ page, openApp }) => {
   await page.mouse.up();
   await expect.poll(() => getCameraDistanceM(page)).toBeGreaterThan(100);
 
-  await page.getByRole("button", { name: "Recentre" }).click();
+  await pressButton(page, "Recentre");
 
   await expect.poll(() => getCameraDistanceM(page)).toBeLessThan(5);
 });

@@ -8,6 +8,9 @@ import {
   recordSessionStates,
   travelRoute,
 } from "./support/navigation";
+import { pressButton } from "./support/pressButton";
+import { previewRouteTo } from "./support/search";
+import { switchSkin } from "./support/skinPicker";
 
 test("acceptance 2: switching to the sketch skin on foot keeps the route, banner and ETA", async ({
   page,
@@ -20,9 +23,7 @@ test("acceptance 2: switching to the sketch skin on foot keeps the route, banner
   const bannerText = await page.getByTestId("maneuver-banner").textContent();
   const timeLeftText = await page.getByLabel(/min left$/).textContent();
 
-  await page.getByRole("button", { name: "Change skin" }).click();
-  await page.getByRole("radio", { name: /sketch/i }).click();
-  await page.getByRole("button", { name: "Close" }).click();
+  await switchSkin(page, "Sketch");
 
   await expect.poll(() => getSpriteUrl(page)).toContain("sketch");
   await expect.poll(() => countRenderedFeatures(page, "route")).toBeGreaterThan(0);
@@ -38,9 +39,7 @@ test("acceptance 4: Start on a cycle route from a result announces the first man
   openApp,
 }) => {
   await openApp({ path: "/search" });
-  await page.getByRole("searchbox").fill("Casino de Monte Carlo");
-  await page.getByTestId("place-row").first().click();
-  await page.getByRole("button", { name: "Directions" }).click();
+  await previewRouteTo(page, "Casino de Monte Carlo");
   await page.getByRole("radio", { name: /^Cycle/ }).click();
   await expect(page.getByTestId("route-row").first()).toContainText(/\d k?m · arrive \d+:\d\d/);
 
@@ -81,7 +80,7 @@ test("a drive that is resumed offline after a reload reaches its trip summary", 
   await travelRoute(page, { speedMps: 12 });
 
   await expect(page.getByTestId("arrival-sheet")).toContainText("Drove from Rue Suffren Reymond");
-  await page.getByRole("button", { name: "Done" }).click();
+  await pressButton(page, "Done");
   await expect(page.getByRole("tab", { name: "Map" })).toBeVisible();
   expect(await getOverlayFeatures(page, "route")).toEqual([]);
 });

@@ -20,6 +20,8 @@ import {
   MONACO_AREA,
   setFlightMode,
 } from "./support/offline";
+import { pressButton } from "./support/pressButton";
+import { previewRouteTo } from "./support/search";
 
 /** Aborts every request to the map data host, and returns the list that collects their URLs. */
 async function blockMapData(page) {
@@ -31,7 +33,7 @@ async function blockMapData(page) {
   return requestedUrls;
 }
 
-async function jumpTo(page, center) {
+async function moveCamera(page, center) {
   const map = await getMapHandle(page);
   await map.evaluate((map, center) => void map.jumpTo({ center, zoom: 16 }), center);
   await waitForMapIdle(page);
@@ -48,11 +50,11 @@ test("acceptance 6: in flight mode, tiles render inside a ready region with no O
   await page.addInitScript(() => void (wanderglyphDevOptions.startsOffline = true));
   await page.goto(process.env.E2E_PREVIEW_URL);
   await expect.poll(() => countRenderedFeatures(page, "basemap")).toBeGreaterThan(100);
-  await jumpTo(page, [7.434, 43.747]);
+  await moveCamera(page, [7.434, 43.747]);
 
   expect(await countRenderedFeatures(page, "basemap")).toBeGreaterThan(100);
   await expect(getOfflineChip(page)).toBeHidden();
-  await jumpTo(page, [7.26, 43.7]);
+  await moveCamera(page, [7.26, 43.7]);
   await expect(getOfflineChip(page)).toBeVisible();
   expect(requestedUrls).toEqual([]);
 });
@@ -81,9 +83,7 @@ test("with the map data blocked, a reloaded app searches, routes and reroutes in
   await blockMapData(page);
 
   await page.goto(`${process.env.E2E_PREVIEW_URL}/search`);
-  await page.getByRole("searchbox").fill("Casino de Monte Carlo");
-  await page.getByTestId("place-row").first().click();
-  await page.getByRole("button", { name: "Directions" }).click();
+  await previewRouteTo(page, "Casino de Monte Carlo");
   await pressStart(page);
   const states = await recordSessionStates(page);
   const routeFeatures = await getOverlayFeatures(page, "route");
@@ -110,8 +110,8 @@ test("the chip proposes the view, which downloads once the connection is back", 
   await setFlightMode(page, true);
 
   await getOfflineChip(page).click();
-  await page.getByRole("button", { name: "Download this area", exact: true }).click();
-  await page.getByRole("button", { name: "Download when online" }).click();
+  await pressButton(page, "Download this area");
+  await pressButton(page, "Download when online");
   await expect(getRegionCard(page, "My region")).toContainText("Resumes when you’re online");
   await setFlightMode(page, false);
   await expect(getRegionCard(page, "My region")).toContainText("Ready");
@@ -122,11 +122,15 @@ test("the chip proposes the view, which downloads once the connection is back", 
   await expect(getOfflineChip(page)).toBeHidden();
 });
 
-test("a region takes the suggested name", async ({ page, openApp }) => {
+test("a double click on Download adds one region with the suggested name", async ({
+  page,
+  openApp,
+}) => {
   await openApp({ path: getSelectorPath(MONACO_AREA) });
-  const nameField = page.getByRole("textbox", { name: "Region name" });
-  await expect(nameField).toHaveValue("Monaco");
+  await expect(page.getByRole("textbox", { name: "Region name" })).toHaveValue("Monaco");
+
   await page.getByRole("button", { name: "Download", exact: true }).dblclick();
+
   await expect(page.getByTestId("region-card")).toHaveText([/Monaco.*Ready/]);
 });
 
@@ -134,10 +138,10 @@ test("Rename changes the name of a region", async ({ page, openApp }) => {
   await openApp();
   await downloadRegion(page, "Monaco", MONACO_AREA);
 
-  await page.getByRole("button", { name: "More options for Monaco" }).click();
-  await page.getByRole("button", { name: "Rename" }).click();
+  await pressButton(page, "More options for Monaco");
+  await pressButton(page, "Rename");
   await page.getByRole("textbox", { name: "Region name" }).fill("Riviera");
-  await page.getByRole("button", { name: "Save" }).click();
+  await pressButton(page, "Save");
 
   await expect(getRegionCard(page, "Riviera")).toBeVisible();
 });
@@ -146,11 +150,11 @@ test("Delete removes a region after a confirmation", async ({ page, openApp }) =
   await openApp();
   await downloadRegion(page, "Riviera", MONACO_AREA);
 
-  await page.getByRole("button", { name: "More options for Riviera" }).click();
-  await page.getByRole("button", { name: "Delete" }).click();
+  await pressButton(page, "More options for Riviera");
+  await pressButton(page, "Delete");
   await expect(page.getByText("Delete Riviera?")).toBeVisible();
-  // The two Delete buttons overlap, so an immediate click would count as a double tap.
+  // The two Delete buttons overlap, and `useDoubleTapGuard` ignores a second tap within 350 ms.
   await page.waitForTimeout(400);
-  await page.getByRole("button", { name: "Delete" }).click();
+  await pressButton(page, "Delete");
   await expect(page.getByText("No offline maps yet")).toBeVisible();
 });

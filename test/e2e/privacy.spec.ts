@@ -2,6 +2,8 @@ import type { Request } from "@playwright/test";
 
 import { expect, test } from "./support/fixtures";
 import { leaveRoute, pressStart, travelRoute } from "./support/navigation";
+import { pressButton } from "./support/pressButton";
+import { previewRouteTo } from "./support/search";
 
 /** Each pattern leaves no room for a coordinate, search text or identifier. */
 const MAP_DATA_PATH_PATTERNS = [
@@ -15,7 +17,7 @@ const MAP_DATA_PATH_PATTERNS = [
 /** What a phone reads from its own bundle, and the preview from its server. */
 const BUNDLED_PATH_PATTERN = /^\/($|_expo\/|assets\/|maplibre\/|skins\/)/;
 
-function isAllowed(request: Request): boolean {
+function isRequestAllowed(request: Request): boolean {
   const { origin, pathname, search, protocol } = new URL(request.url());
   if (protocol === "blob:" || protocol === "data:") return true;
   if (origin === process.env.E2E_PREVIEW_URL) return BUNDLED_PATH_PATTERN.test(pathname);
@@ -37,10 +39,8 @@ test("a whole trip requests only static files from the map data origin", async (
   context.on("request", (request) => requests.push(request));
   await openApp({ settings: { fogEnabled: true } });
 
-  await page.getByText("Where to?").click();
-  await page.getByRole("searchbox").fill("Casino de Monte Carlo");
-  await page.getByTestId("place-row").first().click();
-  await page.getByRole("button", { name: "Directions" }).click();
+  await pressButton(page, "Where to?");
+  await previewRouteTo(page, "Casino de Monte Carlo");
   await pressStart(page);
   const firstRouteId = await page.evaluate(() => wanderglyph.navigation.trip.getState().route.id);
   await leaveRoute(page);
@@ -57,7 +57,7 @@ test("a whole trip requests only static files from the map data origin", async (
       expect.stringContaining(`${process.env.E2E_MAP_DATA_URL}/${directory}/`),
     );
   }
-  expect(requests.filter((request) => !isAllowed(request)).map((request) => request.url())).toEqual(
-    [],
-  );
+  expect(
+    requests.filter((request) => !isRequestAllowed(request)).map((request) => request.url()),
+  ).toEqual([]);
 });

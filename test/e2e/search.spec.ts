@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { getOverlayFeatures, projectPosition, waitForMapIdle } from "./support/map";
+import { pressButton } from "./support/pressButton";
 
 function parseDistanceM(rowLabel: string) {
   const [, value, unit] = /([\d.]+) (m|km)$/.exec(rowLabel);
@@ -13,7 +14,7 @@ test("acceptance 3: cash machines are listed by distance, and one opens the Plac
   await openApp();
   await waitForMapIdle(page);
 
-  await page.getByRole("button", { name: "Where to?" }).click();
+  await pressButton(page, "Where to?");
   await page.getByRole("searchbox").fill("cash machine");
 
   await expect(page.getByText("Nearest first")).toBeVisible();
@@ -54,12 +55,12 @@ test("the pin stays above the Place Sheet on a small phone", async ({ page, open
 
 test("the list keeps its scroll offset after a visit to a place", async ({ page, openApp }) => {
   await openApp({ path: "/search" });
-  await page.getByRole("button", { name: "Food" }).click();
+  await pressButton(page, "Food");
   await expect(page.getByText("Nearest first")).toBeVisible();
   const lastRow = page.getByTestId("place-row").last();
   await lastRow.click();
 
-  await page.getByRole("button", { name: "Close" }).click();
+  await pressButton(page, "Close");
 
   await expect(lastRow).toBeInViewport();
 });

@@ -2,7 +2,7 @@ import { expect, test } from "./support/fixtures";
 import { getCamera, getSpriteUrl, waitForMapIdle } from "./support/map";
 import { openSkinPicker, selectPickerOption } from "./support/skinPicker";
 
-const expectSprite = (page, pattern) => expect.poll(() => getSpriteUrl(page)).toMatch(pattern);
+const expectSpriteUrl = (page, pattern) => expect.poll(() => getSpriteUrl(page)).toMatch(pattern);
 const getPitch = async (page) => (await getCamera(page)).pitch;
 
 test("acceptance 9: a locked look opens Paywall, applies after a lifetime purchase and survives a restart", async ({
@@ -15,14 +15,14 @@ test("acceptance 9: a locked look opens Paywall, applies after a lifetime purcha
   await selectPickerOption(page, "Moonlight look, needs Pro");
   const buyButton = page.getByRole("button", { name: "Buy lifetime for €24.99" });
   await expect(buyButton).toBeEnabled();
-  await expectSprite(page, /coast-daytime/);
+  await expectSpriteUrl(page, /coast-daytime/);
 
   await buyButton.click();
   await expect(page.getByRole("radio", { name: "Moonlight look", exact: true })).toBeChecked();
-  await expectSprite(page, /coast-moonlight/);
+  await expectSpriteUrl(page, /coast-moonlight/);
 
   await page.reload();
-  await expectSprite(page, /coast-moonlight/);
+  await expectSpriteUrl(page, /coast-moonlight/);
 });
 
 test("a catalog skin downloads, and still draws after a restart without the catalog", async ({
@@ -33,11 +33,11 @@ test("a catalog skin downloads, and still draws after a restart without the cata
   await openSkinPicker(page);
 
   await selectPickerOption(page, /^Patchwork skin, download/);
-  await expectSprite(page, /patchwork/);
+  await expectSpriteUrl(page, /patchwork/);
 
   await page.route(`${process.env.E2E_MAP_DATA_URL}/skins/**`, (route) => route.abort());
   await page.reload();
-  await expectSprite(page, /patchwork/);
+  await expectSpriteUrl(page, /patchwork/);
   await waitForMapIdle(page);
   expect(await page.evaluate(() => window.wanderglyphMaps[0].listImages())).toContain("puck");
 });

@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test";
 
+import { pressButton } from "./pressButton";
+
 /** A walk of 13 minutes and 0.8 km in Valletta. */
 export const VALLETTA_GPX = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="test" xmlns="http://www.topografix.com/GPX/1/1"><trk><trkseg>
@@ -12,7 +14,7 @@ ${Array.from({ length: 27 }, (_, index) => {
 /** Presses the button `name`, and answers the file picker that it opens with `content`. */
 export async function pickFile(page: Page, name: RegExp, content: string | Buffer) {
   const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name }).click();
+  await pressButton(page, name);
   await (
     await fileChooser
   ).setFiles({ name: "file", mimeType: "application/octet-stream", buffer: Buffer.from(content) });

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import type { TravelMode } from "@/src/services/types/router.types";
 
 import { expect, type OpenAppOptions } from "./fixtures";
+import { pressButton } from "./pressButton";
 
 const CASINO_PARAMS = new URLSearchParams({
   id: "way/1",
@@ -22,7 +23,7 @@ export function getPreviewOptions(
 
 export async function pressStart(page: Page) {
   await page.getByTestId("route-row").first().waitFor();
-  await page.getByRole("button", { name: "Start", exact: true }).click();
+  await pressButton(page, "Start");
   await expect(page.getByTestId("maneuver-banner")).toBeVisible();
 }
 

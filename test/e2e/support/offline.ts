@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import type { Bounds } from "@/src/types/geo.types";
 
 import { expect } from "./fixtures";
+import { pressButton } from "./pressButton";
 
 export const MONACO_AREA: Bounds = [7.408, 43.724, 7.441, 43.752];
 
@@ -28,7 +29,7 @@ export async function addRegion(page: Page, name: string, area: Bounds) {
   await page.evaluate((path) => wanderglyph.router.push(path), getSelectorPath(area));
   await expect(page.getByTestId("estimated-size")).toContainText(/\d/);
   await page.getByRole("textbox", { name: "Region name" }).fill(name);
-  await page.getByRole("button", { name: "Download", exact: true }).click();
+  await pressButton(page, "Download");
   await expect(getRegionCard(page, name)).toBeVisible();
 }
 
