@@ -45,8 +45,10 @@ export function Button({
 }: Props) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const { fill, content } = VARIANT_TONES[variant];
-  const iconColor = colors[variant === "primary" ? "iconOnPrimary" : content];
+  // The dark theme's yellow turns olive at the disabled opacity.
+  const shownVariant = disabled && variant === "primary" ? "secondary" : variant;
+  const { fill, content } = VARIANT_TONES[shownVariant];
+  const iconColor = colors[shownVariant === "primary" ? "iconOnPrimary" : content];
 
   return (
     <Touchable

@@ -5,12 +5,12 @@ import { AppText } from "@/src/components/common/AppText";
 import { Banner } from "@/src/components/common/Banner";
 import { Button } from "@/src/components/common/Button";
 import { requestConfirmation } from "@/src/components/common/confirmation";
+import { FigureTile } from "@/src/components/common/FigureTile";
 import { Sheet } from "@/src/components/common/Sheet";
 import { SheetHeader } from "@/src/components/common/SheetHeader";
 import { showErrorToast, showToast } from "@/src/components/common/toast";
 import { SPACING } from "@/src/constant/theme";
 import { MapAttribution } from "@/src/features/map/components/MapAttribution";
-import { ArrivalStat } from "@/src/features/navigation/components/ArrivalStat";
 import { useGoBack } from "@/src/hooks/useGoBack";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useServices } from "@/src/services/ServicesContext";
@@ -110,17 +110,14 @@ export function DaySheet({ day, segments, todayKey, onHeightChange }: Props) {
         <AppText color="textSecondary">{details.filter(Boolean).join(" · ")}</AppText>
       </SheetHeader>
       <View style={styles.row}>
-        <ArrivalStat
-          label={DAY_STRINGS.distance}
-          quantity={getDistanceQuantity(distanceM, units)}
-        />
+        <FigureTile label={DAY_STRINGS.distance} quantity={getDistanceQuantity(distanceM, units)} />
         {movingDurationS > 0 && (
-          <ArrivalStat
+          <FigureTile
             label={DAY_STRINGS.movingTime}
             quantity={getDurationQuantities(movingDurationS)}
           />
         )}
-        <ArrivalStat
+        <FigureTile
           label={DAY_STRINGS.formatRoutesUnit(routeCount)}
           quantity={{ value: formatNumber(routeCount), unit: "" }}
         />

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { ArrivalStat } from "@/src/features/navigation/components/ArrivalStat";
+import { FigureTile } from "@/src/components/common/FigureTile";
 import { useSetting } from "@/src/hooks/useSetting";
 import { getAreaQuantity } from "@/src/utils/format";
 
@@ -22,5 +22,5 @@ export function FogLiftedStat({ startedAt }: Props) {
   if (result.status !== "ready" || result.value === 0) return null;
 
   const { value, unit } = getAreaQuantity(result.value, units);
-  return <ArrivalStat label={JOURNEY_STRINGS.fogLifted} quantity={{ value: `+${value}`, unit }} />;
+  return <FigureTile label={JOURNEY_STRINGS.fogLifted} quantity={{ value: `+${value}`, unit }} />;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
 import { Button } from "@/src/components/common/Button";
+import { FigureTile } from "@/src/components/common/FigureTile";
 import { Icon } from "@/src/components/common/Icon";
 import { Sheet } from "@/src/components/common/Sheet";
 import { SheetHeader } from "@/src/components/common/SheetHeader";
@@ -15,7 +16,6 @@ import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
 import { useSetting } from "@/src/hooks/useSetting";
 import { getDistanceQuantity, getDurationQuantities } from "@/src/utils/format";
 
-import { ArrivalStat } from "./ArrivalStat";
 import { BannerCard } from "./BannerCard";
 import { NAVIGATION_STRINGS } from "../constants/strings";
 import { useAnnouncement } from "../hooks/useAnnouncement";
@@ -28,7 +28,7 @@ import { getTripTotals } from "../utils/tripProgress";
 
 /** Slots for features that this one cannot import. Each receives the arrived session. */
 export interface ArrivalSlots {
-  /** An `ArrivalStat` after the distance and the time. */
+  /** A `FigureTile` after the distance and the time. */
   renderArrivalStat?: (session: NavSession) => ReactNode;
   /** Content below the row of figures. */
   renderArrivalDetails?: (session: NavSession) => ReactNode;
@@ -98,14 +98,11 @@ export function ArrivalView({
           </AppText>
         </SheetHeader>
         <View style={styles.row}>
-          <ArrivalStat
+          <FigureTile
             quantity={getDistanceQuantity(distanceM, units)}
             label={NAVIGATION_STRINGS.distance}
           />
-          <ArrivalStat
-            quantity={getDurationQuantities(durationS)}
-            label={NAVIGATION_STRINGS.time}
-          />
+          <FigureTile quantity={getDurationQuantities(durationS)} label={NAVIGATION_STRINGS.time} />
           {renderArrivalStat?.(session)}
         </View>
         {renderArrivalDetails?.(session)}

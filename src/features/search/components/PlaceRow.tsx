@@ -16,6 +16,7 @@ import { formatDistance } from "@/src/utils/format";
 import { getBearingDegrees, getDistanceM } from "@/src/utils/geo/spherical";
 
 import { SEARCH_STRINGS } from "../constants/strings";
+import { getListAddress } from "../utils/getListAddress";
 import { splitAtMatches } from "../utils/highlightMatches";
 
 const TILE_SIZE = 44;
@@ -35,7 +36,9 @@ export function PlaceRow({ place, queryText, userPosition, isSaved, onPress }: P
   const isLargeText = useIsLargeText();
   const getTint = useCategoryTints();
   const { label, icon, group } = getCategory(place.category);
-  const caption = [label !== place.name && label, place.address].filter(Boolean).join(" · ");
+  const caption = [label !== place.name && label, getListAddress(place, userPosition)]
+    .filter(Boolean)
+    .join(" · ");
   const distance = userPosition && formatDistance(getDistanceM(userPosition, place), units);
   const segments = splitAtMatches(place.name, queryText);
   const hasMatch = segments.some((segment) => segment.isMatch);

@@ -1,18 +1,19 @@
 import { View } from "react-native";
 
-import { AppText } from "@/src/components/common/AppText";
-import { QuantityText } from "@/src/components/common/QuantityText";
 import { RADII, SPACING } from "@/src/constant/theme";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 import type { Quantity } from "@/src/utils/format";
+
+import { AppText } from "./AppText";
+import { QuantityText } from "./QuantityText";
 
 interface Props {
   quantity: Quantity | Quantity[];
   label: string;
 }
 
-/** One tile in the arrival sheet's row of figures. */
-export function ArrivalStat({ quantity, label }: Props) {
+/** One tile in a sheet's row of figures. */
+export function FigureTile({ quantity, label }: Props) {
   const styles = useStyles();
 
   return (
