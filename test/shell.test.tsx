@@ -4,8 +4,12 @@ import { renderApp } from "./support/renderApp";
 import { pressControl } from "./support/screenActions";
 
 describe("First launch", () => {
-  function renderFreshInstall() {
-    return renderApp({ settings: { hasCompletedOnboarding: false }, permission: "undetermined" });
+  function renderFreshInstall(initialUrl) {
+    return renderApp({
+      initialUrl,
+      settings: { hasCompletedOnboarding: false },
+      permission: "undetermined",
+    });
   }
 
   test("opens on a fresh install, and says that location stays on the phone", async () => {
@@ -13,6 +17,14 @@ describe("First launch", () => {
     expect(screen.getByText("Your location stays on this phone")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Use my location" })).toBeOnTheScreen();
   });
+
+  test.each(["/search", "/paywall", "/region-selector", "/journey/day/2027-01-01"])(
+    "opens in place of the deep link %s",
+    async (url) => {
+      await renderFreshInstall(url);
+      expect(screen.getByRole("button", { name: "Use my location" })).toBeOnTheScreen();
+    },
+  );
 
   test("Use my location requests foreground permission only", async () => {
     const { location } = await renderFreshInstall();
