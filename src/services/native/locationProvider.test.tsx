@@ -15,6 +15,7 @@ jest.mock("expo-location", () => ({
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: async () => ({ status: "undetermined" }),
   hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
@@ -55,6 +56,16 @@ describe("createNativeLocationProvider", () => {
     Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "denied", canAskAgain });
 
     expect((await createNativeLocationProvider().getPermissions()).foreground).toBe(expectedStatus);
+  });
+
+  it("reports a denied prompt as denied, although Android could prompt again", async () => {
+    const denial = { status: "denied", granted: false, canAskAgain: true };
+    Location.requestForegroundPermissionsAsync.mockResolvedValue(denial);
+    Location.getForegroundPermissionsAsync.mockResolvedValue(denial);
+
+    const permissions = await createNativeLocationProvider().requestForegroundPermission();
+
+    expect(permissions.foreground).toBe("denied");
   });
 
   it("starts background updates with a foreground service and without automatic pauses", async () => {

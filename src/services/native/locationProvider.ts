@@ -1,6 +1,7 @@
+import * as Linking from "expo-linking";
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
-import { AppState, Linking, PermissionsAndroid, Platform } from "react-native";
+import { AppState, PermissionsAndroid, Platform } from "react-native";
 
 import { LIGHT_THEME } from "@/src/constant/theme";
 import type {
@@ -47,15 +48,18 @@ function toFix({ coords, timestamp }: Location.LocationObject): Fix {
   };
 }
 
-/** Android reports "denied" once an "Only this time" grant expires, but can still prompt. */
-function getForegroundStatus({
-  status,
-  canAskAgain,
-}: Location.PermissionResponse): PermissionStatus {
-  return status === "denied" && canAskAgain ? "undetermined" : status;
+/**
+ * Android reports "denied" once an "Only this time" grant expires, but can still prompt. After the
+ * user has denied a prompt of this launch, the app links to system settings instead.
+ */
+function getForegroundStatus(
+  { status, canAskAgain }: Location.PermissionResponse,
+  wasPromptDenied: boolean,
+): PermissionStatus {
+  return status === "denied" && canAskAgain && !wasPromptDenied ? "undetermined" : status;
 }
 
-async function getPermissions(): Promise<LocationPermissions> {
+async function readPermissions(wasPromptDenied: boolean): Promise<LocationPermissions> {
   const [foreground, background, isServiceEnabled] = await Promise.all([
     Location.getForegroundPermissionsAsync(),
     Location.getBackgroundPermissionsAsync(),
@@ -64,7 +68,9 @@ async function getPermissions(): Promise<LocationPermissions> {
   return {
     // Android keeps reporting "granted" while location is switched off for the whole phone.
     foreground:
-      foreground.granted && !isServiceEnabled ? "denied" : getForegroundStatus(foreground),
+      foreground.granted && !isServiceEnabled
+        ? "denied"
+        : getForegroundStatus(foreground, wasPromptDenied),
     background: background.status,
     isPrecise: foreground.ios?.accuracy !== "reduced" && foreground.android?.accuracy !== "coarse",
   };
@@ -122,6 +128,8 @@ export function createNativeLocationProvider(): LocationProvider {
   let fixListener: (fixes: Fix[]) => Promise<void> = async () => undefined;
   let watcher: Location.LocationSubscription | undefined;
   let hasRequestedNotificationPermission = false;
+  let wasPromptDenied = false;
+  const getPermissions = () => readPermissions(wasPromptDenied);
 
   TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
     TASK_NAME,
@@ -149,8 +157,10 @@ export function createNativeLocationProvider(): LocationProvider {
 
   return {
     getPermissions,
-    requestForegroundPermission: () =>
-      Location.requestForegroundPermissionsAsync().then(getPermissions),
+    async requestForegroundPermission() {
+      wasPromptDenied = !(await Location.requestForegroundPermissionsAsync()).granted;
+      return getPermissions();
+    },
     requestBackgroundPermission: () =>
       Location.requestBackgroundPermissionsAsync().then(getPermissions),
     openSystemSettings,
