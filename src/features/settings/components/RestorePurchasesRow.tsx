@@ -27,6 +27,7 @@ export function RestorePurchasesRow() {
     <Row
       icon="bag-check"
       title={SETTINGS_STRINGS.restorePurchases}
+      caption={SETTINGS_STRINGS.restorePurchasesCaption}
       hasChevron={!isRestoring}
       trailing={isRestoring && <ActivityIndicator color={colors.primary} />}
       disabled={isRestoring}

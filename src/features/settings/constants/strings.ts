@@ -1,5 +1,6 @@
 export const SETTINGS_STRINGS = {
   title: "Settings",
+  yourMap: "Your map",
   pro: "Wanderglyph Pro",
   proOffer: "Extra looks for every skin",
   proOwned: "Every look is unlocked",
@@ -11,7 +12,9 @@ export const SETTINGS_STRINGS = {
   metric: "Metric",
   imperial: "Imperial",
   voice: "Voice prompts",
+  voiceCaption: "Hear each turn",
   fog: "Fog of war",
+  fogCaption: "Lifts as you explore",
   backgroundLocation: "Background location",
   backgroundLocationOn: "On – works in your pocket",
   backgroundLocationOff: "Off – fog and journey need the app open",
@@ -30,9 +33,13 @@ export const SETTINGS_STRINGS = {
 
   more: "More",
   restorePurchases: "Restore purchases",
+  restorePurchasesCaption: "If you bought Pro before",
   widgetHelp: "Widget help",
+  widgetHelpCaption: "A map on your home screen",
   privacy: "Privacy",
+  privacyCaption: "What stays on this phone",
   credits: "Credits and licences",
+  creditsCaption: "Map data, fonts and libraries",
   formatVersion: (version: string) => `Wanderglyph ${version}`,
 };
 

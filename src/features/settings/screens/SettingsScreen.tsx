@@ -6,9 +6,9 @@ import { Row } from "@/src/components/common/Row";
 import { RowGroup } from "@/src/components/common/RowGroup";
 import { Screen } from "@/src/components/common/Screen";
 
+import { AppSummaryCard } from "../components/AppSummaryCard";
 import { BackgroundLocationRow } from "../components/BackgroundLocationRow";
 import { EraseButtons } from "../components/EraseButtons";
-import { ProTicket } from "../components/ProTicket";
 import { RestorePurchasesRow } from "../components/RestorePurchasesRow";
 import { SettingSwitchRow } from "../components/SettingSwitchRow";
 import { UnitsRow } from "../components/UnitsRow";
@@ -21,15 +21,21 @@ function getLinkProps(href: Href) {
 export function SettingsScreen() {
   return (
     <Screen title={SETTINGS_STRINGS.title} variant="tab">
-      <ProTicket />
+      <AppSummaryCard />
 
       <RowGroup title={SETTINGS_STRINGS.mapAndNavigation}>
         <UnitsRow />
-        <SettingSwitchRow setting="voice" icon="volume-high" title={SETTINGS_STRINGS.voice} />
+        <SettingSwitchRow
+          setting="voice"
+          icon="volume-high"
+          title={SETTINGS_STRINGS.voice}
+          caption={SETTINGS_STRINGS.voiceCaption}
+        />
         <SettingSwitchRow
           setting="fogEnabled"
           icon="mdi:weather-fog"
           title={SETTINGS_STRINGS.fog}
+          caption={SETTINGS_STRINGS.fogCaption}
         />
         <BackgroundLocationRow />
       </RowGroup>
@@ -58,9 +64,24 @@ export function SettingsScreen() {
 
       <RowGroup title={SETTINGS_STRINGS.more}>
         <RestorePurchasesRow />
-        <Row icon="apps" title={SETTINGS_STRINGS.widgetHelp} {...getLinkProps("/widget-help")} />
-        <Row icon="lock-closed" title={SETTINGS_STRINGS.privacy} {...getLinkProps("/privacy")} />
-        <Row icon="document-text" title={SETTINGS_STRINGS.credits} {...getLinkProps("/credits")} />
+        <Row
+          icon="apps"
+          title={SETTINGS_STRINGS.widgetHelp}
+          caption={SETTINGS_STRINGS.widgetHelpCaption}
+          {...getLinkProps("/widget-help")}
+        />
+        <Row
+          icon="lock-closed"
+          title={SETTINGS_STRINGS.privacy}
+          caption={SETTINGS_STRINGS.privacyCaption}
+          {...getLinkProps("/privacy")}
+        />
+        <Row
+          icon="document-text"
+          title={SETTINGS_STRINGS.credits}
+          caption={SETTINGS_STRINGS.creditsCaption}
+          {...getLinkProps("/credits")}
+        />
       </RowGroup>
 
       <AppText variant="small" color="textSecondary" align="center">
