@@ -35,7 +35,7 @@ test.each([
   [new Date(2027, 2, 2), "250 MB · Updated 2 Mar"],
   [new Date(2026, 2, 2), "250 MB · Updated 2 Mar 2026"],
 ])("a region updated at %s has the caption %j", (date, caption) => {
-  const region = { ...REGION, updatedAt: date.getTime() };
+  const region = { ...REGION, packState: "complete", updatedAt: date.getTime() };
 
   expect(describeRegion(region, { name: "ready" }, NOW).captions).toEqual([caption]);
 });
@@ -45,4 +45,12 @@ test("a paused region shows its progress and the reason", () => {
     "132 of 214 MB",
     "Resumes when you’re online",
   ]);
+});
+
+test("a failed update shows the size and date of the map that is still stored", () => {
+  const region = { ...REGION, packState: "complete", updatedAt: NOW };
+
+  expect(describeRegion(region, { name: "failed", reason: "stalled" }, NOW).captions).toContain(
+    "250 MB · Updated today",
+  );
 });

@@ -4,6 +4,7 @@ import { isSameYear } from "date-fns/isSameYear";
 
 import { formatBytes, formatQuantity, getBytesQuantity } from "@/src/utils/format";
 
+import { isRegionUsable } from "./regionRules";
 import { REGION_STRINGS } from "../constants/strings";
 import type { Region, RegionState } from "../types/region.types";
 
@@ -44,34 +45,45 @@ export function describeRegion(region: Region, state: RegionState, now: number):
   const progress = totalSize > 0 ? Math.min(0.99, downloadedSize / totalSize) : 0;
   const appendPercentage = (label: string) => `${label} · ${Math.floor(progress * 100)}%`;
   const progressCaptions = totalSize > 0 ? [formatProgress(region)] : [];
+  const storedCaptions =
+    updatedAt !== null && isRegionUsable(region)
+      ? [`${formatBytes(storedSize)} · ${formatUpdateDate(updatedAt, now)}`]
+      : [];
 
   switch (state.name) {
     case "ready":
     case "outdated":
       return {
         status: REGION_STRINGS[state.name],
-        captions: [`${formatBytes(storedSize)} · ${formatUpdateDate(updatedAt ?? now, now)}`],
+        captions: storedCaptions,
         progress: null,
         action: state.name === "outdated" ? "update" : null,
       };
     case "queued":
       return {
         status: REGION_STRINGS.queued,
-        captions: [...progressCaptions, REGION_STRINGS.queuedCaption],
+        captions: [...progressCaptions, REGION_STRINGS.queuedCaption, ...storedCaptions],
         progress: null,
         action: "pause",
       };
     case "downloading":
       return {
         status: appendPercentage(isUpdate ? REGION_STRINGS.updating : REGION_STRINGS.downloading),
-        captions: totalSize > 0 ? progressCaptions : [REGION_STRINGS.preparing],
+        captions: [
+          totalSize > 0 ? formatProgress(region) : REGION_STRINGS.preparing,
+          ...storedCaptions,
+        ],
         progress,
         action: "pause",
       };
     case "paused":
       return {
         status: appendPercentage(REGION_STRINGS.paused),
-        captions: [...progressCaptions, REGION_STRINGS.pauseReasons[state.reason]].filter(Boolean),
+        captions: [
+          ...progressCaptions,
+          REGION_STRINGS.pauseReasons[state.reason],
+          ...storedCaptions,
+        ].filter(Boolean),
         progress,
         action: region.status === "pending" ? null : "resume",
       };
@@ -81,7 +93,11 @@ export function describeRegion(region: Region, state: RegionState, now: number):
           isUpdate && state.reason !== "packLost"
             ? REGION_STRINGS.updateFailed
             : REGION_STRINGS.downloadFailed,
-        captions: [REGION_STRINGS.failureReasons[state.reason]],
+        captions: [
+          ...progressCaptions,
+          REGION_STRINGS.failureReasons[state.reason],
+          ...storedCaptions,
+        ],
         progress: null,
         action: "retry",
       };
