@@ -1,9 +1,9 @@
-import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import AppIcon from "@/assets/icons/app-icon.svg";
 import { AppText } from "@/src/components/common/AppText";
 import { Button } from "@/src/components/common/Button";
 import { IconTile } from "@/src/components/common/IconTile";
@@ -56,7 +56,9 @@ export function OnboardingScreen() {
         <OnboardingHero />
         <View style={styles.panel}>
           <View aria-hidden style={styles.appIconFrame}>
-            <Image source={require("@/assets/icons/icon.png")} alt="" style={styles.appIcon} />
+            <View style={styles.appIcon}>
+              <AppIcon width="100%" height="100%" />
+            </View>
           </View>
           <AppText variant="title" color="primary" role="heading" style={styles.title}>
             {STRINGS.title}
@@ -110,7 +112,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.summary,
   },
-  appIcon: { flex: 1, borderRadius: RADII.card },
+  appIcon: { flex: 1, borderRadius: RADII.card, overflow: "hidden" },
   title: { marginTop: SPACING.md, marginBottom: SPACING.sm },
   highlight: { paddingHorizontal: 0, paddingVertical: SPACING.xs },
   actions: { gap: SPACING.xs, paddingTop: SPACING.lg, paddingHorizontal: SPACING.xxl },

@@ -1,7 +1,7 @@
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import AppIcon from "@/assets/icons/app-icon.svg";
 import { AppText } from "@/src/components/common/AppText";
 import { RADII, SPACING } from "@/src/constant/theme";
 import { useTheme } from "@/src/hooks/useTheme";
@@ -44,7 +44,9 @@ export function HomeScreenPreview({ content, isLoading = false }: Props) {
         </LabelledItem>
         <View style={styles.icons} aria-hidden>
           <View style={styles.iconCell}>
-            <Image source={require("@/assets/icons/icon.png")} alt="" style={styles.icon} />
+            <View style={styles.icon}>
+              <AppIcon width="100%" height="100%" />
+            </View>
           </View>
           {Array.from({ length: PLACEHOLDER_ICON_COUNT }, (_, index) => (
             <View key={index} style={styles.iconCell}>
@@ -77,7 +79,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.sm },
   icons: { flex: 1, flexDirection: "row", flexWrap: "wrap" },
   iconCell: { width: "50%", height: 96, alignItems: "center" },
-  icon: { width: "78%", maxWidth: 64, aspectRatio: 1, borderRadius: RADII.thumbnail },
+  icon: {
+    width: "78%",
+    maxWidth: 64,
+    aspectRatio: 1,
+    borderRadius: RADII.thumbnail,
+    overflow: "hidden",
+  },
   loading: {
     position: "absolute",
     inset: 0,
