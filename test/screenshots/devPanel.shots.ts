@@ -1,11 +1,11 @@
-import { captureScreen } from "./captureScreen";
+import { writeScreenshot } from "./captureScreen";
 import { test } from "../e2e/support/fixtures";
 
 test("dev panel", async ({ page, openApp }) => {
   await openApp({ devOptions: { isPanelVisible: true } });
   await page.getByRole("tab", { name: "Map" }).waitFor();
-  await captureScreen(page, "dev-panel-closed");
+  await writeScreenshot(page, "dev-panel-closed");
 
   await page.getByRole("button", { name: "Open dev panel" }).click();
-  await captureScreen(page, "dev-panel");
+  await writeScreenshot(page, "dev-panel");
 });

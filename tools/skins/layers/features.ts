@@ -14,7 +14,7 @@ export interface FeatureSet {
 /** From this zoom on, the display tiles replace the world outline wherever they have data. */
 export const REGION_ZOOM = 7;
 /** From this zoom on, roads have their full strokes instead of the overview line. */
-export const STREET_ZOOM = 13;
+const STREET_ZOOM = 13;
 /** The world outline is off by kilometers, so it is gone before streets fill the screen. */
 export const WORLD_MAX_ZOOM = 14;
 

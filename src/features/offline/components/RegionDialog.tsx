@@ -58,9 +58,7 @@ export function RegionDialog({ region, state, onClose }: Props) {
         message={REGION_STRINGS.deleteMessage}
         onDismiss={onClose}
       >
-        {/* The key makes it a new control, which ignores a double tap on the menu's Delete. */}
         <Button
-          key="confirm"
           label={REGION_STRINGS.delete}
           variant="danger"
           onPress={() => closeAndRun(controller.deleteRegion)}
