@@ -111,6 +111,8 @@ export const TRANSFER_STRINGS = {
   },
   restored: "Backup restored",
   imported: "Trips imported",
+  restoreCancelled: "Restore cancelled",
+  importCancelled: "Import cancelled",
   formatAddedItems: (items: string) => `Added ${items}.`,
   formatAddedTravel: (distance: string) => `${distance} travelled`,
   formatAddedArea: (area: string) => `${area} explored`,

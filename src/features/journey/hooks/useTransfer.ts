@@ -1,5 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 
+import { showToast } from "@/src/components/common/toast";
+
+import { TRANSFER_STRINGS } from "../constants/strings";
 import type { ImportSummary, TransferOptions } from "../types/transfer.types";
 import type { TransferKind } from "../utils/transferMessages";
 
@@ -13,6 +16,13 @@ type Transfer = (options: TransferOptions) => Promise<ImportSummary | boolean | 
 
 const IDLE: TransferState = { status: "idle" };
 
+/** A toast, because the screen that showed the progress may have closed. */
+function showCancelledImportToast(kind: TransferKind): void {
+  const { importCancelled, restoreCancelled, unchanged } = TRANSFER_STRINGS;
+  const message = kind === "importGpx" ? importCancelled : restoreCancelled;
+  showToast({ message, detail: unchanged, icon: "close-circle" });
+}
+
 /** Runs one transfer at a time, and cancels it when the caller unmounts. */
 export function useTransfer() {
   const [state, setState] = useState<TransferState>(IDLE);
@@ -23,12 +33,14 @@ export function useTransfer() {
   async function startTransfer(kind: TransferKind, transfer: Transfer) {
     if (abortControllerRef.current) return;
     abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
     setState({ status: "running", kind, progress: 0 });
     try {
       const result = await transfer({
-        signal: abortControllerRef.current.signal,
+        signal,
         onProgress: (progress) => setState({ status: "running", kind, progress }),
       });
+      if (result === null && signal.aborted) showCancelledImportToast(kind);
       const hasSummary = typeof result === "object" && result !== null;
       setState(hasSummary ? { status: "imported", kind, summary: result } : IDLE);
     } catch (error) {
