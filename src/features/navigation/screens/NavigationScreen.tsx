@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
@@ -70,10 +70,12 @@ function TripView({ trip, ...arrivalSlots }: ArrivalSlots & { trip: Trip }) {
 /** Returns to the Map screen as soon as there is no trip. */
 export function NavigationScreen(arrivalSlots: ArrivalSlots) {
   const trip = useStore(useNavigationController().trip);
+  const isFocused = useIsFocused();
 
+  // `dismissTo` has no effect while another tab is focused.
   useEffect(() => {
-    if (!trip) router.dismissTo("/");
-  }, [trip]);
+    if (!trip && isFocused) router.dismissTo("/");
+  }, [trip, isFocused]);
 
   return trip && <TripView trip={trip} {...arrivalSlots} />;
 }
