@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
 
 import { Screen } from "@/src/components/common/Screen";
 import { EmptyView } from "@/src/components/common/StateViews";
@@ -25,7 +25,14 @@ export function DayDetailScreen() {
     useCallback((journey: Journey) => queryDay(journey, dayKey), [dayKey]),
   );
 
-  if (result.status === "ready" && result.value) return <DayView {...result.value} />;
+  const day = result.status === "ready" ? result.value : null;
+  const [lastDay, setLastDay] = useState(day);
+  if (day && day !== lastDay) setLastDay(day);
+
+  // A deleted day stays while the screen closes, so that the not-found state does not flash.
+  const wasShown = lastDay?.overview.days[lastDay.dayIndex].dayKey === dayKey;
+  const shownDay = result.status === "ready" && wasShown ? lastDay : day;
+  if (shownDay) return <DayView {...shownDay} />;
 
   return (
     <Screen title={DAY_STRINGS.title} variant="detail">
