@@ -7,6 +7,7 @@ import { SheetHeader } from "@/src/components/common/SheetHeader";
 import { SPACING } from "@/src/constant/theme";
 import { useMapEvent } from "@/src/features/map/hooks/useMapEvent";
 import type { MapPlace } from "@/src/features/map/types/map.types";
+import { useSkinPicker } from "@/src/features/skins/hooks/useSkinPicker";
 import { useGoBack } from "@/src/hooks/useGoBack";
 import { getDistanceM } from "@/src/utils/geo/spherical";
 
@@ -37,6 +38,7 @@ function replacePlace({ lat, lon, name }: MapPlace) {
 
 export function PlaceSheet({ target }: Props) {
   const goBack = useGoBack();
+  const skinPicker = useSkinPicker();
   const { place, isResolving } = useResolvedPlace(target);
   const description = usePlaceDescription(place);
   const { padding, setSheetHeight } = useSheetPadding();
@@ -45,7 +47,7 @@ export function PlaceSheet({ target }: Props) {
   usePinOverlay(place);
   useMapEvent("placePress", replacePlace);
   useMapEvent("longPress", replacePlace);
-  useMapEvent("backgroundPress", goBack);
+  useMapEvent("backgroundPress", skinPicker.isOpen ? () => skinPicker.setIsOpen(false) : goBack);
 
   function openRoutePreview() {
     // The map is now centered on the destination, so the fallback origin is its earlier center.
