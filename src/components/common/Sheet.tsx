@@ -3,8 +3,8 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
-import { useWindowDimensions, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, { SlideOutDown, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SPACING } from "@/src/constant/theme";
@@ -94,33 +94,39 @@ export function Sheet({
           {accessory}
         </Animated.View>
       )}
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animatedPosition={topPosition}
-        snapPoints={snapPoints}
-        enableDynamicSizing={false}
-        enablePanDownToClose={onClose !== undefined}
-        onClose={onClose}
-        keyboardBlurBehavior="restore"
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
+      <Animated.View
+        pointerEvents="box-none"
+        exiting={SlideOutDown}
+        style={StyleSheet.absoluteFill}
       >
-        <View style={styles.body} testID={testID}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
-              style={[styles.content, !footer && bottomPadding]}
-            >
-              {children}
-            </View>
-            {!isFooterPinned && footerView}
-          </BottomSheetScrollView>
-          {isFooterPinned && footer && fullHeight > maxHeight && <Divider />}
-          {isFooterPinned && footerView}
-        </View>
-      </BottomSheet>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedPosition={topPosition}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
+          enablePanDownToClose={onClose !== undefined}
+          onClose={onClose}
+          keyboardBlurBehavior="restore"
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+        >
+          <View style={styles.body} testID={testID}>
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+                style={[styles.content, !footer && bottomPadding]}
+              >
+                {children}
+              </View>
+              {!isFooterPinned && footerView}
+            </BottomSheetScrollView>
+            {isFooterPinned && footer && fullHeight > maxHeight && <Divider />}
+            {isFooterPinned && footerView}
+          </View>
+        </BottomSheet>
+      </Animated.View>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from "react-native-reanimated";
 
@@ -12,23 +11,24 @@ interface Props {
 
 /** A pill that fills one of the parent's equal-width segments and slides between them. */
 export function SlidingIndicator({ selectedIndex, segmentCount, color }: Props) {
-  const [segmentWidth, setSegmentWidth] = useState(0);
   const animatedIndex = useDerivedValue(
     () => withSpring(selectedIndex, INDICATOR_SPRING),
     [selectedIndex],
   );
+  // Percentages need no measurement, so the pill is there in the first frame.
   const slideStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateX: animatedIndex.get() * segmentWidth }] }),
-    [animatedIndex, segmentWidth],
+    () => ({ transform: [{ translateX: `${animatedIndex.get() * 100}%` }] }),
+    [animatedIndex],
   );
 
   return (
-    <View
-      onLayout={(event) => setSegmentWidth(event.nativeEvent.layout.width / segmentCount)}
-      style={StyleSheet.absoluteFill}
-    >
+    <View style={StyleSheet.absoluteFill}>
       <Animated.View
-        style={[styles.indicator, { width: segmentWidth, backgroundColor: color }, slideStyle]}
+        style={[
+          styles.indicator,
+          { width: `${100 / segmentCount}%`, backgroundColor: color },
+          slideStyle,
+        ]}
       />
     </View>
   );

@@ -9,6 +9,7 @@ import { useDoubleTapGuard } from "@/src/hooks/useDoubleTapGuard";
 import { useServices } from "@/src/services/ServicesContext";
 import type { MapPress, MapViewHandle } from "@/src/services/types/mapView.types";
 
+import { LookTransition } from "./LookTransition";
 import { MapStatusBar } from "./MapStatusBar";
 import { MAX_ZOOM, MIN_ZOOM } from "../constants/camera";
 import type { MapController } from "../controller/createMapController";
@@ -87,6 +88,7 @@ export function SkinnedMap({ map, isFlat = false, isUnderStatusBar = true }: Pro
           <Image source={overlayImage} contentFit="fill" style={StyleSheet.absoluteFill} />
         </View>
       )}
+      <LookTransition look={look} />
       {isUnderStatusBar && <MapStatusBar />}
     </View>
   );
