@@ -13,7 +13,8 @@ export function createPromptSpeaker({ settings, speech }: Pick<Services, "settin
     // A batch can yield several prompts, and those before an interrupting one are stale.
     const interruptionIndex = prompts.findLastIndex((prompt) => prompt.interrupts);
     if (interruptionIndex >= 0) speech.stopSpeaking();
-    for (const prompt of prompts.slice(Math.max(0, interruptionIndex)))
+    for (const prompt of prompts.slice(Math.max(0, interruptionIndex))) {
       speech.speakText(prompt.text);
+    }
   };
 }

@@ -73,7 +73,6 @@ export function endSession(session: NavSession): NavSession {
 export function getRerouteRequest({ lastFix, course }: NavSession, route: Route): RouteRequest {
   const { origin, destination, mode } = route.request;
   const { lat, lon } = lastFix ?? origin;
-
   return { origin: { lat, lon, headingDegrees: course?.headingDegrees }, destination, mode };
 }
 

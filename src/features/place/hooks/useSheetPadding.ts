@@ -10,13 +10,12 @@ const BOTTOM_CLEARANCE = 48;
 const SIDE_CLEARANCE = 48;
 
 /**
- * Returns the camera padding that keeps content between an optional `MapTopBar` and a sheet. It is null
- * until the sheet has reported its height to `setSheetHeight`.
+ * Returns the camera padding that keeps content between an optional `MapTopBar` and a sheet. It is
+ * null until the sheet has reported its height to `setSheetHeight`.
  */
 export function useSheetPadding() {
   const insets = useSafeAreaInsets();
   const [sheetHeight, setSheetHeight] = useState<number | null>(null);
-
   const [topBarHeight, setTopBarHeight] = useState(0);
 
   const padding = useMemo<MapPadding | null>(() => {
