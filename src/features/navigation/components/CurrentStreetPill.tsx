@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
+import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useStoreSelector } from "@/src/hooks/useStore";
 
 import { useNavigationController } from "../hooks/useNavigationController";
@@ -16,11 +17,12 @@ export function CurrentStreetPill({ trip }: Props) {
   const streetName = useStoreSelector(useNavigationController().session, (session) =>
     session ? getCurrentStreetName(session, trip) : "",
   );
+  const isLargeText = useIsLargeText();
   if (!streetName) return null;
 
   return (
     <SkinnedCard style={styles.pill}>
-      <SkinnedText size={14} numberOfLines={1}>
+      <SkinnedText size={14} numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
         {streetName}
       </SkinnedText>
     </SkinnedCard>
@@ -35,4 +37,5 @@ const styles = StyleSheet.create({
 
     pointerEvents: "none",
   },
+  name: { textAlign: "center" },
 });

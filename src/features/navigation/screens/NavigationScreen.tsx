@@ -38,18 +38,10 @@ function TripView({ trip, ...arrivalSlots }: ArrivalSlots & { trip: Trip }) {
   const cameraPadding = useMemo(() => {
     if (!isFollowing) return null;
     if (isPickerOpen || arrivalSheetHeight > 0) {
-      return { top: paddingTop + BANNER_CLEARANCE * textScale, bottom: arrivalSheetHeight };
+      return { top: paddingTop + BANNER_CLEARANCE, bottom: arrivalSheetHeight };
     }
     return { top: Math.max(0, windowHeight - 2 * puckHeight) };
-  }, [
-    isFollowing,
-    isPickerOpen,
-    arrivalSheetHeight,
-    paddingTop,
-    puckHeight,
-    textScale,
-    windowHeight,
-  ]);
+  }, [isFollowing, isPickerOpen, arrivalSheetHeight, paddingTop, puckHeight, windowHeight]);
 
   useTripOnMap(trip, cameraPadding);
   useMapEvent("gesture", () => setIsFollowing(false));

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
 import { Icon } from "@/src/components/common/Icon";
@@ -7,15 +7,17 @@ import { Ticket } from "@/src/components/common/Ticket";
 import { Touchable } from "@/src/components/common/Touchable";
 import { SPACING } from "@/src/constant/theme";
 import { useEntitlement } from "@/src/hooks/useEntitlement";
-import { useIsLargeText } from "@/src/hooks/useIsLargeText";
 import { useTheme } from "@/src/hooks/useTheme";
 
 import { SETTINGS_STRINGS } from "../constants/strings";
 
+/** Below this width, in multiples of the font scale, the text takes the icon's space. */
+const MIN_WIDTH_FOR_ICON = 360;
+
 export function ProTicket() {
   const { colors } = useTheme();
   const { plan } = useEntitlement();
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <Touchable onPress={() => router.navigate("/paywall")}>
@@ -30,7 +32,9 @@ export function ProTicket() {
         }
       >
         <View style={styles.body}>
-          {!isLargeText && <Icon name="sparkles" size={26} color={colors.onAccent} />}
+          {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+            <Icon name="sparkles" size={26} color={colors.onAccent} />
+          )}
           <View style={styles.text}>
             <AppText weight="bold" color="onAccent">
               {SETTINGS_STRINGS.pro}
