@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/src/components/common/Touchable";
 import { RADII, SPACING } from "@/src/constant/theme";
@@ -6,6 +6,7 @@ import { ROUTE_PREVIEW_STRINGS } from "@/src/features/routing/constants/strings"
 import { SkinnedCard } from "@/src/features/skins/components/SkinnedCard";
 import { SkinnedText } from "@/src/features/skins/components/SkinnedText";
 import { useControlTheme } from "@/src/features/skins/hooks/useControlTheme";
+import { useScaledWindowWidth } from "@/src/hooks/useScaledWindowWidth";
 import { useSetting } from "@/src/hooks/useSetting";
 import { useStoreSelector } from "@/src/hooks/useStore";
 import { useServices } from "@/src/services/ServicesContext";
@@ -33,7 +34,7 @@ export function TripBar({ trip }: Props) {
   const { session, endNavigation } = useNavigationController();
   const theme = useControlTheme();
   const units = useSetting("units");
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const distanceLeft = useStoreSelector(session, (current) =>
     formatDistance(trip.line.lengthM - (current?.progressM ?? 0), units),
   );
@@ -47,7 +48,7 @@ export function TripBar({ trip }: Props) {
 
   const duration = formatDuration(minutesLeft * 60);
   const arrivalTime = formatClockTime((currentMinute + minutesLeft) * MS_PER_MINUTE);
-  const fitsInColumns = minutesLeft < 60 && width / fontScale >= MIN_COLUMNS_WINDOW_WIDTH;
+  const fitsInColumns = minutesLeft < 60 && scaledWidth >= MIN_COLUMNS_WINDOW_WIDTH;
 
   return (
     <SkinnedCard testID="trip-bar" style={styles.bar}>

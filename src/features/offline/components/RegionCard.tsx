@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
 import { Card } from "@/src/components/common/Card";
@@ -9,6 +9,7 @@ import type { Tone } from "@/src/components/common/tones";
 import { Touchable } from "@/src/components/common/Touchable";
 import { type ColorName, SIZES, SPACING } from "@/src/constant/theme";
 import { useIsLargeText } from "@/src/hooks/useIsLargeText";
+import { useScaledWindowWidth } from "@/src/hooks/useScaledWindowWidth";
 import { useTheme } from "@/src/hooks/useTheme";
 import type { IconName } from "@/src/types/icon.types";
 
@@ -46,7 +47,7 @@ interface Props {
 
 export function RegionCard({ region, state, now, onAction, onOpenMenu }: Props) {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const isStacked = useIsLargeText();
   const { status, captions, progress, action } = describeRegion(region, state, now);
   const { icon, color } = STATE_STYLES[state.name];
@@ -54,9 +55,7 @@ export function RegionCard({ region, state, now, onAction, onOpenMenu }: Props) 
   return (
     <Card style={styles.card} testID="region-card">
       <View style={!isStacked && styles.row}>
-        {width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL && (
-          <RegionThumbnail paths={region.thumbnail} />
-        )}
+        {scaledWidth >= MIN_WIDTH_FOR_THUMBNAIL && <RegionThumbnail paths={region.thumbnail} />}
         <View accessible style={[styles.text, !isStacked && styles.rowText]}>
           <AppText variant="button">{region.name}</AppText>
           <View style={styles.status}>

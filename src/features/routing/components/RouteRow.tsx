@@ -1,5 +1,5 @@
 import { addMinutes } from "date-fns/addMinutes";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
 import { QuantityText } from "@/src/components/common/QuantityText";
@@ -7,6 +7,7 @@ import { Tag } from "@/src/components/common/Tag";
 import { Touchable } from "@/src/components/common/Touchable";
 import { RADII, SPACING } from "@/src/constant/theme";
 import { useIsLargeText } from "@/src/hooks/useIsLargeText";
+import { useScaledWindowWidth } from "@/src/hooks/useScaledWindowWidth";
 import { useSetting } from "@/src/hooks/useSetting";
 import { createThemedStyles } from "@/src/hooks/useTheme";
 import type { Route } from "@/src/services/types/router.types";
@@ -44,15 +45,14 @@ export function RouteRow({
 }: Props) {
   const styles = useStyles();
   const units = useSetting("units");
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const isLargeText = useIsLargeText();
   const summary = ROUTE_PREVIEW_STRINGS.formatSummary(
     formatDistance(route.distanceM, units),
     formatClockTime(addMinutes(departureTime, roundToMinutes(route.durationS)).getTime()),
   );
   const via = viaStreet && ROUTE_PREVIEW_STRINGS.formatVia(viaStreet);
-  const visibleComparison =
-    width / fontScale >= MIN_COMPARISON_WINDOW_WIDTH ? comparison : undefined;
+  const visibleComparison = scaledWidth >= MIN_COMPARISON_WINDOW_WIDTH ? comparison : undefined;
 
   const duration = (
     <QuantityText

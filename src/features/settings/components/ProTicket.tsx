@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/common/AppText";
 import { Icon } from "@/src/components/common/Icon";
@@ -7,6 +7,7 @@ import { Ticket } from "@/src/components/common/Ticket";
 import { Touchable } from "@/src/components/common/Touchable";
 import { SPACING } from "@/src/constant/theme";
 import { useEntitlement } from "@/src/hooks/useEntitlement";
+import { useScaledWindowWidth } from "@/src/hooks/useScaledWindowWidth";
 import { useTheme } from "@/src/hooks/useTheme";
 
 import { SETTINGS_STRINGS } from "../constants/strings";
@@ -17,7 +18,7 @@ const MIN_WIDTH_FOR_ICON = 360;
 export function ProTicket() {
   const { colors } = useTheme();
   const { plan } = useEntitlement();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
 
   return (
     <Touchable onPress={() => router.navigate("/paywall")}>
@@ -32,7 +33,7 @@ export function ProTicket() {
         }
       >
         <View style={styles.body}>
-          {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+          {scaledWidth >= MIN_WIDTH_FOR_ICON && (
             <Icon name="sparkles" size={26} color={colors.onAccent} />
           )}
           <View style={styles.text}>
